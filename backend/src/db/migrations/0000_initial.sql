@@ -1,0 +1,303 @@
+CREATE TABLE "approvals" (
+	"listing_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "approvals_listing_id_investor_id_pk" PRIMARY KEY("listing_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "narrowed_lists" (
+	"listing_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"list_id" uuid NOT NULL,
+	CONSTRAINT "narrowed_lists_listing_id_mode_list_id_pk" PRIMARY KEY("listing_id","mode","list_id")
+);
+--> statement-breakpoint
+CREATE TABLE "narrowed_people" (
+	"listing_id" uuid NOT NULL,
+	"mode" text NOT NULL,
+	"investor_id" uuid NOT NULL,
+	CONSTRAINT "narrowed_people_listing_id_mode_investor_id_pk" PRIMARY KEY("listing_id","mode","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "private_limits" (
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"open_listing_ids" uuid[] NOT NULL,
+	CONSTRAINT "private_limits_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text NOT NULL,
+	"email" text NOT NULL,
+	"email_confirmed_at" timestamp(3) with time zone,
+	"password_hash" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "accounts_email_role_unique" UNIQUE("email","role")
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "blocks_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "conversations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"listing_key" uuid,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"seller_read_seq" integer DEFAULT 0 NOT NULL,
+	"investor_read_seq" integer DEFAULT 0 NOT NULL,
+	"seller_unread" integer DEFAULT 0 NOT NULL,
+	"investor_unread" integer DEFAULT 0 NOT NULL,
+	"asked_at" timestamp(3) with time zone,
+	"answered_at" timestamp(3) with time zone,
+	"declined_at" timestamp(3) with time zone,
+	"last_message_at" timestamp(3) with time zone NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "conversations_sellerId_investorId_listingKey_unique" UNIQUE NULLS NOT DISTINCT("seller_id","investor_id","listing_key")
+);
+--> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"media_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "messages_conversationId_seq_unique" UNIQUE("conversation_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"closed_at" timestamp(3) with time zone,
+	"outcome" text
+);
+--> statement-breakpoint
+CREATE TABLE "follower_list_members" (
+	"list_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	CONSTRAINT "follower_list_members_list_id_investor_id_pk" PRIMARY KEY("list_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follower_lists" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"invite_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "follows_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_joins" (
+	"invite_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"joined_at" timestamp(3) with time zone,
+	CONSTRAINT "invite_joins_invite_id_investor_id_pk" PRIMARY KEY("invite_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "invites" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"target" text NOT NULL,
+	"listing_id" uuid,
+	"slug" text NOT NULL,
+	"label" text,
+	"email" text,
+	"needs_approval" boolean DEFAULT false NOT NULL,
+	"max_joins" integer,
+	"joined_count" integer DEFAULT 0 NOT NULL,
+	"expires_at" timestamp(3) with time zone,
+	"revoked_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "invites_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "deleted_listings" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listings" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"title" text DEFAULT '' NOT NULL,
+	"property_type" text DEFAULT 'single_family' NOT NULL,
+	"address_line" text DEFAULT '' NOT NULL,
+	"city" text DEFAULT '' NOT NULL,
+	"region" text DEFAULT '' NOT NULL,
+	"postal_code" text DEFAULT '' NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"beds" integer,
+	"baths" double precision,
+	"sqft" integer,
+	"asking_price" bigint,
+	"repair_estimate" bigint,
+	"arv" bigint,
+	"description" text DEFAULT '' NOT NULL,
+	"visibility" text DEFAULT 'private' NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"cover_media_id" uuid,
+	"share_slug" text,
+	"version" integer DEFAULT 1 NOT NULL,
+	"address_audience" text DEFAULT 'audience' NOT NULL,
+	"narrowed" boolean DEFAULT false NOT NULL,
+	"watermark" boolean DEFAULT false NOT NULL,
+	"buyer_id" uuid,
+	"buyer_only" boolean DEFAULT false NOT NULL,
+	"published_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"updated_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"conversation_id" uuid,
+	"kind" text NOT NULL,
+	"doc_type" text,
+	"audience" text NOT NULL,
+	"file_name" text NOT NULL,
+	"mime_type" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"storage_key" text NOT NULL,
+	"position" integer DEFAULT 0 NOT NULL,
+	"upload_state" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "investors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" uuid NOT NULL,
+	"display_name" text NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL,
+	"verified_at" timestamp(3) with time zone,
+	"mail_unread_messages" boolean DEFAULT true NOT NULL,
+	"mail_new_listings" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "investors_authId_unique" UNIQUE("auth_id")
+);
+--> statement-breakpoint
+CREATE TABLE "sellers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"auth_id" uuid,
+	"display_name" text NOT NULL,
+	"photo_media_id" uuid,
+	"seller_type" text NOT NULL,
+	"bio" text,
+	"markets" text[] NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"review_count" integer DEFAULT 0 NOT NULL,
+	"deals_closed" integer DEFAULT 0 NOT NULL,
+	"push_token" text,
+	"show_markets" boolean DEFAULT true NOT NULL,
+	"show_follower_count" boolean DEFAULT true NOT NULL,
+	"default_visibility" text DEFAULT 'private' NOT NULL,
+	"mail_unread_messages" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	CONSTRAINT "sellers_authId_unique" UNIQUE("auth_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"listing_key" uuid,
+	"rating" integer NOT NULL,
+	"text" text NOT NULL,
+	"reply" text,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "reviews_sellerId_investorId_listingKey_unique" UNIQUE NULLS NOT DISTINCT("seller_id","investor_id","listing_key")
+);
+--> statement-breakpoint
+CREATE TABLE "tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"listing_id" uuid,
+	"title" text NOT NULL,
+	"notes" text,
+	"due_at" timestamp(3) with time zone,
+	"remind_at" timestamp(3) with time zone,
+	"status" text DEFAULT 'open' NOT NULL,
+	"completed_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "approvals" ADD CONSTRAINT "approvals_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "narrowed_lists" ADD CONSTRAINT "narrowed_lists_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "narrowed_lists" ADD CONSTRAINT "narrowed_lists_list_id_follower_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."follower_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "narrowed_people" ADD CONSTRAINT "narrowed_people_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "narrowed_people" ADD CONSTRAINT "narrowed_people_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "private_limits" ADD CONSTRAINT "private_limits_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "private_limits" ADD CONSTRAINT "private_limits_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_list_id_follower_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."follower_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follower_lists" ADD CONSTRAINT "follower_lists_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_joins" ADD CONSTRAINT "invite_joins_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_joins" ADD CONSTRAINT "invite_joins_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listings" ADD CONSTRAINT "listings_buyer_id_investors_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "investors" ADD CONSTRAINT "investors_auth_id_accounts_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sellers" ADD CONSTRAINT "sellers_auth_id_accounts_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tasks" ADD CONSTRAINT "tasks_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "narrowed_lists_list_id_index" ON "narrowed_lists" USING btree ("list_id");--> statement-breakpoint
+CREATE INDEX "conversations_investor_id_index" ON "conversations" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "conversations_listing_id_index" ON "conversations" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
+CREATE INDEX "follower_list_members_investor_id_index" ON "follower_list_members" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "follower_lists_seller_id_index" ON "follower_lists" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "follows_seller_id_created_at_investor_id_index" ON "follows" USING btree ("seller_id","created_at","investor_id");--> statement-breakpoint
+CREATE INDEX "follows_investor_id_index" ON "follows" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "follows_invite_id_index" ON "follows" USING btree ("invite_id");--> statement-breakpoint
+CREATE INDEX "invite_joins_investor_id_index" ON "invite_joins" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "invites_seller_id_created_at_id_index" ON "invites" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invites_listing_id_index" ON "invites" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_status_index" ON "listings" USING btree ("seller_id","status");--> statement-breakpoint
+CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
+CREATE INDEX "media_seller_id_index" ON "media" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "reviews_seller_id_created_at_id_index" ON "reviews" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_listing_id_index" ON "reviews" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "tasks_seller_id_status_created_at_id_index" ON "tasks" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_listing_id_index" ON "tasks" USING btree ("listing_id");

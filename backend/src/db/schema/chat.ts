@@ -1,0 +1,71 @@
+import { isNotNull } from 'drizzle-orm'
+import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { counter, instant, primaryId, setNull } from './columns'
+import { listings } from './listings'
+import { investorRef, sellerRef } from './references'
+
+export const conversations = pgTable(
+  'conversations',
+  {
+    id: primaryId(),
+    sellerId: sellerRef(),
+    investorId: investorRef(),
+    listingId: uuid().references(() => listings.id, setNull),
+    /** The listing's id, kept after its deletion so that the conversation stays distinct. */
+    listingKey: uuid(),
+    lastSeq: counter(),
+    sellerReadSeq: counter(),
+    investorReadSeq: counter(),
+    sellerUnread: counter(),
+    investorUnread: counter(),
+    /** When the investor first wrote. */
+    askedAt: instant(),
+    /** When the seller first answered. From then on the two are "in a conversation". */
+    answeredAt: instant(),
+    declinedAt: instant(),
+    lastMessageAt: instant().notNull(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    unique().on(t.sellerId, t.investorId, t.listingKey).nullsNotDistinct(),
+    index().on(t.investorId),
+    index().on(t.listingId),
+  ],
+)
+
+export const conversationRef = () =>
+  uuid()
+    .notNull()
+    .references(() => conversations.id)
+
+export const messages = pgTable(
+  'messages',
+  {
+    id: uuid().primaryKey(),
+    conversationId: conversationRef(),
+    seq: integer().notNull(),
+    senderId: uuid().notNull(),
+    body: text().notNull(),
+    /** No foreign key: a message outlives its file, and then shows "file removed". */
+    mediaId: uuid(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [unique().on(t.conversationId, t.seq), index().on(t.mediaId).where(isNotNull(t.mediaId))],
+)
+
+/** Blocking is of the person, so it covers all of the pair's conversations. */
+export const blocks = pgTable(
+  'blocks',
+  { sellerId: sellerRef(), investorId: investorRef(), createdAt: instant().notNull() },
+  (t) => [primaryKey({ columns: [t.sellerId, t.investorId] })],
+)
+
+export const reports = pgTable('reports', {
+  id: primaryId(),
+  reporterId: uuid().notNull(),
+  conversationId: conversationRef(),
+  reason: text().notNull(),
+  createdAt: instant().notNull(),
+  closedAt: instant(),
+  outcome: text(),
+})

@@ -1,0 +1,144 @@
+/**
+ * Who sees what. Every rule is a SQL condition, so one statement of it serves details, lists,
+ * counts and audiences alike. The listing rules read the `listings` row of the query that uses them.
+ */
+import { LIVE_STATUSES } from '@offmarket/shared/vocabulary'
+import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { invites, listings, media } from '../../db/schema'
+
+/** A known id, or a column of the surrounding query. */
+export type Party = string | SQLWrapper
+
+// Drizzle drops table names from the top level of a selected expression; nesting keeps them.
+const condition = (inner: SQL) => sql<boolean>`(${inner})`
+
+export const isVerified = (investor: Party) =>
+  condition(sql`exists (select from investors p_i where p_i.id = ${investor} and p_i.verified)`)
+
+export const isBlocked = (seller: Party, investor: Party) =>
+  condition(sql`exists (select from blocks p_b
+    where p_b.seller_id = ${seller} and p_b.investor_id = ${investor})`)
+
+const isOpenAccount = (seller: Party) =>
+  sql`exists (select from sellers p_s where p_s.id = ${seller} and p_s.deleted_at is null)`
+
+/** The floor under every other rule. */
+export const mayDealWith = (seller: Party, investor: Party) =>
+  condition(sql`${isVerified(investor)} and not ${isBlocked(seller, investor)}
+    and ${isOpenAccount(seller)}`)
+
+export const isInConversation = (seller: Party, investor: Party) =>
+  condition(sql`exists (select from conversations p_c where p_c.seller_id = ${seller}
+    and p_c.investor_id = ${investor} and p_c.answered_at is not null)`)
+
+export const isFollower = (seller: Party, investor: Party) =>
+  condition(sql`exists (select from follows p_f
+    where p_f.seller_id = ${seller} and p_f.investor_id = ${investor})`)
+
+/** Reads the `invites` row of the query that uses it. */
+export const inviteIsLive = (now: Date) =>
+  condition(sql`${invites.revokedAt} is null
+    and (${invites.expiresAt} is null or ${invites.expiresAt} > ${now.toISOString()})`)
+
+const holdsLiveLink = (investor: Party, now: Date, which: SQL) =>
+  condition(sql`exists (select from invite_joins p_j join ${invites} on ${invites.id} = p_j.invite_id
+    where p_j.investor_id = ${investor} and ${inviteIsLive(now)} and ${which})`)
+
+export const holdsListingLink = (investor: Party, now: Date) =>
+  holdsLiveLink(investor, now, sql`${invites.listingId} = ${listings.id} and p_j.state = 'joined'`)
+
+const isNamed = (investor: Party, mode: 'only' | 'except') =>
+  sql`(exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id}
+      and p_n.mode = ${mode} and p_n.investor_id = ${investor})
+    or exists (select from narrowed_lists p_l
+      join follower_list_members p_m on p_m.list_id = p_l.list_id
+      where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor}))`
+
+const isOnOffer = (investor: Party) =>
+  sql`(${inArray(listings.status, LIVE_STATUSES)} or (${listings.status} = 'sold'
+    and (not ${listings.buyerOnly} or ${listings.buyerId} is not distinct from ${investor})
+    and exists (select from conversations p_c
+      where p_c.listing_id = ${listings.id} and p_c.investor_id = ${investor})))`
+
+const isAdmitted = (investor: Party, now: Date) =>
+  sql`case ${listings.visibility}
+    when 'private' then ${isInConversation(listings.sellerId, investor)}
+    when 'followers' then ${isFollower(listings.sellerId, investor)}
+    when 'link_only' then ${holdsListingLink(investor, now)}
+    else false end`
+
+const isKeptPrivate = (investor: Party) =>
+  sql`(${listings.visibility} = 'private' and exists (select from private_limits p_p
+    where p_p.seller_id = ${listings.sellerId} and p_p.investor_id = ${investor}
+    and ${listings.id} <> all (p_p.open_listing_ids)))`
+
+/** The tests that an investor must all pass, each under the name of its failure. */
+const listingTests = (investor: Party, now: Date) => ({
+  unverified: isVerified(investor),
+  blocked: sql`not ${isBlocked(listings.sellerId, investor)}`,
+  not_on_offer: sql`(${isOpenAccount(listings.sellerId)} and ${isOnOffer(investor)})`,
+  not_admitted: isAdmitted(investor, now),
+  excepted: sql`not ${isNamed(investor, 'except')}`,
+  kept_private: sql`not ${isKeptPrivate(investor)}`,
+  not_chosen: sql`(not ${listings.narrowed} or ${isNamed(investor, 'only')})`,
+})
+
+export type HiddenReason = keyof ReturnType<typeof listingTests>
+
+/** `supposing` waives tests, to answer "what would they see if ...". Never waive one for a read. */
+export function seesListing(investor: Party, now: Date, supposing: HiddenReason[] = []) {
+  const tests = Object.entries(listingTests(investor, now))
+    .filter(([reason]) => !supposing.includes(reason as HiddenReason))
+    .map(([, test]) => test)
+  return condition(sql.join(tests, sql` and `))
+}
+
+/** The first test that fails, or null when they see the listing. For the seller's eyes. */
+export function hiddenReason(investor: Party, now: Date) {
+  const cases = Object.entries(listingTests(investor, now)).map(
+    ([reason, test]) => sql`when not (${test}) then ${reason}`,
+  )
+  return sql<HiddenReason | null>`case ${sql.join(cases, sql` `)} end`
+}
+
+const isApproved = (investor: Party) =>
+  sql`exists (select from approvals p_a where p_a.listing_id = ${listings.id}
+    and p_a.investor_id = ${investor} and p_a.state = 'approved')`
+
+/** Whether one who sees the listing also gets its street, postal code, pin and file names. */
+export const seesAddress = (investor: Party) =>
+  condition(sql`${listings.addressAudience} = 'audience' or ${isApproved(investor)}`)
+
+export const seesProfile = (seller: Party, investor: Party, now: Date) =>
+  condition(sql`${mayDealWith(seller, investor)} and (${isFollower(seller, investor)}
+    or exists (select from conversations p_c
+      where p_c.seller_id = ${seller} and p_c.investor_id = ${investor})
+    or ${holdsLiveLink(
+      investor,
+      now,
+      sql`${invites.sellerId} = ${seller} and p_j.state in ('opened', 'joined')`,
+    )})`)
+
+const wasSentTo = (investor: Party) =>
+  sql`exists (select from messages p_g join conversations p_c on p_c.id = p_g.conversation_id
+    where p_g.media_id = ${media.id} and p_c.investor_id = ${investor})`
+
+/** Reads the `media` row of the query that uses it. */
+export const seesFile = (investor: Party, now: Date) =>
+  condition(sql`${media.uploadState} = 'ready' and case
+    when ${media.listingId} is not null then exists (select from ${listings}
+      where ${listings.id} = ${media.listingId} and ${seesListing(investor, now)}
+      and (${media.audience} = 'audience' or ${wasSentTo(investor)}
+        or (${media.audience} = 'approved' and ${isApproved(investor)})))
+    when ${media.conversationId} is not null
+      then ${mayDealWith(media.sellerId, investor)} and ${wasSentTo(investor)}
+    else ${seesProfile(media.sellerId, investor, now)} and exists (select from sellers p_s
+      where p_s.id = ${media.sellerId} and p_s.photo_media_id = ${media.id})
+    end`)
+
+/** Everyone whom any of a seller's listings could admit: where an audience query starts. */
+export const contactsOf = (seller: Party) =>
+  sql`(select p_f.investor_id from follows p_f where p_f.seller_id = ${seller}
+    union select p_c.investor_id from conversations p_c where p_c.seller_id = ${seller}
+    union select p_j.investor_id from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
+      where p_v.seller_id = ${seller})`
