@@ -146,6 +146,8 @@ CREATE TABLE "listings" (
 	"postal_code" text DEFAULT '' NOT NULL,
 	"lat" double precision,
 	"lng" double precision,
+	"pin_source" text,
+	"pin_approximate" boolean DEFAULT false NOT NULL,
 	"beds" integer,
 	"baths" double precision,
 	"sqft" integer,

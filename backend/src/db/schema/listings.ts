@@ -1,3 +1,4 @@
+import { PIN_SOURCES } from '@offmarket/shared/api/listings'
 import {
   ADDRESS_AUDIENCES,
   LISTING_STATUSES,
@@ -22,6 +23,8 @@ export const listings = pgTable(
     postalCode: text().notNull().default(''),
     lat: doublePrecision(),
     lng: doublePrecision(),
+    pinSource: text({ enum: PIN_SOURCES }),
+    pinApproximate: boolean().notNull().default(false),
     beds: integer(),
     baths: doublePrecision(),
     sqft: integer(),
@@ -47,6 +50,8 @@ export const listings = pgTable(
   },
   (t) => [index().on(t.sellerId, t.createdAt, t.id), index().on(t.sellerId, t.status)],
 )
+
+export type ListingRow = typeof listings.$inferSelect
 
 export const listingRef = () =>
   uuid()
