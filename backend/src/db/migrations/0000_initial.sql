@@ -84,6 +84,21 @@ CREATE TABLE "reports" (
 	"outcome" text
 );
 --> statement-breakpoint
+CREATE TABLE "announcements" (
+	"listing_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	CONSTRAINT "announcements_listing_id_investor_id_pk" PRIMARY KEY("listing_id","investor_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follow_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"declined" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "follow_requests_sellerId_investorId_unique" UNIQUE("seller_id","investor_id")
+);
+--> statement-breakpoint
 CREATE TABLE "follower_list_members" (
 	"list_id" uuid NOT NULL,
 	"investor_id" uuid NOT NULL,
@@ -101,17 +116,28 @@ CREATE TABLE "follows" (
 	"seller_id" uuid NOT NULL,
 	"investor_id" uuid NOT NULL,
 	"invite_id" uuid,
+	"note" text DEFAULT '' NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "follows_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invite_joins" (
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"invite_id" uuid NOT NULL,
 	"investor_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"asked_at" timestamp(3) with time zone,
 	"joined_at" timestamp(3) with time zone,
-	CONSTRAINT "invite_joins_invite_id_investor_id_pk" PRIMARY KEY("invite_id","investor_id")
+	CONSTRAINT "invite_joins_invite_id_investor_id_pk" PRIMARY KEY("invite_id","investor_id"),
+	CONSTRAINT "invite_joins_id_unique" UNIQUE("id")
+);
+--> statement-breakpoint
+CREATE TABLE "invite_visits" (
+	"invite_id" uuid NOT NULL,
+	"visitor_id" uuid NOT NULL,
+	"anonymous" boolean NOT NULL,
+	CONSTRAINT "invite_visits_invite_id_visitor_id_pk" PRIMARY KEY("invite_id","visitor_id")
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -120,15 +146,24 @@ CREATE TABLE "invites" (
 	"target" text NOT NULL,
 	"listing_id" uuid,
 	"slug" text NOT NULL,
+	"own" boolean DEFAULT false NOT NULL,
 	"label" text,
 	"email" text,
+	"for_investor_id" uuid,
 	"needs_approval" boolean DEFAULT false NOT NULL,
 	"max_joins" integer,
 	"joined_count" integer DEFAULT 0 NOT NULL,
 	"expires_at" timestamp(3) with time zone,
 	"revoked_at" timestamp(3) with time zone,
+	"withdrawn" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "invites_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "removed_followers" (
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	CONSTRAINT "removed_followers_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
 );
 --> statement-breakpoint
 CREATE TABLE "deleted_listings" (
@@ -261,6 +296,10 @@ ALTER TABLE "conversations" ADD CONSTRAINT "conversations_investor_id_investors_
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "announcements" ADD CONSTRAINT "announcements_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_requests" ADD CONSTRAINT "follow_requests_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_requests" ADD CONSTRAINT "follow_requests_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_list_id_follower_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."follower_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follower_lists" ADD CONSTRAINT "follower_lists_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -269,8 +308,12 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_investor_id_investors_id_fk" FOREI
 ALTER TABLE "follows" ADD CONSTRAINT "follows_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_joins" ADD CONSTRAINT "invite_joins_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invite_joins" ADD CONSTRAINT "invite_joins_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invite_visits" ADD CONSTRAINT "invite_visits_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invites" ADD CONSTRAINT "invites_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invites" ADD CONSTRAINT "invites_for_investor_id_investors_id_fk" FOREIGN KEY ("for_investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_followers" ADD CONSTRAINT "removed_followers_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "removed_followers" ADD CONSTRAINT "removed_followers_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "listings" ADD CONSTRAINT "listings_buyer_id_investors_id_fk" FOREIGN KEY ("buyer_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -293,8 +336,12 @@ CREATE INDEX "follows_seller_id_created_at_investor_id_index" ON "follows" USING
 CREATE INDEX "follows_investor_id_index" ON "follows" USING btree ("investor_id");--> statement-breakpoint
 CREATE INDEX "follows_invite_id_index" ON "follows" USING btree ("invite_id");--> statement-breakpoint
 CREATE INDEX "invite_joins_investor_id_index" ON "invite_joins" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "invite_joins_invite_id_created_at_id_index" ON "invite_joins" USING btree ("invite_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "invite_joins_waiting" ON "invite_joins" USING btree ("invite_id") WHERE state = 'waiting_approval';--> statement-breakpoint
 CREATE INDEX "invites_seller_id_created_at_id_index" ON "invites" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "invites_listing_id_index" ON "invites" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "invites_seller_id_email_index" ON "invites" USING btree ("seller_id","email");--> statement-breakpoint
+CREATE UNIQUE INDEX "invites_own_profile_link" ON "invites" USING btree ("seller_id") WHERE own and listing_id is null and revoked_at is null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_index" ON "listings" USING btree ("seller_id","status");--> statement-breakpoint
 CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
