@@ -217,9 +217,18 @@ CREATE TABLE "media" (
 	"mime_type" text NOT NULL,
 	"size_bytes" integer NOT NULL,
 	"storage_key" text NOT NULL,
+	"revision" uuid,
+	"thumbnail_bytes" integer,
+	"width" integer,
+	"height" integer,
+	"duration_seconds" real,
+	"stampable" boolean DEFAULT false NOT NULL,
 	"position" integer DEFAULT 0 NOT NULL,
 	"upload_state" text DEFAULT 'pending' NOT NULL,
-	"created_at" timestamp(3) with time zone NOT NULL
+	"failure" text,
+	"requested_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "media_storageKey_unique" UNIQUE("storage_key")
 );
 --> statement-breakpoint
 CREATE TABLE "investors" (
@@ -345,7 +354,7 @@ CREATE UNIQUE INDEX "invites_own_profile_link" ON "invites" USING btree ("seller
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_index" ON "listings" USING btree ("seller_id","status");--> statement-breakpoint
 CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
-CREATE INDEX "media_seller_id_index" ON "media" USING btree ("seller_id");--> statement-breakpoint
+CREATE INDEX "media_seller_id_conversation_id_index" ON "media" USING btree ("seller_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "reviews_seller_id_created_at_id_index" ON "reviews" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "reviews_listing_id_index" ON "reviews" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "tasks_seller_id_status_created_at_id_index" ON "tasks" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint

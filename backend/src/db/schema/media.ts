@@ -1,5 +1,6 @@
 import { DOC_TYPES, FILE_AUDIENCES, MEDIA_KINDS, UPLOAD_STATES } from '@offmarket/shared/vocabulary'
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { sql } from 'drizzle-orm'
+import { boolean, index, integer, pgTable, real, text, uuid } from 'drizzle-orm/pg-core'
 import { conversations } from './chat'
 import { cascade, counter, instant, primaryId } from './columns'
 import { listings } from './listings'
@@ -19,10 +20,23 @@ export const media = pgTable(
     fileName: text().notNull(),
     mimeType: text().notNull(),
     sizeBytes: integer().notNull(),
-    storageKey: text().notNull(),
+    /** What the keys of all this file's objects in the store start with. */
+    storageKey: text().notNull().unique(),
+    /** Names the latest complete upload, so that a repeated one never mixes with it. */
+    revision: uuid(),
+    thumbnailBytes: integer(),
+    width: integer(),
+    height: integer(),
+    durationSeconds: real(),
+    stampable: boolean().notNull().default(false),
     position: counter(),
     uploadState: text({ enum: UPLOAD_STATES }).notNull().default('pending'),
+    failure: text(),
+    /** When an upload target was last given out. */
+    requestedAt: instant()
+      .notNull()
+      .default(sql`now()`),
     createdAt: instant().notNull(),
   },
-  (t) => [index().on(t.listingId, t.position), index().on(t.sellerId)],
+  (t) => [index().on(t.listingId, t.position), index().on(t.sellerId, t.conversationId)],
 )
