@@ -1,0 +1,19 @@
+import { lazy } from 'react'
+import { Route, Switch } from 'wouter'
+
+// Only the page that an invite link opens belongs in the first load.
+const HomePage = lazy(() => import('./pages/HomePage'))
+const SignInPage = lazy(() => import('./pages/SignInPage'))
+const AccountPage = lazy(() => import('./pages/AccountPage'))
+const NotFoundPage = lazy(() => import('./pages/NotFoundPage'))
+
+export function Routes() {
+  return (
+    <Switch>
+      <Route path="/buyer" component={HomePage} />
+      <Route path="/buyer/sign-in" component={SignInPage} />
+      <Route path="/buyer/account" component={AccountPage} />
+      <Route component={NotFoundPage} />
+    </Switch>
+  )
+}

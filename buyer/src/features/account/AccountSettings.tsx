@@ -1,0 +1,85 @@
+import { signOut, updateInvestorMe, type InvestorAccount } from '@offmarket/shared/api/accounts'
+import { useMutation } from '@tanstack/react-query'
+import { BadgeCheck, LogOut } from 'lucide-react'
+import { Avatar, Button, Card, Chip, Notice, Section, Switch } from '@/components'
+import { api, useEndpointMutation } from '@/services/api'
+import { formatDate } from '@/services/dates'
+import { credentials } from '@/services/session'
+
+function MailSwitch({
+  investor,
+  name,
+  ...words
+}: {
+  investor: InvestorAccount
+  name: 'mailUnreadMessages' | 'mailNewListings'
+  label: string
+  hint: string
+}) {
+  const { mutate, isPending, variables, error } = useEndpointMutation(updateInvestorMe)
+  const pending = isPending ? variables.body?.[name] : undefined
+  return (
+    <>
+      <Switch
+        {...words}
+        checked={pending ?? investor[name]}
+        onChange={(on) => mutate({ body: { [name]: on } })}
+      />
+      <Notice tone="bad">{error?.message}</Notice>
+    </>
+  )
+}
+
+export function AccountSettings({ investor }: { investor: InvestorAccount }) {
+  const leave = useMutation({
+    mutationFn: () =>
+      api.call(signOut, { body: { refreshToken: credentials.read()?.refreshToken } }),
+    // This browser forgets the sign-in even when the server cannot be told.
+    onSettled: credentials.expire,
+  })
+  return (
+    <>
+      <Card>
+        <div className="flex items-center gap-3">
+          <Avatar name={investor.displayName} size={52} />
+          <div className="min-w-0">
+            <h2 className="text-section">{investor.displayName}</h2>
+            <p className="text-small text-muted">{investor.email}</p>
+          </div>
+        </div>
+        {investor.verified && investor.verifiedAt ? (
+          <Chip tone="good" icon={BadgeCheck}>
+            Verified {formatDate(investor.verifiedAt)}
+          </Chip>
+        ) : (
+          <Chip tone="caution">Not verified</Chip>
+        )}
+      </Card>
+      <Section title="E-mail me about">
+        <Card>
+          <MailSwitch
+            investor={investor}
+            name="mailUnreadMessages"
+            label="Unread messages"
+            hint="When a seller's message has waited 10 minutes."
+          />
+          <MailSwitch
+            investor={investor}
+            name="mailNewListings"
+            label="New listings"
+            hint="When a seller you follow publishes one that you can see."
+          />
+        </Card>
+      </Section>
+      <Button
+        kind="outline"
+        icon={LogOut}
+        busy={leave.isPending}
+        onClick={() => leave.mutate()}
+        className="mt-2"
+      >
+        Sign out
+      </Button>
+    </>
+  )
+}

@@ -1,0 +1,5 @@
+export { SignInForm } from './SignInForm'
+export { Verification } from './Verification'
+export { VerifiedOnly } from './VerifiedOnly'
+export { ConfirmLink } from './ConfirmLink'
+export { AccountSettings } from './AccountSettings'
