@@ -1,9 +1,22 @@
+CREATE TABLE "access_events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"listing_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"investor_id" uuid,
+	"investor_ids" uuid[],
+	"media_id" uuid,
+	"file_name" text,
+	"value" text,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "approvals" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"listing_id" uuid NOT NULL,
 	"investor_id" uuid NOT NULL,
 	"state" text NOT NULL,
 	"updated_at" timestamp(3) with time zone NOT NULL,
-	CONSTRAINT "approvals_listing_id_investor_id_pk" PRIMARY KEY("listing_id","investor_id")
+	CONSTRAINT "approvals_listingId_investorId_unique" UNIQUE("listing_id","investor_id")
 );
 --> statement-breakpoint
 CREATE TABLE "narrowed_lists" (
@@ -290,6 +303,8 @@ CREATE TABLE "tasks" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "access_events" ADD CONSTRAINT "access_events_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "approvals" ADD CONSTRAINT "approvals_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "narrowed_lists" ADD CONSTRAINT "narrowed_lists_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -335,6 +350,8 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_investor_id_investors_id_fk" FOREI
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "access_events_listing_id_created_at_id_index" ON "access_events" USING btree ("listing_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "access_events_listing_id_investor_id_created_at_index" ON "access_events" USING btree ("listing_id","investor_id","created_at");--> statement-breakpoint
 CREATE INDEX "narrowed_lists_list_id_index" ON "narrowed_lists" USING btree ("list_id");--> statement-breakpoint
 CREATE INDEX "conversations_investor_id_index" ON "conversations" USING btree ("investor_id");--> statement-breakpoint
 CREATE INDEX "conversations_listing_id_index" ON "conversations" USING btree ("listing_id");--> statement-breakpoint

@@ -1,7 +1,10 @@
-import { index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
-import { cascade, instant } from './columns'
+import { APPROVAL_STATES } from '@offmarket/shared/api/access'
+import { ACCESS_EVENT_KINDS } from '@offmarket/shared/api/access-log'
+import { index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { cascade, instant, primaryId } from './columns'
 import { followerLists } from './invites'
 import { listingRef } from './listings'
+import { investors } from './people'
 import { investorRef, sellerRef } from './references'
 
 const narrowingMode = () => text({ enum: ['only', 'except'] }).notNull()
@@ -37,10 +40,32 @@ export const privateLimits = pgTable(
 export const approvals = pgTable(
   'approvals',
   {
+    id: primaryId(),
     listingId: listingRef(),
     investorId: investorRef(),
-    state: text({ enum: ['asked', 'approved', 'declined'] }).notNull(),
+    state: text({ enum: APPROVAL_STATES }).notNull(),
     updatedAt: instant().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.listingId, t.investorId] })],
+  (t) => [unique().on(t.listingId, t.investorId)],
+)
+
+export const accessEvents = pgTable(
+  'access_events',
+  {
+    id: uuid().primaryKey(),
+    listingId: listingRef(),
+    kind: text({ enum: ACCESS_EVENT_KINDS }).notNull(),
+    investorId: uuid().references(() => investors.id),
+    /** Who gained or lost the listing: publishing to thousands of followers is one row. */
+    investorIds: uuid().array(),
+    /** No foreign key: the entry outlives the file. */
+    mediaId: uuid(),
+    fileName: text(),
+    value: text(),
+    createdAt: instant().notNull(),
+  },
+  (t) => [
+    index().on(t.listingId, t.createdAt, t.id),
+    index().on(t.listingId, t.investorId, t.createdAt),
+  ],
 )

@@ -1,43 +1,113 @@
 import type { Subject } from '@offmarket/shared/api/endpoint'
-import { and, eq, exists, inArray, sql } from 'drizzle-orm'
-import { investors, listings } from '../../db/schema'
+import { and, eq, inArray, sql } from 'drizzle-orm'
+import { listings } from '../../db/schema'
 import type { Context } from '../context'
-import { contactsOf, seesListing } from './policy'
+import { appendToLog, type AccessEntry } from './log'
+import { audienceOf, audienceReason, hiddenReason, seesListing, sellersKnownBy } from './policy'
+import { rehearse } from './rehearse'
 
 const AFFECTED: Subject[] = ['listings', 'media', 'access', 'conversations']
 
-interface Scope {
-  sellerId: string
-  /** Leave out for a change that touches any of the seller's listings. */
-  listingId?: string
-  /** Leave out for a change that touches any investor. */
-  investorId?: string
-}
+/** What a change can touch. Leave out whichever it is not limited to. */
+type Scope = { listingId?: string } & (
+  { sellerId: string; investorId?: string } | { sellerId?: undefined; investorId: string }
+)
 
-async function viewersOf(ctx: Context, { sellerId, listingId, investorId }: Scope) {
-  const visible = ctx.db
-    .select({ one: sql`1` })
+async function snapshot(ctx: Context, { sellerId, listingId, investorId }: Scope, now: Date) {
+  const viewers = investorId
+    ? sql`(select ${investorId}::uuid where ${seesListing(investorId, now)})`
+    : audienceOf(now)
+  return ctx.db
+    .select({
+      listingId: listings.id,
+      sellerId: listings.sellerId,
+      title: listings.title,
+      settings: {
+        status: listings.status,
+        visibility: listings.visibility,
+        address_audience: listings.addressAudience,
+        watermark: listings.watermark,
+      },
+      reason: audienceReason(investorId ?? sql`null`),
+      viewers: sql<string[]>`array${viewers}::text[]`,
+    })
     .from(listings)
     .where(
       and(
-        eq(listings.sellerId, sellerId),
+        sellerId ? eq(listings.sellerId, sellerId) : undefined,
+        investorId && !sellerId
+          ? inArray(listings.sellerId, sellersKnownBy(investorId))
+          : undefined,
         listingId ? eq(listings.id, listingId) : undefined,
-        seesListing(investors.id, ctx.clock.now()),
       ),
     )
-  const candidates = investorId
-    ? eq(investors.id, investorId)
-    : inArray(investors.id, contactsOf(sellerId))
+}
+
+type Snapshot = Awaited<ReturnType<typeof snapshot>>
+
+export function without(ids: string[], others: string[]) {
+  const excluded = new Set(others)
+  return ids.filter((id) => !excluded.has(id))
+}
+
+function differences(before: Snapshot, after: Snapshot) {
+  const earlier = new Map(before.map((listing) => [listing.listingId, listing]))
+  return after.map((listing) => {
+    const was = earlier.get(listing.listingId) ?? { ...listing, viewers: [] }
+    const names = Object.keys(listing.settings) as (keyof typeof listing.settings)[]
+    return {
+      ...listing,
+      changedSettings: names.filter((name) => listing.settings[name] !== was.settings[name]),
+      gained: without(listing.viewers, was.viewers),
+      lost: without(was.viewers, listing.viewers),
+    }
+  })
+}
+
+type Difference = ReturnType<typeof differences>[number]
+
+/** One entry for each listing and reason. */
+async function lossEntries(ctx: Context, changes: Difference[]): Promise<AccessEntry[]> {
+  const losses = changes.filter((change) => change.lost.length > 0)
+  if (losses.length === 0) return []
+  const listingIds = losses.flatMap(({ listingId, lost }) => lost.map(() => listingId))
+  const investorIds = losses.flatMap(({ lost }) => lost)
   const rows = await ctx.db
-    .select({ id: investors.id })
-    .from(investors)
-    .where(and(candidates, exists(visible)))
-  return rows.map((row) => row.id)
+    .select({
+      listingId: listings.id,
+      value: hiddenReason(sql`loss.investor_id`, ctx.clock.now()),
+      investorIds: sql<string[]>`array_agg(loss.investor_id::text)`,
+    })
+    .from(listings)
+    .innerJoin(
+      sql`unnest(${sql.param(listingIds)}::uuid[], ${sql.param(investorIds)}::uuid[])
+        as loss(listing_id, investor_id)`,
+      sql`loss.listing_id = ${listings.id}`,
+    )
+    .groupBy(sql`1, 2`)
+  return rows.map((row) => ({ ...row, kind: 'lost' }))
+}
+
+async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot) {
+  const after = await snapshot(ctx, scope, ctx.clock.now())
+  const changes = differences(before, after)
+  const entries = changes.flatMap(({ listingId, settings, changedSettings, gained, reason }) => [
+    ...changedSettings.map((kind) => ({ listingId, kind, value: String(settings[kind]) })),
+    ...(gained.length > 0
+      ? [{ listingId, kind: 'gained' as const, investorIds: gained, value: reason }]
+      : []),
+  ])
+  await appendToLog(ctx, [...entries, ...(await lossEntries(ctx, changes))])
+
+  const parties = [...before, ...after].flatMap(({ sellerId, viewers }) => [sellerId, ...viewers])
+  if (scope.sellerId) parties.push(scope.sellerId)
+  ctx.events.changed([...new Set(parties)], AFFECTED)
 }
 
 /**
- * Runs a change to a listing or to who sees it in a transaction, then has the seller's devices and
- * all who saw it before or see it after refetch. Nobody else learns that anything happened.
+ * Runs a change to a listing or to who sees it in a transaction, enters what it did in the access
+ * log, and has the seller's devices and all who saw it before or see it after refetch. Nobody else
+ * learns that anything happened.
  */
 export function changingAudience<Result>(
   ctx: Context,
@@ -45,10 +115,25 @@ export function changingAudience<Result>(
   change: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
   return ctx.transaction(async (tx) => {
-    const before = await viewersOf(tx, scope)
+    const before = await snapshot(tx, scope, tx.clock.now())
     const result = await change(tx)
-    const after = await viewersOf(tx, scope)
-    tx.events.changed([...new Set([scope.sellerId, ...before, ...after])], AFFECTED)
+    await logAndNotify(tx, scope, before)
     return result
+  })
+}
+
+/** Who would gain and lose which listings by a change, which is made and then rolled back. */
+export function previewAudienceChange(
+  ctx: Context,
+  scope: Scope,
+  change: (tx: Context) => Promise<unknown>,
+) {
+  return rehearse(ctx, async (tx) => {
+    const now = tx.clock.now()
+    const before = await snapshot(tx, scope, now)
+    await change(tx)
+    return differences(before, await snapshot(tx, scope, now))
+      .filter(({ gained, lost }) => gained.length + lost.length > 0)
+      .map(({ listingId, title, gained, lost }) => ({ listingId, title, gained, lost }))
   })
 }

@@ -2,6 +2,8 @@
  * Who sees what. Every rule is a SQL condition, so one statement of it serves details, lists,
  * counts and audiences alike. The listing rules read the `listings` row of the query that uses them.
  */
+import type { ApprovalState } from '@offmarket/shared/api/access'
+import type { AudienceReason, HiddenReason } from '@offmarket/shared/api/audience'
 import { LIVE_STATUSES } from '@offmarket/shared/vocabulary'
 import { inArray, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { invites, listings, media } from '../../db/schema'
@@ -47,12 +49,16 @@ const holdsLiveLink = (investor: Party, now: Date, which: SQL) =>
 export const holdsListingLink = (investor: Party, now: Date) =>
   holdsLiveLink(investor, now, sql`${invites.listingId} = ${listings.id} and p_j.state = 'joined'`)
 
-const isNamed = (investor: Party, mode: 'only' | 'except') =>
-  sql`(exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id}
-      and p_n.mode = ${mode} and p_n.investor_id = ${investor})
-    or exists (select from narrowed_lists p_l
-      join follower_list_members p_m on p_m.list_id = p_l.list_id
-      where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor}))`
+type NarrowingMode = 'only' | 'except'
+
+const isNamedInPerson = (investor: Party, mode: NarrowingMode) =>
+  sql`exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id}
+    and p_n.mode = ${mode} and p_n.investor_id = ${investor})`
+
+const isNamedByList = (investor: Party, mode: NarrowingMode) =>
+  sql`exists (select from narrowed_lists p_l
+    join follower_list_members p_m on p_m.list_id = p_l.list_id
+    where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor})`
 
 const isOnOffer = (investor: Party) =>
   sql`(${inArray(listings.status, LIVE_STATUSES)} or (${listings.status} = 'sold'
@@ -73,17 +79,16 @@ const isKeptPrivate = (investor: Party) =>
     and ${listings.id} <> all (p_p.open_listing_ids)))`
 
 /** The tests that an investor must all pass, each under the name of its failure. */
-const listingTests = (investor: Party, now: Date) => ({
+const listingTests = (investor: Party, now: Date): Record<HiddenReason, SQL> => ({
   unverified: isVerified(investor),
   blocked: sql`not ${isBlocked(listings.sellerId, investor)}`,
   not_on_offer: sql`(${isOpenAccount(listings.sellerId)} and ${isOnOffer(investor)})`,
   not_admitted: isAdmitted(investor, now),
-  excepted: sql`not ${isNamed(investor, 'except')}`,
+  excepted: sql`not ${isNamedInPerson(investor, 'except')} and not ${isNamedByList(investor, 'except')}`,
   kept_private: sql`not ${isKeptPrivate(investor)}`,
-  not_chosen: sql`(not ${listings.narrowed} or ${isNamed(investor, 'only')})`,
+  not_chosen: sql`(not ${listings.narrowed} or ${isNamedInPerson(investor, 'only')}
+    or ${isNamedByList(investor, 'only')})`,
 })
-
-export type HiddenReason = keyof ReturnType<typeof listingTests>
 
 /** `supposing` waives tests, to answer "what would they see if ...". Never waive one for a read. */
 export function seesListing(investor: Party, now: Date, supposing: HiddenReason[] = []) {
@@ -101,9 +106,28 @@ export function hiddenReason(investor: Party, now: Date) {
   return sql<HiddenReason | null>`case ${sql.join(cases, sql` `)} end`
 }
 
-const isApproved = (investor: Party) =>
-  sql`exists (select from approvals p_a where p_a.listing_id = ${listings.id}
-    and p_a.investor_id = ${investor} and p_a.state = 'approved')`
+/** Why those who see a listing see it. */
+export const audienceReason = (investor: Party) =>
+  sql<AudienceReason>`(${sql`case
+    when ${listings.status} = 'sold' and ${listings.buyerId} = ${investor} then 'buyer'
+    when ${listings.visibility} = 'private' then 'in_conversation'
+    when ${listings.visibility} = 'followers' then 'follower'
+    else 'link' end`})`
+
+/** Hidden from this person in particular, rather than through a list or a visibility. */
+export const isHiddenByName = (investor: Party) =>
+  condition(sql`${isNamedInPerson(investor, 'except')} or ${isKeptPrivate(investor)}`)
+
+/** A private listing that only the seller's answer, and any hiding by name, keep from them. */
+export const awaitsFirstAnswer = (investor: Party, now: Date) =>
+  condition(sql`${listings.visibility} = 'private' and not ${isNamedByList(investor, 'except')}
+    and ${seesListing(investor, now, ['not_admitted', 'excepted', 'kept_private'])}`)
+
+export const approvalOf = (investor: Party) =>
+  sql<ApprovalState | null>`(${sql`select p_a.state from approvals p_a
+    where p_a.listing_id = ${listings.id} and p_a.investor_id = ${investor}`})`
+
+const isApproved = (investor: Party) => sql`${approvalOf(investor)} is not distinct from 'approved'`
 
 /** Whether one who sees the listing also gets its street, postal code, pin and file names. */
 export const seesAddress = (investor: Party) =>
@@ -119,9 +143,11 @@ export const seesProfile = (seller: Party, investor: Party, now: Date) =>
       sql`${invites.sellerId} = ${seller} and p_j.state in ('opened', 'joined')`,
     )})`)
 
+// Only the seller's own message opens a file, whatever id an investor's message may name.
 const wasSentTo = (investor: Party) =>
   sql`exists (select from messages p_g join conversations p_c on p_c.id = p_g.conversation_id
-    where p_g.media_id = ${media.id} and p_c.investor_id = ${investor})`
+    where p_g.media_id = ${media.id} and p_g.sender_id = ${media.sellerId}
+    and p_c.investor_id = ${investor})`
 
 /** Reads the `media` row of the query that uses it. */
 export const seesFile = (investor: Party, now: Date) =>
@@ -136,9 +162,37 @@ export const seesFile = (investor: Party, now: Date) =>
       where p_s.id = ${media.sellerId} and p_s.photo_media_id = ${media.id})
     end`)
 
-/** Everyone whom any of a seller's listings could admit: where an audience query starts. */
+/** Everyone whom any of a seller's listings could admit. */
 export const contactsOf = (seller: Party) =>
   sql`(select p_f.investor_id from follows p_f where p_f.seller_id = ${seller}
     union select p_c.investor_id from conversations p_c where p_c.seller_id = ${seller}
     union select p_j.investor_id from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
-      where p_v.seller_id = ${seller})`
+      where p_v.seller_id = ${seller} and p_j.state <> 'waiting_verification')`
+
+/** Whether the seller may be told this investor's name. */
+export const isKnownTo = (seller: Party, investor: Party) =>
+  condition(sql`${investor} in ${contactsOf(seller)} or ${isBlocked(seller, investor)}
+    or exists (select from reviews p_r
+      where p_r.seller_id = ${seller} and p_r.investor_id = ${investor})`)
+
+/** The sellers whose listings could admit an investor: where a search for them starts. */
+export const sellersKnownBy = (investor: Party) =>
+  sql`(select p_f.seller_id from follows p_f where p_f.investor_id = ${investor}
+    union select p_c.seller_id from conversations p_c where p_c.investor_id = ${investor}
+    union select p_v.seller_id from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
+      where p_j.investor_id = ${investor})`
+
+/**
+ * The audience of the `listings` row, as a subquery with one column, `id`. It starts from the few
+ * people whom the visibility could admit, which only saves work: `seesListing` decides.
+ */
+export const audienceOf = (now: Date, supposing: HiddenReason[] = []) =>
+  sql`(select p_w.id from (
+      select p_f.investor_id as id from follows p_f
+        where ${listings.visibility} = 'followers' and p_f.seller_id = ${listings.sellerId}
+      union all select distinct p_c.investor_id from conversations p_c
+        where ${listings.visibility} = 'private' and p_c.seller_id = ${listings.sellerId}
+      union all select distinct p_j.investor_id
+        from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
+        where ${listings.visibility} = 'link_only' and p_v.listing_id = ${listings.id}
+    ) p_w where ${seesListing(sql`p_w.id`, now, supposing)})`
