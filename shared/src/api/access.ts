@@ -3,6 +3,7 @@ import * as z from 'zod'
 import { id, idParams, timestamp } from '../fields'
 import { LISTING_STATUSES, PROPERTY_TYPES } from '../vocabulary'
 import { defineEndpoint } from './endpoint'
+import { investorMediaSchema } from './media'
 import { pageOf, pageQuery } from './page'
 
 export const APPROVAL_STATES = ['asked', 'approved', 'declined'] as const
@@ -28,6 +29,8 @@ const investorListingCardSchema = z.object({
   arv: z.int().nullable(),
   status: z.enum(LISTING_STATUSES),
   coverMediaId: id.nullable(),
+  /** A signed link to the cover's thumbnail. */
+  coverUrl: z.string().nullable(),
   publishedAt: timestamp,
 })
 export type InvestorListingCard = z.infer<typeof investorListingCardSchema>
@@ -43,6 +46,7 @@ export const investorListingSchema = investorListingCardSchema.extend({
   approval: approvalSchema,
   /** Photos and PDFs carry this investor's name. */
   watermark: z.boolean(),
+  media: z.array(investorMediaSchema),
 })
 export type InvestorListing = z.infer<typeof investorListingSchema>
 
