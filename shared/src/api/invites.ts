@@ -193,15 +193,18 @@ export const listInvitePeople = defineEndpoint({
   response: pageOf(invitePersonSchema),
 })
 
+/** `people` names the first 100. */
+const affected = z.object({
+  count: z.int(),
+  inConversation: z.int(),
+  people: z.array(z.object({ id, displayName: z.string(), inConversation: z.boolean() })),
+})
+
 export const revocationSchema = z.object({
-  /** Those who would stop seeing the listing. `people` names the first 100. */
-  losing: z.object({
-    count: z.int(),
-    inConversation: z.int(),
-    people: z.array(z.object({ id, displayName: z.string(), inConversation: z.boolean() })),
-  }),
+  /** Those who would stop seeing the link's listing. */
+  losing: affected,
   /** Those who became followers by this link. */
-  followers: titles,
+  followers: affected,
 })
 export type Revocation = z.infer<typeof revocationSchema>
 

@@ -212,6 +212,7 @@ CREATE TABLE "listings" (
 	"narrowed" boolean DEFAULT false NOT NULL,
 	"watermark" boolean DEFAULT false NOT NULL,
 	"buyer_id" uuid,
+	"buyer_confirmed_at" timestamp(3) with time zone,
 	"buyer_only" boolean DEFAULT false NOT NULL,
 	"published_at" timestamp(3) with time zone,
 	"created_at" timestamp(3) with time zone NOT NULL,

@@ -1,3 +1,4 @@
+import { JOIN_STATES } from '@offmarket/shared/invites/standing'
 import { INVITE_TARGETS } from '@offmarket/shared/vocabulary'
 import { sql } from 'drizzle-orm'
 import {
@@ -73,9 +74,7 @@ export const inviteJoins = pgTable(
      * `opened`: free to join, and has not pressed the button yet. `visited`: not free to, because
      * the link is full, someone else's, or needs an approval that they have not asked for.
      */
-    state: text({
-      enum: ['waiting_verification', 'visited', 'opened', 'waiting_approval', 'joined', 'declined'],
-    }).notNull(),
+    state: text({ enum: JOIN_STATES }).notNull(),
     createdAt: instant().notNull(),
     askedAt: instant(),
     /** The first join. It stays, so that nobody is counted twice. */

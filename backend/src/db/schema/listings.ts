@@ -42,6 +42,8 @@ export const listings = pgTable(
     narrowed: boolean().notNull().default(false),
     watermark: boolean().notNull().default(false),
     buyerId: uuid().references(() => investors.id),
+    /** When the named buyer confirmed the purchase. */
+    buyerConfirmedAt: instant(),
     /** Once sold, only `buyerId` keeps seeing it. */
     buyerOnly: boolean().notNull().default(false),
     publishedAt: instant(),
