@@ -1,22 +1,28 @@
 import { Suspense } from 'react'
 import { CrashBoundary, Page, Skeleton } from '@/components'
+import { useLiveSession } from '@/services/live'
 import { useSignedInId } from '@/services/session'
 import { Routes } from './Routes'
 
-export function App() {
-  const investorId = useSignedInId()
+function Visit() {
+  useLiveSession()
+  const loading = (
+    <Page>
+      <Skeleton />
+    </Page>
+  )
   return (
-    <CrashBoundary>
-      <Suspense
-        fallback={
-          <Page>
-            <Skeleton />
-          </Page>
-        }
-      >
-        {/* Nothing on screen may carry over from one investor to the next. */}
-        <Routes key={investorId} />
-      </Suspense>
+    <Suspense fallback={loading}>
+      <Routes />
+    </Suspense>
+  )
+}
+
+export function App() {
+  // Nothing on screen may carry over from one investor to the next.
+  return (
+    <CrashBoundary key={useSignedInId()}>
+      <Visit />
     </CrashBoundary>
   )
 }

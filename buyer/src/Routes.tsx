@@ -5,6 +5,8 @@ import { Route, Switch } from 'wouter'
 const HomePage = lazy(() => import('./pages/HomePage'))
 const SignInPage = lazy(() => import('./pages/SignInPage'))
 const AccountPage = lazy(() => import('./pages/AccountPage'))
+const ListingPage = lazy(() => import('./pages/ListingPage'))
+const ConversationPage = lazy(() => import('./pages/ConversationPage'))
 const NotFoundPage = lazy(() => import('./pages/NotFoundPage'))
 
 export function Routes() {
@@ -13,6 +15,8 @@ export function Routes() {
       <Route path="/buyer" component={HomePage} />
       <Route path="/buyer/sign-in" component={SignInPage} />
       <Route path="/buyer/account" component={AccountPage} />
+      <Route path="/buyer/listings/:id" component={ListingPage} />
+      <Route path="/buyer/conversations/:id" component={ConversationPage} />
       <Route component={NotFoundPage} />
     </Switch>
   )

@@ -1,11 +1,16 @@
-import { Page } from '@/components'
+import { Page, Section } from '@/components'
 import { VerifiedOnly } from '@/features/account'
+import { ConversationList } from '@/features/chat'
+import { ListingList } from '@/features/listings'
 
 export default function HomePage() {
   return (
     <VerifiedOnly>
       <Page title="Your deals">
-        <p className="text-muted">Open a seller's invite link to see what they offer.</p>
+        <ConversationList />
+        <Section title="Listings shared with you">
+          <ListingList />
+        </Section>
       </Page>
     </VerifiedOnly>
   )

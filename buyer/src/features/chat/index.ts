@@ -1,0 +1,5 @@
+export { Composer } from './Composer'
+export { ConversationHeader } from './ConversationHeader'
+export { ConversationList } from './ConversationList'
+export { MessageList } from './MessageList'
+export { MessageSellerButton } from './MessageSellerButton'

@@ -1,0 +1,2 @@
+export { ListingFigures, ListingHeading } from './ListingSummary'
+export { ListingList } from './ListingList'

@@ -1,0 +1,3 @@
+export { Attachment } from './Attachment'
+export { DocumentRow } from './DocumentRow'
+export { Gallery } from './Gallery'

@@ -1,0 +1,64 @@
+import { getInvestorListing, type InvestorListing } from '@offmarket/shared/api/access'
+import { Stamp } from 'lucide-react'
+import { Card, Loaded, Notice, Page, Section } from '@/components'
+import { VerifiedOnly } from '@/features/account'
+import { MessageSellerButton } from '@/features/chat'
+import { ListingFigures, ListingHeading } from '@/features/listings'
+import { DocumentRow, Gallery } from '@/features/media'
+import { useEndpoint } from '@/services/api'
+
+function Details({ listing }: { listing: InvestorListing }) {
+  const documents = listing.media.filter(({ kind }) => kind === 'document')
+  const views = listing.media.filter(({ kind }) => kind !== 'document')
+  const isCover = ({ id }: { id: string }) => Number(id === listing.coverMediaId)
+  return (
+    <>
+      <Gallery files={views.sort((a, b) => isCover(b) - isCover(a))} />
+      <ListingHeading listing={listing} />
+      <ListingFigures listing={listing} />
+      {listing.description && (
+        <Section title="About this property">
+          <p className="whitespace-pre-wrap">{listing.description}</p>
+        </Section>
+      )}
+      {documents.length > 0 && (
+        <Section title="Documents">
+          <Card flush>
+            <ul className="divide-y divide-divider">
+              {documents.map((file) => (
+                <li key={file.id}>
+                  <DocumentRow file={file} />
+                </li>
+              ))}
+            </ul>
+          </Card>
+        </Section>
+      )}
+      <Notice tone="muted" icon={Stamp}>
+        Shared with you in confidence. The seller can see what you open here.
+        {listing.watermark && ' Photos and PDFs carry your name.'}
+      </Notice>
+    </>
+  )
+}
+
+function Listing({ id }: { id: string }) {
+  // Asked again at each visit, so that the seller's access log has it.
+  const query = useEndpoint(getInvestorListing, { params: { id } }, { staleTime: 0 })
+  const footer = query.data && <MessageSellerButton sellerId={query.data.sellerId} listingId={id} />
+  return (
+    <Page back="/buyer" footer={footer}>
+      <Loaded query={query} what="listing" skeleton={[260, 72, 160]}>
+        {(listing) => <Details listing={listing} />}
+      </Loaded>
+    </Page>
+  )
+}
+
+export default function ListingPage({ params }: { params: { id: string } }) {
+  return (
+    <VerifiedOnly>
+      <Listing key={params.id} id={params.id} />
+    </VerifiedOnly>
+  )
+}
