@@ -1,7 +1,7 @@
 /** How a seller reads and decides who sees a listing. */
 import * as z from 'zod'
 import { id, idParams, queryFlag, text, timestamp } from '../fields'
-import { ADDRESS_AUDIENCES, LISTING_STATUSES, VISIBILITIES } from '../vocabulary'
+import { ADDRESS_AUDIENCES, FILE_AUDIENCES, LISTING_STATUSES, VISIBILITIES } from '../vocabulary'
 import { APPROVAL_STATES, approvalSchema, investorListingSchema } from './access'
 import { defineEndpoint } from './endpoint'
 import { pageOf, pageQuery } from './page'
@@ -55,6 +55,7 @@ const accessChangeSchema = z
     only: selectionInput.nullable(),
     except: selectionInput,
     watermark: z.boolean(),
+    documents: z.array(z.strictObject({ id, audience: z.enum(FILE_AUDIENCES) })).max(20),
   })
   .partial()
 export type AccessChange = z.output<typeof accessChangeSchema>
@@ -107,8 +108,8 @@ const accessPreviewSchema = z.object({
   /** Of those who keep the listing. */
   gainsAddress: crowdSchema,
   losesAddress: crowdSchema,
-  /** Deal sheets and repair estimates that would move to approved investors. */
-  restrictedDocuments: z.array(z.string()),
+  /** Those whose audience would change, asked for or because the address is withheld. */
+  documents: z.array(z.object({ id, fileName: z.string(), audience: z.enum(FILE_AUDIENCES) })),
 })
 export type AccessPreview = z.infer<typeof accessPreviewSchema>
 

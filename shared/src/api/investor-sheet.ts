@@ -96,3 +96,21 @@ export const setInvestorAccess = defineEndpoint({
   body: investorAccessChangeSchema,
   response: investorSheetSchema,
 })
+
+const block = {
+  ...ofInvestor,
+  path: '/investors/:id/block',
+  response: investorSheetSchema,
+} as const
+
+export const blockInvestor = defineEndpoint({
+  ...block,
+  method: 'POST',
+  summary: 'Block an investor, also one who has never written.',
+})
+
+export const unblockInvestor = defineEndpoint({
+  ...block,
+  method: 'DELETE',
+  summary: 'Unblock an investor, which restores all that they had.',
+})

@@ -104,6 +104,14 @@ async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot) {
   ctx.events.changed([...new Set(parties)], AFFECTED)
 }
 
+/** The change under way in each transaction, so that one nested in it is not logged twice. */
+const watched = new WeakMap<Context['db'], Scope | undefined>()
+
+const covers = (outer: Scope, inner: Scope) =>
+  (['sellerId', 'listingId', 'investorId'] as const).every(
+    (limit) => !outer[limit] || outer[limit] === inner[limit],
+  )
+
 /**
  * Runs a change to a listing or to who sees it in a transaction, enters what it did in the access
  * log, and has the seller's devices and all who saw it before or see it after refetch. Nobody else
@@ -115,8 +123,12 @@ export function changingAudience<Result>(
   change: (tx: Context) => Promise<Result>,
 ): Promise<Result> {
   return ctx.transaction(async (tx) => {
+    const outer = watched.get(tx.db)
+    if (outer && covers(outer, scope)) return change(tx)
+
     const before = await snapshot(tx, scope, tx.clock.now())
-    const result = await change(tx)
+    watched.set(tx.db, scope)
+    const result = await change(tx).finally(() => watched.set(tx.db, outer))
     await logAndNotify(tx, scope, before)
     return result
   })

@@ -73,6 +73,11 @@ const isAdmitted = (investor: Party, now: Date) =>
     when 'link_only' then ${holdsListingLink(investor, now)}
     else false end`
 
+/** The seller keeps future private listings from this investor. */
+export const hasPrivateLimit = (seller: Party, investor: Party) =>
+  condition(sql`exists (select from private_limits p_p
+    where p_p.seller_id = ${seller} and p_p.investor_id = ${investor})`)
+
 const isKeptPrivate = (investor: Party) =>
   sql`(${listings.visibility} = 'private' and exists (select from private_limits p_p
     where p_p.seller_id = ${listings.sellerId} and p_p.investor_id = ${investor}

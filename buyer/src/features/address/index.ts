@@ -1,0 +1,1 @@
+export { ListingAddress } from './ListingAddress'
