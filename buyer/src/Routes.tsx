@@ -1,5 +1,6 @@
 import { lazy } from 'react'
 import { Route, Switch } from 'wouter'
+import InvitePage from './pages/InvitePage'
 
 // Only the page that an invite link opens belongs in the first load.
 const HomePage = lazy(() => import('./pages/HomePage'))
@@ -12,6 +13,7 @@ const NotFoundPage = lazy(() => import('./pages/NotFoundPage'))
 export function Routes() {
   return (
     <Switch>
+      <Route path="/i/:slug" component={InvitePage} />
       <Route path="/buyer" component={HomePage} />
       <Route path="/buyer/sign-in" component={SignInPage} />
       <Route path="/buyer/account" component={AccountPage} />

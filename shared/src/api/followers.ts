@@ -146,7 +146,7 @@ export const getAnnouncement = defineEndpoint({
   path: '/listings/:id/announcement',
   caller: 'seller',
   subject: 'access',
-  summary: 'How many followers would get an e-mail if this listing were published now.',
+  summary: 'The followers who would get an e-mail if this listing were published now.',
   params: idParams,
-  response: z.object({ recipients: z.int() }),
+  response: z.object({ investorIds: z.array(id) }),
 })

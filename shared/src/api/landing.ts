@@ -7,6 +7,9 @@ const slugParams = z.object({ slug: text(100) })
 
 export const invitePath = (slug: string) => `/i/${slug}`
 
+/** The app adds `#preview=<seller id>` when a seller looks at their own link. */
+export const PREVIEW_PARAMETER = 'preview'
+
 /** `closed`: live for those who joined, and taking nobody new. */
 const LINK_STATES = ['live', 'full', 'closed', 'expired', 'revoked'] as const
 
@@ -64,6 +67,7 @@ export const arrivalSchema = z.object({
   /** `ask`: private, and opened by the seller's answer in chat. */
   listingAccess: z.enum(['open', 'ask', 'none']),
   conversationId: id.nullable(),
+  following: z.boolean(),
 })
 export type Arrival = z.infer<typeof arrivalSchema>
 

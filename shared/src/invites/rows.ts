@@ -62,7 +62,9 @@ export function rowsOf(saved: string, limit: number): Row[] {
         )
       }
       const cells = data.map(tidy)
-      if (cells.some(Boolean)) rows.push({ line, cells })
+      // A rule of dashes or a code fence is as empty as a blank row.
+      if (cells.some((cell) => /[\p{L}\d@]/u.test(cell.replace(/^```\w*$/, ''))))
+        rows.push({ line, cells })
       line += data.join('').split('\n').length
       if (rows.length >= limit) parser.abort()
     },
