@@ -1,7 +1,7 @@
 import { inArray, sql } from 'drizzle-orm'
 import { listings } from '../../db/schema'
 import type { Context } from '../context'
-import { audienceOf, seesAddress, seesListing } from './policy'
+import { audienceKey, audienceOf, seesAddress, seesListing } from './policy'
 
 /** For listing cards: how many see each listing, and how many of them wait for its address. */
 export async function audienceCounts(ctx: Context, listingIds: string[]) {
@@ -13,10 +13,25 @@ export async function audienceCounts(ctx: Context, listingIds: string[]) {
   const rows = await ctx.db
     .select({
       id: listings.id,
-      audienceCount: sql`(select count(*) from ${audienceOf(now)} viewer)`.mapWith(Number),
+      key: audienceKey,
       addressRequests: sql`(${waiting})`.mapWith(Number),
     })
     .from(listings)
     .where(inArray(listings.id, listingIds))
-  return new Map(rows.map(({ id, ...counts }) => [id, counts]))
+
+  const oneOfEach = new Map(rows.map(({ key, id }) => [key, id]))
+  const counted = await ctx.db
+    .select({
+      id: listings.id,
+      size: sql`(select count(*) from ${audienceOf(now)} viewer)`.mapWith(Number),
+    })
+    .from(listings)
+    .where(inArray(listings.id, [...oneOfEach.values()]))
+  const sizes = new Map<string | undefined, number>(counted.map(({ id, size }) => [id, size]))
+  return new Map(
+    rows.map(({ id, key, addressRequests }) => [
+      id,
+      { audienceCount: sizes.get(oneOfEach.get(key)) ?? 0, addressRequests },
+    ]),
+  )
 }

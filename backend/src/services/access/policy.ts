@@ -51,14 +51,17 @@ export const holdsListingLink = (investor: Party, now: Date) =>
 
 type NarrowingMode = 'only' | 'except'
 
+// `offset 0` keeps these two as index look-ups. Left to join them, a planner whose statistics predate
+// a long list compares every follower with every name.
 const isNamedInPerson = (investor: Party, mode: NarrowingMode) =>
   sql`exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id}
-    and p_n.mode = ${mode} and p_n.investor_id = ${investor})`
+    and p_n.mode = ${mode} and p_n.investor_id = ${investor} offset 0)`
 
 const isNamedByList = (investor: Party, mode: NarrowingMode) =>
   sql`exists (select from narrowed_lists p_l
     join follower_list_members p_m on p_m.list_id = p_l.list_id
-    where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor})`
+    where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor}
+    offset 0)`
 
 const isOnOffer = (investor: Party) =>
   sql`(${inArray(listings.status, LIVE_STATUSES)} or (${listings.status} = 'sold'
@@ -176,7 +179,12 @@ export const contactsOf = (seller: Party) =>
 
 /** Whether the seller may be told this investor's name. */
 export const isKnownTo = (seller: Party, investor: Party) =>
-  condition(sql`${investor} in ${contactsOf(seller)} or ${isBlocked(seller, investor)}
+  condition(sql`${isFollower(seller, investor)} or ${isBlocked(seller, investor)}
+    or exists (select from conversations p_c
+      where p_c.seller_id = ${seller} and p_c.investor_id = ${investor})
+    or exists (select from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
+      where p_v.seller_id = ${seller} and p_j.investor_id = ${investor}
+      and p_j.state <> 'waiting_verification')
     or exists (select from reviews p_r
       where p_r.seller_id = ${seller} and p_r.investor_id = ${investor})`)
 
@@ -201,3 +209,11 @@ export const audienceOf = (now: Date, supposing: HiddenReason[] = []) =>
         from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
         where ${listings.visibility} = 'link_only' and p_v.listing_id = ${listings.id}
     ) p_w where ${seesListing(sql`p_w.id`, now, supposing)})`
+
+/** Equal for listings that must have one audience, so that thousands are counted only once. */
+export const audienceKey = sql<string>`(${sql`case
+  when ${listings.visibility} = 'followers' and ${inArray(listings.status, LIVE_STATUSES)}
+    and not ${listings.narrowed}
+    and not exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id})
+    and not exists (select from narrowed_lists p_l where p_l.listing_id = ${listings.id})
+  then 'followers of ' || ${listings.sellerId} else ${listings.id}::text end`})`

@@ -1,4 +1,5 @@
 import { askForAddress, type InvestorListing } from '@offmarket/shared/api/access'
+import { areaOf } from '@offmarket/shared/listings/area'
 import { Hourglass, KeyRound, Lock, MapPin } from 'lucide-react'
 import { Button, Card, Notice } from '@/components'
 import { useEndpointMutation } from '@/services/api'
@@ -36,8 +37,8 @@ function AddressRequest({ listing: { id, approval, sellerName } }: { listing: In
 }
 
 export function ListingAddress({ listing }: { listing: InvestorListing }) {
-  const { addressWithheld, addressLine, city, region, postalCode } = listing
-  const area = [city, [region, postalCode].filter(Boolean).join(' ')].filter(Boolean).join(', ')
+  const { addressWithheld, addressLine } = listing
+  const area = areaOf(listing)
   const Icon = addressWithheld ? Lock : MapPin
   return (
     <Card>
