@@ -1,8 +1,11 @@
 import { getInvestorListing, type InvestorListing } from '@offmarket/shared/api/access'
-import { Stamp } from 'lucide-react'
-import { Card, Loaded, Notice, Page, Section } from '@/components'
+import { ChevronRight, Eye } from 'lucide-react'
+import { Link } from 'wouter'
+import { Avatar, Card, Loaded, Notice, Page, Section } from '@/components'
 import { VerifiedOnly } from '@/features/account'
+import { ListingAddress } from '@/features/address'
 import { MessageSellerButton } from '@/features/chat'
+import { FollowButton } from '@/features/follow'
 import { ListingFigures, ListingHeading } from '@/features/listings'
 import { DocumentRow, Gallery } from '@/features/media'
 import { useEndpoint } from '@/services/api'
@@ -16,6 +19,7 @@ function Details({ listing }: { listing: InvestorListing }) {
       <Gallery files={views.sort((a, b) => isCover(b) - isCover(a))} />
       <ListingHeading listing={listing} />
       <ListingFigures listing={listing} />
+      <ListingAddress listing={listing} />
       {listing.description && (
         <Section title="About this property">
           <p className="whitespace-pre-wrap">{listing.description}</p>
@@ -34,7 +38,22 @@ function Details({ listing }: { listing: InvestorListing }) {
           </Card>
         </Section>
       )}
-      <Notice tone="muted" icon={Stamp}>
+      <Section title="Seller">
+        <Card>
+          <Link
+            href={`/buyer/sellers/${listing.sellerId}`}
+            className="flex items-center gap-3 active:opacity-70"
+          >
+            <Avatar name={listing.sellerName} />
+            <span className="flex-1 font-heading text-subtitle font-bold text-heading">
+              {listing.sellerName}
+            </span>
+            <ChevronRight size={18} className="text-muted" />
+          </Link>
+          <FollowButton sellerId={listing.sellerId} />
+        </Card>
+      </Section>
+      <Notice tone="muted" icon={Eye}>
         Shared with you in confidence. The seller can see what you open here.
         {listing.watermark && ' Photos and PDFs carry your name.'}
       </Notice>

@@ -29,7 +29,7 @@ export function Composer({
     const sends = event.key === 'Enter' && !event.shiftKey && !event.nativeEvent.isComposing
     if (!sends || matchMedia('(pointer: coarse)').matches) return
     event.preventDefault()
-    if (sendable) chat.send(id, draft)
+    if (sendable) chat.send(id, draft.trim())
   }
 
   return (
@@ -60,7 +60,7 @@ export function Composer({
           disabled={!sendable}
           // Keeps the focus in the field, and with it the keyboard.
           onMouseDown={(event) => event.preventDefault()}
-          onClick={() => chat.send(id, draft)}
+          onClick={() => chat.send(id, draft.trim())}
         />
       </div>
     </>
