@@ -1,0 +1,27 @@
+// Exports the web build to dist/, or the iOS and Android bundles to .expo/phones/.
+import { execFileSync } from 'node:child_process'
+import { createRequire } from 'node:module'
+import { fileURLToPath } from 'node:url'
+
+const TARGETS = {
+  web: ['--platform', 'web', '--output-dir', 'dist'],
+  // Hermes's compiler has no build for Arm Linux, and a store build compiles the bundle itself.
+  phones: [
+    '--platform',
+    'ios',
+    '--platform',
+    'android',
+    '--no-bytecode',
+    '--output-dir',
+    '.expo/phones',
+  ],
+}
+
+const target = process.argv[2]
+const cli = createRequire(import.meta.url).resolve('expo/bin/cli')
+
+execFileSync(process.execPath, [cli, 'export', ...TARGETS[target]], {
+  cwd: fileURLToPath(new URL('..', import.meta.url)),
+  env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  stdio: 'inherit',
+})

@@ -1,0 +1,25 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
+import { TabBar, type TabItem } from '@/components/ui'
+
+function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const tabs: TabItem[] = [
+    { name: 'listings', label: 'Listings', icon: 'house' },
+    { name: 'inbox', label: 'Inbox', icon: 'messageCircle' },
+    { name: 'tasks', label: 'Tasks', icon: 'listChecks' },
+    { name: 'profile', label: 'Profile', icon: 'user' },
+  ]
+  return (
+    <TabBar
+      tabs={tabs}
+      current={state.routes[state.index]?.name}
+      onSelect={(name) => navigation.navigate(name)}
+    />
+  )
+}
+
+export const MainTabs = () => (
+  <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <MainTabBar {...props} />}>
+    {/* The first is where Android's Back leads. */}
+    <Tabs.Screen name="listings" />
+  </Tabs>
+)

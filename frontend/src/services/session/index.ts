@@ -1,0 +1,8 @@
+import { useSession } from './session'
+
+export { beginSession, endSession, restoreSession, useSession } from './session'
+
+/** The signed-in seller's id. Signed-in screens are unmounted whenever it changes. */
+export const useAccountId = () => useSession((session) => session.accountId ?? '')
+
+export const currentAccountId = () => useSession.getState().accountId

@@ -1,0 +1,2 @@
+export { accountStorage } from './accountStorage'
+export { createAccountStore, onAccountErased } from './accountStores'

@@ -1,0 +1,32 @@
+import { PALETTES, type Scheme } from '@offmarket/shared/design/colors'
+import { useColorScheme } from 'react-native'
+
+export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light')
+
+/** Colour values, for props that take no class name. */
+export const useColors = () => PALETTES[useScheme()]
+
+/** What a colour means. */
+export type Tone = 'muted' | 'accent' | 'good' | 'caution' | 'bad'
+
+export const TONE_TINTS: Record<Tone, string> = {
+  muted: 'bg-muted/10',
+  accent: 'bg-accent/10',
+  good: 'bg-good/10',
+  caution: 'bg-caution/10',
+  bad: 'bg-bad/10',
+}
+
+export const TONE_FILLS: Record<Tone, string> = {
+  muted: 'bg-muted',
+  accent: 'bg-accent',
+  good: 'bg-good',
+  caution: 'bg-caution',
+  bad: 'bg-bad',
+}
+
+/** A faint blue glow on black, a faint shadow on grey. */
+export function useGlow() {
+  const { accent, scrim } = useColors()
+  return { boxShadow: useScheme() === 'dark' ? `0 0 18px ${accent}14` : `0 1px 3px ${scrim}0F` }
+}

@@ -1,0 +1,3 @@
+export type { ColorToken } from '@offmarket/shared/design/colors'
+export { cn } from './cn'
+export { TONE_FILLS, TONE_TINTS, useColors, useGlow, useScheme, type Tone } from './colors'
