@@ -1,6 +1,7 @@
 import * as z from 'zod'
 import { id, idParams, queryFlag, requiredText, text, timestamp } from '../fields'
 import { defineEndpoint } from './endpoint'
+import { MAX_SEARCH_LENGTH } from './invites'
 import { MAX_PAGE_SIZE, pageOf, pageQuery } from './page'
 import { investorSchema } from './people'
 
@@ -20,7 +21,7 @@ export type Follower = z.infer<typeof followerSchema>
 
 const asSeller = { caller: 'seller', subject: 'followers' } as const
 const followerParams = z.object({ investorId: id })
-const followerFilter = z.object({ q: text(100).optional(), listId: id.optional() })
+const followerFilter = z.object({ q: text(MAX_SEARCH_LENGTH).optional(), listId: id.optional() })
 export type FollowerFilter = z.output<typeof followerFilter>
 
 export const listFollowers = defineEndpoint({

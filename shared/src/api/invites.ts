@@ -6,6 +6,7 @@ import { pageOf, pageQuery } from './page'
 import { investorSchema } from './people'
 
 export const MAX_LABEL_LENGTH = 80
+export const MAX_SEARCH_LENGTH = 100
 export const MAX_IMPORT_BATCH = 1000
 const MAX_CAP = 100_000
 
@@ -64,7 +65,7 @@ export const listInvites = defineEndpoint({
   query: pageQuery.extend({
     listingId: id.optional(),
     kind: z.enum(['shared', 'personal']).optional(),
-    q: text(100).optional(),
+    q: text(MAX_SEARCH_LENGTH).optional(),
   }),
   response: pageOf(inviteSchema),
 })

@@ -1,9 +1,6 @@
 import type { Reach } from '../api/invites'
 import type { PropertyType } from '../vocabulary'
 
-export const countOf = (count: number, one: string, many = `${one}s`) =>
-  `${count.toLocaleString('en-US')} ${count === 1 ? one : many}`
-
 /** "A", "A and B", "A, B and 3 more". */
 export function listOfNames({ first, count }: { first: string[]; count: number }): string {
   const rest = count - first.length

@@ -1,0 +1,1 @@
+export { OpenedLinkScreen as default } from '@/screens/InviteScreens'

@@ -1,0 +1,5 @@
+import type { Follower } from '@offmarket/shared/api/followers'
+import { formatDate } from '@/services/format'
+
+export const originOf = ({ createdAt, cameBy }: Follower) =>
+  [`Since ${formatDate(createdAt)}`, cameBy].filter(Boolean).join(' · ')

@@ -1,0 +1,3 @@
+export { FollowerDirectory } from './FollowerDirectory'
+export { FollowerDetails } from './FollowerDetails'
+export { PublishMailChoice } from './PublishMailChoice'

@@ -1,0 +1,117 @@
+import { answerRequest, listRequests, type JoinRequest } from '@offmarket/shared/api/invites'
+import { router } from 'expo-router'
+import {
+  Avatar,
+  Button,
+  ButtonRow,
+  Card,
+  EmptyState,
+  ListRow,
+  PagedList,
+  Text,
+  VerifiedBadge,
+} from '@/components/ui'
+import { useEndpoint, useEndpointMutation, useEndpointPages } from '@/services/api'
+import { countOf, formatRelative } from '@/services/format'
+import { toast } from '@/services/toast'
+
+export function useAnswer(id: string, name: string) {
+  const send = (approve: boolean) => answer.mutate({ params: { id }, body: { approve } })
+  const answer = useEndpointMutation(answerRequest, {
+    invalidates: ['followers', 'account', 'access'],
+    onSuccess({ approved }): void {
+      if (approved) toast.success(`${name} is in`)
+      else toast.info(`Declined ${name}`, { label: 'Approve instead', onPress: () => send(true) })
+    },
+  })
+  const pending = answer.isPending && (answer.variables.body.approve ? 'approve' : 'decline')
+  return { pending, approve: () => send(true), decline: () => send(false) }
+}
+
+function inWords({ reason, grants, linkLabel, listingTitle }: JoinRequest) {
+  const wish = grants === 'follow' ? 'Wants to follow you' : `Wants to join “${listingTitle}”`
+  const by = linkLabel ? `, by your link “${linkLabel}”` : ''
+  return {
+    follow: `${wish}. Followers see the listings that you share with followers.`,
+    approval_link: `${wish}${by}.`,
+    someone_elses_link: `${wish}, by the personal link that you made for ${linkLabel ?? 'someone else'}.`,
+    removed_before: `${wish}${by}. You removed them as a follower before.`,
+  }[reason]
+}
+
+function RequestCard({ request }: { request: JoinRequest }) {
+  const { id, displayName, verifiedAt } = request.investor
+  const { pending, approve, decline } = useAnswer(request.id, displayName)
+  const button = {
+    kind: 'outline',
+    size: 'small',
+    className: 'grow',
+    disabled: Boolean(pending),
+  } as const
+  return (
+    <Card className="gap-3 pt-1">
+      <ListRow
+        className="-mb-2"
+        leading={<Avatar name={displayName} size={40} />}
+        title={displayName}
+        badge={<VerifiedBadge verifiedAt={verifiedAt} />}
+        subtitle={formatRelative(request.createdAt)}
+        onPress={() => router.push(`/investor/${id}`)}
+      />
+      <Text variant="small">{inWords(request)}</Text>
+      <ButtonRow>
+        <Button
+          {...button}
+          label={`Decline ${displayName}`}
+          text="Decline"
+          loading={pending === 'decline'}
+          onPress={decline}
+        />
+        <Button
+          {...button}
+          kind="ghost"
+          className="grow border-accent bg-accent/10"
+          icon="check"
+          label={`Approve ${displayName}`}
+          text="Approve"
+          loading={pending === 'approve'}
+          onPress={approve}
+        />
+      </ButtonRow>
+    </Card>
+  )
+}
+
+export function RequestQueue() {
+  const requests = useEndpointPages(listRequests)
+  return (
+    <PagedList
+      query={requests}
+      keyOf={(request) => request.id}
+      renderItem={(request) => <RequestCard key={request.id} request={request} />}
+      empty={
+        <EmptyState
+          icon="userCheck"
+          title="Nobody is waiting"
+          message="Requests to follow you, and joins that need your approval, show here."
+        />
+      }
+    />
+  )
+}
+
+/** Draws nothing while nobody waits. */
+export function RequestsBanner() {
+  const total = useEndpoint(listRequests, { query: { limit: 1 } }).data?.total
+  if (!total) return null
+  return (
+    <Card className="border-caution/25 py-0">
+      <ListRow
+        icon="userPlus"
+        title={`${countOf(total, 'request')} waiting`}
+        subtitle="Approve or decline who gets in"
+        onPress={() => router.push('/requests')}
+      />
+    </Card>
+  )
+}

@@ -1,0 +1,55 @@
+import type { ImportedLink } from '@offmarket/shared/api/invites'
+import { linksAsCsv } from '@offmarket/shared/invites/buyer-list'
+import { listOfNames } from '@offmarket/shared/invites/wording'
+import { router } from 'expo-router'
+import { Button, EmptyState, FigureStrip, Notice, Screen } from '@/components/ui'
+import { countOf } from '@/services/format'
+import { saveFile } from '@/services/sharing'
+import { toast } from '@/services/toast'
+
+const NAMES_SHOWN = 5
+
+export function ImportResult({ links, listingId }: { links: ImportedLink[]; listingId?: string }) {
+  const having = (outcome: ImportedLink['outcome']) =>
+    links.filter((link) => link.outcome === outcome)
+  const ended = having('ended')
+  const save = () =>
+    saveFile({ name: 'personal-links', kind: 'csv', content: linksAsCsv(links) }).catch(
+      (error: Error) => toast.failure(error),
+    )
+  return (
+    <Screen
+      title="Bring a buyer list"
+      footer={
+        <>
+          <Button label="Save the links as CSV" icon="download" onPress={save} />
+          <Button
+            kind="ghost"
+            size="small"
+            label="See the links"
+            onPress={() => router.replace({ pathname: '/invites', params: { listingId } })}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="circleCheck"
+        title={`${countOf(links.length - ended.length, 'personal link')} ready`}
+        message="Save the spreadsheet and send each buyer their link, for example by mail merge. Bringing the same list again gives the same links."
+      />
+      <FigureStrip
+        figures={[
+          { label: 'New', value: having('created').length.toLocaleString('en-US') },
+          { label: 'Already had one', value: having('existing').length.toLocaleString('en-US') },
+        ]}
+      />
+      {ended.length > 0 && (
+        <Notice
+          tone="caution"
+          title={`${countOf(ended.length, 'buyer')} left out`}
+          message={`Their link was revoked or has expired: ${listOfNames({ count: ended.length, first: ended.slice(0, NAMES_SHOWN).map((link) => link.email) })}. To let one back in, make them a new personal link.`}
+        />
+      )}
+    </Screen>
+  )
+}

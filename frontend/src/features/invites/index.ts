@@ -1,0 +1,7 @@
+export { BuyerImport } from './import/BuyerImport'
+export { InviteDetail } from './InviteDetail'
+export { InviteList, RecentInvites } from './InviteList'
+export { LinkFormSheet } from './LinkFormSheet'
+export { RequestQueue, RequestsBanner } from './Requests'
+export { ShareButtons, SharePreview, useSharing } from './sharing'
+export { ShareListingButton } from './ShareListingButton'

@@ -1,0 +1,3 @@
+export { pickTextFile } from './pickTextFile'
+export { saveFile } from './saveFile'
+export { shareText } from './shareText'
