@@ -51,17 +51,14 @@ export const holdsListingLink = (investor: Party, now: Date) =>
 
 type NarrowingMode = 'only' | 'except'
 
-// `offset 0` keeps these two as index look-ups. Left to join them, a planner whose statistics predate
-// a long list compares every follower with every name.
 const isNamedInPerson = (investor: Party, mode: NarrowingMode) =>
   sql`exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id}
-    and p_n.mode = ${mode} and p_n.investor_id = ${investor} offset 0)`
+    and p_n.mode = ${mode} and p_n.investor_id = ${investor})`
 
 const isNamedByList = (investor: Party, mode: NarrowingMode) =>
   sql`exists (select from narrowed_lists p_l
     join follower_list_members p_m on p_m.list_id = p_l.list_id
-    where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor}
-    offset 0)`
+    where p_l.listing_id = ${listings.id} and p_l.mode = ${mode} and p_m.investor_id = ${investor})`
 
 const isOnOffer = (investor: Party) =>
   sql`(${inArray(listings.status, LIVE_STATUSES)} or (${listings.status} = 'sold'
@@ -103,7 +100,9 @@ export function seesListing(investor: Party, now: Date, supposing: HiddenReason[
   const tests = Object.entries(listingTests(investor, now))
     .filter(([reason]) => !supposing.includes(reason as HiddenReason))
     .map(([, test]) => test)
-  return condition(sql.join(tests, sql` and `))
+  // `is true` keeps each test a look-up per row. Free to turn them into joins, the planner guesses
+  // that few rows pass, and then compares every follower with every investor.
+  return condition(sql`(${sql.join(tests, sql` and `)}) is true`)
 }
 
 /** The first test that fails, or null when they see the listing. For the seller's eyes. */

@@ -1,0 +1,131 @@
+import {
+  DECLINE_MESSAGE,
+  declineConversation,
+  type Conversation,
+} from '@offmarket/shared/api/conversations'
+import {
+  getFirstAnswer,
+  setInvestorAccess,
+  type FirstAnswer,
+} from '@offmarket/shared/api/investor-sheet'
+import { useState } from 'react'
+import { Button, CheckRow, confirm, Divider, Notice, Sheet, SwitchRow } from '@/components/ui'
+import { setEndpointData, useEndpoint, useEndpointMutation } from '@/services/api'
+import { countOf } from '@/services/format'
+import { useOnline } from '@/services/network'
+import { FRESH, toggled } from './parts'
+import { inWords, listingName } from './wording'
+
+function whatItOpens(name: string, answer: FirstAnswer | undefined) {
+  if (!answer) return `Your first answer opens your private listings to ${name}.`
+  const titles = answer.listings.filter(({ hidden }) => !hidden).map(({ title }) => title)
+  const future = answer.hideFuturePrivate
+    ? 'Future ones stay hidden.'
+    : 'Future ones will open too.'
+  if (titles.length > 0) {
+    const opened = countOf(titles.length, 'private listing')
+    return `Your first answer opens ${opened} to ${name}: ${inWords(titles)}. ${future}`
+  }
+  return answer.hideFuturePrivate
+    ? `Your answer opens no private listing to ${name}, now or later.`
+    : `Your answer opens no listing now, but ${name} will see private ones you publish later.`
+}
+
+interface ChoiceSheetProps {
+  investorId: string
+  answer: FirstAnswer
+  onClose(): void
+}
+
+/** Stays open until the server has the choice, so that no answer can overtake it. */
+function ChoiceSheet({ investorId, answer, onClose }: ChoiceSheetProps) {
+  const idsWhere = (hidden: boolean) =>
+    answer.listings.filter((listing) => listing.hidden === hidden).map(({ id }) => id)
+  const [hidden, setHidden] = useState(() => idsWhere(true))
+  const [hideFuturePrivate, setHideFuture] = useState(answer.hideFuturePrivate)
+  const hide = idsWhere(false).filter((id) => hidden.includes(id))
+  const show = idsWhere(true).filter((id) => !hidden.includes(id))
+  const online = useOnline()
+  const params = { id: investorId }
+  const save = useEndpointMutation(setInvestorAccess, {
+    invalidates: ['listings'],
+    onSuccess() {
+      const listings = answer.listings.map((one) => ({ ...one, hidden: hidden.includes(one.id) }))
+      setEndpointData(getFirstAnswer, { params }, { ...answer, listings, hideFuturePrivate })
+      onClose()
+    },
+  })
+
+  return (
+    <Sheet
+      title="What your answer opens"
+      description={`${answer.displayName} will see the private listings that stay ticked.`}
+      onClose={onClose}
+      dirty={hide.length + show.length > 0 || hideFuturePrivate !== answer.hideFuturePrivate}
+      footer={
+        <Button
+          label="Save"
+          text={online ? undefined : 'Saving needs a connection'}
+          disabled={!online}
+          loading={save.isPending}
+          onPress={() => save.mutate({ params, body: { hide, show, hideFuturePrivate } })}
+        />
+      }
+    >
+      {answer.listings.map(({ id, title }) => (
+        <CheckRow
+          key={id}
+          icon="house"
+          title={listingName(title)}
+          value={!hidden.includes(id)}
+          onChange={(ticked) => setHidden(toggled(hidden, id, !ticked))}
+        />
+      ))}
+      {answer.listings.length > 0 && <Divider />}
+      <SwitchRow
+        title="Keep future ones hidden"
+        subtitle="Private listings that you publish later will not open to them."
+        value={hideFuturePrivate}
+        onChange={setHideFuture}
+      />
+    </Sheet>
+  )
+}
+
+export function FirstAnswerNotice({ conversation }: { conversation: Conversation }) {
+  const { id, investorId, investorName, inConversation, blocked, declined } = conversation
+  const due = !inConversation && !blocked
+  const { data: answer } = useEndpoint(
+    getFirstAnswer,
+    { params: { id: investorId } },
+    { ...FRESH, enabled: due },
+  )
+  const [choosing, setChoosing] = useState(false)
+  const decline = useEndpointMutation(declineConversation)
+  if (!due || answer?.answered) return null
+
+  async function askToDecline() {
+    const sure = await confirm({
+      title: `Decline ${investorName}?`,
+      message: `This sends “${DECLINE_MESSAGE}” and opens no listing.`,
+      confirmLabel: 'Send and decline',
+    })
+    if (sure) decline.mutate({ params: { id }, body: {} })
+  }
+
+  return (
+    <>
+      <Notice
+        icon="lockOpen"
+        message={whatItOpens(investorName, answer)}
+        actions={[
+          ...(answer ? [{ label: 'Choose what opens', onPress: () => setChoosing(true) }] : []),
+          ...(declined ? [] : [{ label: 'Decline', onPress: askToDecline }]),
+        ]}
+      />
+      {choosing && answer && (
+        <ChoiceSheet investorId={investorId} answer={answer} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  )
+}

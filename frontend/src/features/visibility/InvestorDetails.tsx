@@ -1,0 +1,169 @@
+import type { Subject } from '@offmarket/shared/api/endpoint'
+import {
+  blockInvestor,
+  getInvestorSheet,
+  unblockInvestor,
+  type InvestorSheet,
+} from '@offmarket/shared/api/investor-sheet'
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import {
+  Avatar,
+  Button,
+  Chip,
+  confirm,
+  ListRow,
+  Notice,
+  QueryView,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+  VerifiedBadge,
+} from '@/components/ui'
+import { useEndpoint, useEndpointMutation } from '@/services/api'
+import { formatDate } from '@/services/format'
+import { InvestorListings } from './InvestorListings'
+import { FRESH } from './parts'
+import { listingName } from './wording'
+
+function Identity({ investor }: { investor: InvestorSheet }) {
+  const { displayName, verified, verifiedAt, conversationId } = investor
+  return (
+    <View className="items-center gap-2">
+      <Avatar name={displayName} size={72} />
+      <Text variant="title" heading={2} className="text-center">
+        {displayName}
+      </Text>
+      {verified ? (
+        <VerifiedBadge verifiedAt={verifiedAt} withText />
+      ) : (
+        <Chip label="Not verified" tone="caution" />
+      )}
+      <Text variant="caption" className="max-w-80 text-center">
+        {verified
+          ? 'The operator checked who they are. That is not proof of funds.'
+          : 'They see nothing of yours unless the operator verifies them.'}
+      </Text>
+      {conversationId && (
+        <Button
+          kind="outline"
+          size="small"
+          icon="messageCircle"
+          label="Open conversation"
+          onPress={() => router.navigate(`/conversation/${conversationId}`)}
+        />
+      )}
+    </View>
+  )
+}
+
+function Origin({ investor }: { investor: InvestorSheet }) {
+  const { cameBy, followedAt, firstWroteAt, answeredAt } = investor
+  if (!cameBy && !followedAt && !firstWroteAt && !answeredAt) return null
+  return (
+    <Section title="How they came">
+      <RowGroup>
+        {cameBy && (
+          <ListRow
+            icon="link"
+            title={
+              cameBy.target === 'profile' ? 'Opened your profile link' : 'Opened a listing link'
+            }
+            subtitle={[
+              cameBy.label,
+              cameBy.listingTitle !== null && listingName(cameBy.listingTitle),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
+            value={formatDate(cameBy.openedAt)}
+            onPress={() => router.push(`/invite/${cameBy.inviteId}`)}
+          />
+        )}
+        {followedAt && (
+          <ListRow icon="userPlus" title="Followed you" value={formatDate(followedAt)} />
+        )}
+        {firstWroteAt && (
+          <ListRow icon="messageCircle" title="First wrote" value={formatDate(firstWroteAt)} />
+        )}
+        {answeredAt && <ListRow icon="reply" title="You answered" value={formatDate(answeredAt)} />}
+      </RowGroup>
+    </Section>
+  )
+}
+
+const invalidates: Subject[] = ['conversations', 'listings', 'followers']
+
+function useBlocking({ id, displayName }: InvestorSheet) {
+  const block = useEndpointMutation(blockInvestor, { invalidates })
+  const unblock = useEndpointMutation(unblockInvestor, { invalidates })
+  return {
+    isPending: block.isPending,
+    async block() {
+      const sure = await confirm({
+        title: `Block ${displayName}?`,
+        message:
+          'Messages stop both ways, and your listings, files and links close to them at once. You can unblock them later.',
+        confirmLabel: 'Block',
+        danger: true,
+      })
+      if (sure) block.mutate({ params: { id } })
+    },
+    async unblock() {
+      const sure = await confirm({
+        title: `Unblock ${displayName}?`,
+        message: 'They get back the listings, files and conversations that they had.',
+        confirmLabel: 'Unblock',
+      })
+      if (sure) unblock.mutate({ params: { id } })
+    },
+  }
+}
+
+function Details({ investor, asFollower }: { investor: InvestorSheet; asFollower: ReactNode }) {
+  const { block, unblock, isPending } = useBlocking(investor)
+  return (
+    <>
+      <Identity investor={investor} />
+      {investor.blocked && (
+        <Notice
+          tone="bad"
+          icon="ban"
+          message="You blocked them. They see none of your listings and cannot write to you."
+          actions={[{ label: 'Unblock', onPress: unblock }]}
+        />
+      )}
+      <InvestorListings investor={investor} />
+      <Origin investor={investor} />
+      {investor.followedAt && asFollower}
+      {!investor.blocked && (
+        <Button
+          kind="danger"
+          icon="ban"
+          label={`Block ${investor.displayName}`}
+          text="Block"
+          loading={isPending}
+          onPress={block}
+        />
+      )}
+    </>
+  )
+}
+
+interface InvestorDetailsProps {
+  investorId: string
+  /** Shown while they follow the seller: the note, the lists and Remove. */
+  asFollower: ReactNode
+}
+
+export function InvestorDetails({ investorId, asFollower }: InvestorDetailsProps) {
+  const sheet = useEndpoint(getInvestorSheet, { params: { id: investorId } }, FRESH)
+  return (
+    <Screen title="Investor" backTo="/inbox">
+      <QueryView query={sheet}>
+        {(investor) => <Details investor={investor} asFollower={asFollower} />}
+      </QueryView>
+    </Screen>
+  )
+}
