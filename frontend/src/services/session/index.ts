@@ -1,6 +1,13 @@
 import { useSession } from './session'
 
-export { beginSession, endSession, restoreSession, useSession } from './session'
+export {
+  beginSession,
+  currentRefreshToken,
+  endSession,
+  forgetDeletedAccount,
+  restoreSession,
+  useSession,
+} from './session'
 
 /** The signed-in seller's id. Signed-in screens are unmounted whenever it changes. */
 export const useAccountId = () => useSession((session) => session.accountId ?? '')

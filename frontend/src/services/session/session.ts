@@ -6,7 +6,7 @@ import { onWriteInOtherTab } from '../storage/otherTabs'
 import { toast } from '../toast'
 import { vault } from './vault'
 
-export type SessionEnding = 'signedOut' | 'expired' | 'deleted'
+type SessionEnding = 'signedOut' | 'expired' | 'deleted'
 
 interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn'
@@ -58,12 +58,18 @@ export async function beginSession(credentials: Credentials) {
   await enter(credentials.accountId)
 }
 
-/** Unsent work stays on the device for the account's next sign-in, unless it was deleted. */
+/** Unsent work stays on the device for the account's next sign-in. */
 export async function endSession(ending: SessionEnding) {
-  const { accountId } = useSession.getState()
   await Promise.all([vault.write(null), leave(ending)])
-  if (ending === 'deleted' && accountId) await eraseAccountData(accountId)
 }
+
+/** Takes the id, since the server's ending of the sign-in may have arrived before its answer. */
+export async function forgetDeletedAccount(accountId: string) {
+  await endSession('deleted')
+  await eraseAccountData(accountId)
+}
+
+export const currentRefreshToken = () => readVault()?.refreshToken
 
 export const credentialStore: CredentialStore = {
   read() {

@@ -1,0 +1,52 @@
+import { MIN_PASSWORD_LENGTH, setPassword } from '@offmarket/shared/api/accounts'
+import { router } from 'expo-router'
+import { useState } from 'react'
+import { Button, FormField, Text, useZodForm } from '@/components/ui'
+import { useEndpointMutation } from '@/services/api'
+import { HOME } from '@/services/navigation'
+import { toast } from '@/services/toast'
+
+export function NewPasswordForm() {
+  const form = useZodForm(setPassword.body, { password: '' })
+  // The server waives the current password only for a while after a link sign-in.
+  const [needsCurrent, setNeedsCurrent] = useState(false)
+  const save = useEndpointMutation(setPassword, {
+    form,
+    onSuccess() {
+      toast.success('Password saved')
+      router.replace(HOME)
+    },
+    onRefused({ message, details }) {
+      if (details.currentPassword) setNeedsCurrent(true)
+      toast.error(message)
+    },
+  })
+
+  return (
+    <>
+      <Text tone="muted">Saving it signs you out on your other devices.</Text>
+      {needsCurrent && (
+        <FormField
+          control={form.control}
+          name="currentPassword"
+          label="Current password"
+          password
+          autoComplete="current-password"
+        />
+      )}
+      <FormField
+        control={form.control}
+        name="password"
+        label="New password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
+        password
+        autoComplete="new-password"
+      />
+      <Button
+        label="Save password"
+        loading={save.isPending}
+        onPress={form.handleSubmit((body) => save.mutate({ body }))}
+      />
+    </>
+  )
+}

@@ -1,0 +1,8 @@
+export { Brand } from './Brand'
+export { DeleteAccountRow } from './DeleteAccountRow'
+export { MailedLinkForm } from './MailedLinkForm'
+export { NewPasswordForm } from './NewPasswordForm'
+export { SignInForm } from './SignInForm'
+export { SignOutRow } from './SignOutRow'
+export { SignUpForm } from './SignUpForm'
+export { UnconfirmedAddressNotice } from './UnconfirmedAddressNotice'
