@@ -32,11 +32,10 @@ export const listingSchema = z.object({
   description: z.string(),
   visibility: z.enum(VISIBILITIES),
   status: z.enum(LISTING_STATUSES),
+  /** Set whenever the listing has a ready photo. */
   coverMediaId: id.nullable(),
   /** A signed link to the cover's thumbnail. It changes, so cache it by `coverMediaId`. */
   coverUrl: z.string().nullable(),
-  /** Photos that are ready. */
-  photoCount: z.int(),
   shareSlug: z.string().nullable(),
   version: z.int(),
   addressAudience: z.enum(ADDRESS_AUDIENCES),
@@ -45,6 +44,8 @@ export const listingSchema = z.object({
   watermark: z.boolean(),
   /** How many investors see it now. */
   audienceCount: z.int(),
+  /** How many of them wait for the withheld address. */
+  addressRequests: z.int(),
   buyerId: id.nullable(),
   buyerOnly: z.boolean(),
   publishedAt: timestamp.nullable(),

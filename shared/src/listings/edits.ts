@@ -1,32 +1,35 @@
 /** A listing's changes that the server does not have yet, and the rules for merging them. */
-import * as z from 'zod'
 import type { Listing } from '../api/listings'
-import { FORM_FIELDS, tidyText, valuesOf, type FormField, type FormValues } from './form'
+import type { ListingFields } from './fields'
+import {
+  FORM_FIELDS,
+  readableFields,
+  shownFields,
+  tidyText,
+  valuesOf,
+  type FormField,
+  type FormValues,
+} from './form'
+import { isLive } from './states'
 
-const field = z.enum(FORM_FIELDS)
-const someValues = z.partialRecord(field, z.string())
-
-export const editSchema = z.object({
-  id: z.string(),
+export interface Edit {
+  id: string
   /** The server has never confirmed this listing. */
-  isNew: z.boolean(),
+  isNew: boolean
   /** What each field held when the seller began to change it. */
-  base: z.record(field, z.string()),
-  typed: someValues,
+  base: FormValues
+  typed: Partial<FormValues>
   /** What Save released. Only this goes to a live listing. */
-  saved: someValues,
+  saved: Partial<FormValues>
   /** Sent without an answer. Finding one of these on the server is no conflict. */
-  sent: z.partialRecord(field, z.array(z.string())),
-  problem: z
-    .discriminatedUnion('kind', [
-      z.object({ kind: z.literal('conflict'), theirs: someValues }),
-      z.object({ kind: z.literal('closed'), reason: z.enum(['sold', 'deleted']) }),
-      z.object({ kind: z.literal('refused'), message: z.string() }),
-    ])
-    .nullable(),
-})
+  sent: Partial<Record<FormField, string[]>>
+  problem:
+    | { kind: 'conflict'; theirs: Partial<FormValues> }
+    | { kind: 'closed'; reason: 'sold' | 'deleted' }
+    | { kind: 'refused'; message: string }
+    | null
+}
 
-export type Edit = z.infer<typeof editSchema>
 export type Side = 'mine' | 'theirs'
 
 export const fieldsOf = (values: Partial<Record<FormField, unknown>>): FormField[] =>
@@ -138,3 +141,10 @@ export const asNewDraft = (edit: Edit, id: string): Edit => ({
   ...startEdit(id, edit.base, true),
   typed: edit.typed,
 })
+
+/** What to show outside the editor. A live listing shows none of its unsaved typing. */
+export function fieldsWithEdit(listing?: Listing, edit?: Edit): ListingFields | undefined {
+  if (!listing) return edit && shownFields({ ...edit.base, ...edit.typed })
+  if (!edit || edit.problem) return listing
+  return { ...listing, ...readableFields(isLive(listing.status) ? edit.saved : edit.typed) }
+}

@@ -100,3 +100,9 @@ export function readableFields(values: Partial<FormValues>): Partial<ParsedForm>
 
 export const saveBodyOf = ({ pin, ...fields }: Partial<ParsedForm>): ListingSave =>
   pin === undefined ? fields : { ...fields, lat: pin?.lat ?? null, lng: pin?.lng ?? null }
+
+/** What cards and headings show of half-typed values: a faulty field counts as blank. */
+export const shownFields = (values: FormValues): ParsedForm => ({
+  ...listingForm.parse(blankValues('private')),
+  ...readableFields(values),
+})

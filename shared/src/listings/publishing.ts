@@ -18,8 +18,8 @@ export const PUBLISH_NEEDS = Object.keys(NEEDS) as PublishNeed[]
 type Candidate = Pick<ListingFields, Exclude<PublishNeed, 'photos'>>
 
 /** What keeps a listing from being published, or from staying so. */
-export const missingToPublish = (listing: Candidate, readyPhotos: number): PublishNeed[] =>
-  PUBLISH_NEEDS.filter((need) => !(need === 'photos' ? readyPhotos : listing[need]))
+export const missingToPublish = (listing: Candidate, hasPhoto: boolean): PublishNeed[] =>
+  PUBLISH_NEEDS.filter((need) => !(need === 'photos' ? hasPhoto : listing[need]))
 
 /** "a title, the city and at least one photo" */
 export function nameNeeds(needs: PublishNeed[]): string {

@@ -1,0 +1,1 @@
+export { describePin, PinField } from './PinField'

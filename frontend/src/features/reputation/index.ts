@@ -1,0 +1,1 @@
+export { MarkSoldSheet } from './MarkSoldSheet'
