@@ -1,10 +1,12 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import { TabBar, type TabItem } from '@/components/ui'
+import { useUnreadTotal } from '@/features/inbox'
 
 function MainTabBar({ state, navigation }: BottomTabBarProps) {
+  const unread = useUnreadTotal()
   const tabs: TabItem[] = [
     { name: 'listings', label: 'Listings', icon: 'house' },
-    { name: 'inbox', label: 'Inbox', icon: 'messageCircle' },
+    { name: 'inbox', label: 'Inbox', icon: 'messageCircle', badge: unread },
     { name: 'tasks', label: 'Tasks', icon: 'listChecks' },
     { name: 'profile', label: 'Profile', icon: 'user' },
   ]

@@ -1,9 +1,12 @@
 import { useEffect } from 'react'
+import { useChatService } from '@/features/chat'
+import { useRecentConversations } from '@/features/inbox'
 import { currentConnection } from '@/services/socket'
 
 /** Runs for as long as one account is signed in, whichever screen is open. */
 export function SignedInServices() {
   useEffect(() => void currentConnection(), [])
+  useChatService(useRecentConversations())
 
   return null
 }

@@ -32,6 +32,9 @@ export function createReader(chat: ReadableChat, conversationId: string) {
     if (watching) chat.markRead(conversationId)
   }
 
+  // Known before the first paint, so that a list can open at the line.
+  update(false)
+
   return {
     store,
     /** Follows the conversation until the returned function is called. */

@@ -1,0 +1,96 @@
+import {
+  blockConversation,
+  DECLINE_MESSAGE,
+  declineConversation,
+  getConversation,
+  unblockConversation,
+  type Conversation,
+} from '@offmarket/shared/api/conversations'
+import { router } from 'expo-router'
+import { confirm, Notice, showMenu, type MenuItem } from '@/components/ui'
+import { setEndpointData, useEndpointMutation } from '@/services/api'
+
+type Change = typeof blockConversation | typeof unblockConversation | typeof declineConversation
+
+function useChange(endpoint: Change, id: string) {
+  const request = { params: { id } }
+  const { mutate } = useEndpointMutation(endpoint, {
+    invalidates: ['access', 'followers', 'listings'],
+    onSuccess: (changed) => setEndpointData(getConversation, request, changed),
+  })
+  return () => mutate(request)
+}
+
+function useUnblock({ id, investorName }: Conversation) {
+  const unblock = useChange(unblockConversation, id)
+  return async () => {
+    const message =
+      'They can write again, and get back the listings, files and links that they had.'
+    if (await confirm({ title: `Unblock ${investorName}?`, message, confirmLabel: 'Unblock' }))
+      unblock()
+  }
+}
+
+/** Returns the function that opens the menu, with `extras` from other features above Report. */
+export function useConversationMenu(conversation: Conversation, onReport: () => void) {
+  const { id, investorId, investorName, blocked, answered, declined } = conversation
+  const block = useChange(blockConversation, id)
+  const decline = useChange(declineConversation, id)
+  const askToUnblock = useUnblock(conversation)
+
+  async function askToBlock() {
+    const message =
+      'Messages stop both ways in all your conversations, and your listings, files and links close to them. You can undo this.'
+    if (
+      await confirm({
+        title: `Block ${investorName}?`,
+        message,
+        confirmLabel: 'Block',
+        danger: true,
+      })
+    )
+      block()
+  }
+
+  async function askToDecline() {
+    const message = `They get this message, and it opens no listing: “${DECLINE_MESSAGE}”`
+    if (await confirm({ title: `Decline ${investorName}?`, message, confirmLabel: 'Decline' }))
+      decline()
+  }
+
+  return (extras: (MenuItem | false)[] = []) =>
+    showMenu(investorName, [
+      {
+        label: 'What they can see',
+        icon: 'eye',
+        onPress: () => router.push(`/investor/${investorId}`),
+      },
+      ...extras,
+      !answered &&
+        !declined &&
+        !blocked && {
+          label: 'Decline',
+          icon: 'circleX',
+          description: 'Send a polite no.',
+          onPress: askToDecline,
+        },
+      { label: 'Report', icon: 'flag', onPress: onReport },
+      blocked
+        ? { label: 'Unblock', icon: 'undo2', onPress: askToUnblock }
+        : { label: 'Block', icon: 'ban', danger: true, onPress: askToBlock },
+    ])
+}
+
+/** Takes the composer's place. */
+export function BlockedBar({ conversation }: { conversation: Conversation }) {
+  const askToUnblock = useUnblock(conversation)
+  return (
+    <Notice
+      tone="muted"
+      icon="ban"
+      title={`You blocked ${conversation.investorName}`}
+      message="Neither of you can send messages, and they see none of your listings."
+      actions={[{ label: 'Unblock', onPress: askToUnblock }]}
+    />
+  )
+}

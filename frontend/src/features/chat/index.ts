@@ -1,0 +1,8 @@
+export { BlockedBar, useConversationMenu } from './actions'
+export { Composer } from './Composer'
+export { ConversationTitle, ListingLink } from './header'
+export { MessageList } from './MessageList'
+export { ReportSheet } from './ReportSheet'
+export { useChatService, useUnsentByConversation } from './service'
+export { UnseenListingNotice } from './UnseenListingNotice'
+export { ComposerNotices } from './ComposerNotices'

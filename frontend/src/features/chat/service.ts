@@ -1,0 +1,41 @@
+import type { Conversation } from '@offmarket/shared/api/conversations'
+import { newestSeq, type ChatState } from '@offmarket/shared/chat/state'
+import { useEffect } from 'react'
+import { useShallow } from 'zustand/react/shallow'
+import { onAppActiveChange } from '@/services/appState'
+import { useOnline } from '@/services/network'
+import { useUnsentWork } from '@/services/unsentWork'
+import { useChat, useChatState } from './client'
+
+const KEPT_READY = 10
+
+/** Runs while a seller is signed in, and keeps the `recent` conversations ready to open offline. */
+export function useChatService(recent: Conversation[]) {
+  const chat = useChat()
+  const online = useOnline()
+  const ready = useChatState((state) => state.ready)
+  useUnsentWork(
+    'message',
+    useChatState((state) => state.outbox.length),
+  )
+
+  useEffect(() => onAppActiveChange((active) => void (active || chat.flush())), [chat])
+
+  useEffect(() => {
+    if (!ready || !online) return
+    for (const { id, lastSeq } of recent.slice(0, KEPT_READY)) {
+      if (newestSeq(chat.thread(id)) < lastSeq) void chat.refresh(id)
+    }
+  }, [chat, ready, online, recent])
+}
+
+function unsentByConversation({ drafts, outbox }: ChatState) {
+  const unsent: Record<string, 'draft' | 'sending' | 'failed'> = {}
+  for (const [id, draft] of Object.entries(drafts)) if (draft.trim()) unsent[id] = 'draft'
+  for (const { conversationId, failure } of outbox) {
+    if (unsent[conversationId] !== 'failed') unsent[conversationId] = failure ? 'failed' : 'sending'
+  }
+  return unsent
+}
+
+export const useUnsentByConversation = () => useChatState(useShallow(unsentByConversation))

@@ -1,0 +1,44 @@
+import type { ChatRow } from '@offmarket/shared/chat/presentation/rows'
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+
+const AT_END_WITHIN = 120
+
+const HOLD_POSITION = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: 0.2,
+  animateAutoScrollToBottom: false,
+}
+
+// On the web, every scroll would count as a drag and take the focus from the composer.
+const DISMISS_KEYBOARD = process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'
+
+/** Opens at the first unread message, follows the end while there, and returns to it on sending. */
+export function useChatScroll(rows: ChatRow[]) {
+  const ref = useRef<FlashListRef<ChatRow>>(null)
+  const [atEnd, setAtEnd] = useState(true)
+  const jumpToEnd = useCallback(() => ref.current?.scrollToEnd({ animated: false }), [])
+
+  const last = rows.at(-1)
+  const justSent = last?.type === 'message' && last.message.state === 'sending' && last.key
+  useEffect(() => {
+    if (justSent) jumpToEnd()
+  }, [justSent, jumpToEnd])
+
+  const newLine = rows.findIndex((row) => row.type === 'new')
+
+  function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const { contentOffset, contentSize, layoutMeasurement } = nativeEvent
+    setAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < AT_END_WITHIN)
+  }
+
+  const behaviour: Partial<FlashListProps<ChatRow>> = {
+    initialScrollIndex: newLine < 0 ? undefined : newLine,
+    onScroll,
+    maintainVisibleContentPosition: HOLD_POSITION,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: DISMISS_KEYBOARD,
+  }
+  return { listProps: { ...behaviour, ref }, atEnd, jumpToEnd }
+}

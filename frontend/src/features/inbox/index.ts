@@ -1,0 +1,5 @@
+export { InboxFilters, useInboxFilter } from './InboxFilters'
+export { InboxList } from './InboxList'
+export { ListingConversations } from './ListingConversations'
+export { useListingUnread, useUnreadTotal } from './unread'
+export { useRecentConversations } from './useConversations'
