@@ -10,7 +10,8 @@ export const MEDIA_LIMITS: Record<MediaKind, { megabytes: number; perListing: nu
 
 export const MAX_VIDEO_MINUTES = 5
 export const PHOTO_LONG_EDGE = 2048
-export const VIDEO_SHORT_EDGE = 720
+const VIDEO_SHORT_EDGE = 720
+export const VIDEO_BITS_PER_SECOND = 2_500_000
 export const UPLOAD_ATTEMPTS = 3
 export const LINK_MINUTES = 15
 
@@ -36,9 +37,20 @@ export function countProblem(kind: MediaKind, count: number): string | null {
   return `A listing can have at most ${perListing} ${kind}s. Remove one to add another.`
 }
 
-/** The size that fits `edge` into `limit`, in the same proportions and never enlarged. */
-export function scaledToFit(size: { width: number; height: number }, edge: number, limit: number) {
-  const scale = Math.min(1, limit / edge)
-  const scaled = (length: number) => Math.max(1, Math.round(length * scale))
-  return { width: scaled(size.width), height: scaled(size.height) }
+interface Size {
+  width: number
+  height: number
 }
+
+function scaled({ width, height }: Size, scale: number, step: number): Size | null {
+  const side = (length: number) => Math.max(step, Math.round((length * scale) / step) * step)
+  return scale < 1 ? { width: side(width), height: side(height) } : null
+}
+
+/** The size to upload a photo at, or null when it is small enough already. */
+export const photoSize = (size: Size) =>
+  scaled(size, PHOTO_LONG_EDGE / Math.max(size.width, size.height), 1)
+
+/** The same for a video, upright or not. Encoders need even sides. */
+export const videoSize = (size: Size) =>
+  scaled(size, VIDEO_SHORT_EDGE / Math.min(size.width, size.height), 2)

@@ -1,0 +1,142 @@
+/** Works through the saved uploads for as long as their account is signed in, whatever is on screen. */
+import { ApiError } from '@offmarket/shared/api/errors'
+import type { Media } from '@offmarket/shared/api/media'
+import { UPLOAD_ATTEMPTS } from '@offmarket/shared/media/limits'
+import { refetchSubjects } from '@/services/api'
+import { whileAlone } from '@/services/files'
+import { isOnline, onNetworkChange } from '@/services/network'
+import { toast } from '@/services/toast'
+import { rememberFile } from '../cache'
+import { currentStash, showPreview } from './stash'
+import {
+  allUploads,
+  changeUpload,
+  findUpload,
+  setActivity,
+  useActivity,
+  useUploadStore,
+  type Upload,
+} from './store'
+import { pause, transfer } from './transfer'
+
+const FIRST_RETRY_MS = 1_500
+const LISTING_POLL_MS = { first: 2_000, longest: 60_000 }
+const REFUSALS_KEPT_MS = 7 * 24 * 60 * 60_000
+
+/** In a lane files go one by one, which keeps their order. A video holds up no photo, nor they a chat. */
+const laneOf = ({ to, kind }: Upload) => `${to.type} ${kind === 'video'}`
+
+const busyLanes = new Map<string, { id: string; stop: AbortController }>()
+/** Listings that exist only on this device so far, and when each is asked about again. */
+const absentListings = new Map<string, { waitMs: number; timer?: ReturnType<typeof setTimeout> }>()
+let running = false
+
+/** Takes uploads off the queue, stops them and frees their bytes. */
+export function forgetUploads(which: (upload: Upload) => boolean) {
+  const gone = allUploads().filter(which)
+  if (gone.length === 0) return
+  const stash = currentStash()
+  useUploadStore.setState({ uploads: allUploads().filter((upload) => !gone.includes(upload)) })
+  for (const { id, stashed } of gone) {
+    useActivity.setState({ [id]: undefined })
+    stash.drop(stashed).catch(() => {})
+  }
+}
+
+function awaitListing(listingId: string) {
+  const earlier = absentListings.get(listingId)
+  clearTimeout(earlier?.timer)
+  const waitMs = Math.min(
+    earlier ? earlier.waitMs * 2 : LISTING_POLL_MS.first,
+    LISTING_POLL_MS.longest,
+  )
+  const timer = setTimeout(() => {
+    absentListings.set(listingId, { waitMs })
+    advance()
+  }, waitMs)
+  absentListings.set(listingId, { waitMs, timer })
+}
+
+async function succeed(upload: Upload, media: Media) {
+  rememberFile(media)
+  // The preview stands in for the profile photo until the new one is known.
+  if (upload.to.type === 'profile') await refetchSubjects('account')
+  forgetUploads(({ id }) => id === upload.id)
+  if (upload.to.type === 'listing') void refetchSubjects('listings')
+}
+
+async function fail(upload: Upload, error: unknown) {
+  const { id, to } = upload
+  const refusal = error instanceof ApiError && !error.retryable ? error : null
+  setActivity(id, { step: undefined })
+  // Being offline or signed out is no attempt: the upload waits for that to end.
+  if (!refusal && !isOnline()) return
+  if (refusal?.status === 401) return pause(FIRST_RETRY_MS)
+  if (refusal?.code === 'not_found' && to.type === 'listing') {
+    setActivity(id, { step: 'awaitingListing' })
+    return awaitListing(to.id)
+  }
+
+  const failedAttempts = upload.failedAttempts + 1
+  if (!refusal && failedAttempts < UPLOAD_ATTEMPTS) {
+    changeUpload(id, { failedAttempts })
+    setActivity(id, { step: 'retrying' })
+    return pause(FIRST_RETRY_MS * 2 ** upload.failedAttempts)
+  }
+  const problem = refusal
+    ? { type: 'refused' as const, message: Object.values(refusal.details)[0] ?? refusal.message }
+    : { type: 'failed' as const, message: `Upload failed after ${UPLOAD_ATTEMPTS} tries.` }
+  changeUpload(id, { failedAttempts, problem })
+  toast.error(`${upload.fileName} was not uploaded.`)
+}
+
+async function attempt(id: string, signal: AbortSignal) {
+  // Read afresh: another tab may have dealt with it while this one waited its turn.
+  const upload = findUpload(id)
+  if (!upload || upload.problem || signal.aborted) return
+  try {
+    const media = await transfer(upload, signal)
+    if (!signal.aborted) await succeed(upload, media)
+  } catch (error) {
+    if (!signal.aborted) await fail(upload, error)
+  }
+}
+
+function advance() {
+  for (const { id, stop } of busyLanes.values()) if (!running || !findUpload(id)) stop.abort()
+  if (!running || !isOnline()) return
+  for (const upload of allUploads()) {
+    const { id, to, problem } = upload
+    const lane = laneOf(upload)
+    if (problem || busyLanes.has(lane) || absentListings.get(to.id ?? '')?.timer) continue
+    const stop = new AbortController()
+    busyLanes.set(lane, { id, stop })
+    void whileAlone(`offmarket.upload.${id}`, () => attempt(id, stop.signal)).finally(() => {
+      busyLanes.delete(lane)
+      advance()
+    })
+  }
+}
+
+/** Skips the wait of uploads whose listing has just reached the server. */
+export function resumeUploads() {
+  absentListings.forEach(({ timer }) => clearTimeout(timer))
+  absentListings.clear()
+  advance()
+}
+
+/** Returns the function that stops it. What is unsent then stays saved for the next start. */
+export function runUploads(): () => void {
+  const longAgo = Date.now() - REFUSALS_KEPT_MS
+  forgetUploads(({ problem, addedAt }) => problem?.type === 'refused' && addedAt < longAgo)
+  allUploads().forEach((upload) => void showPreview(upload).catch(() => {}))
+  const subscriptions = [useUploadStore.subscribe(advance), onNetworkChange(resumeUploads)]
+  running = true
+  advance()
+  return () => {
+    running = false
+    subscriptions.forEach((unsubscribe) => unsubscribe())
+    resumeUploads()
+    useActivity.setState({}, true)
+  }
+}

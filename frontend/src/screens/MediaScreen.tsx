@@ -1,0 +1,21 @@
+import { getListing } from '@offmarket/shared/api/listings'
+import { useLocalSearchParams } from 'expo-router'
+import { Screen } from '@/components/ui'
+import { MediaManager } from '@/features/media'
+import { useEndpoint } from '@/services/api'
+
+export function MediaScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const listing = useEndpoint(getListing, { params: { id } })
+  return (
+    <Screen
+      title="Photos and files"
+      subtitle={listing.data?.title}
+      backTo={`/listing/${id}`}
+      offlineMessage="You are offline. What you add now uploads when you are back."
+      className="gap-6"
+    >
+      <MediaManager listingId={id} />
+    </Screen>
+  )
+}
