@@ -9,7 +9,7 @@ const clients = []
 afterEach(() => Promise.all(clients.splice(0).map((chat) => chat.close())))
 
 /** The real client on a device without a network, so that the test decides what has arrived. */
-function setUp(count, readSeq) {
+function setUp(count, readSeq, status = 'ready') {
   const connection = openSocket({ url: 'http://127.0.0.1', api: {}, online: false })
   const storage = { getItem: () => null, setItem() {} }
   const chat = createChatClient({ role: 'seller', selfId: 'me', api: {}, connection, storage })
@@ -22,7 +22,7 @@ function setUp(count, readSeq) {
     }))
     updateThread(chat.store, ID, () => ({ messages, status: 'ready', ...more }))
   }
-  arrive(count, { readSeq })
+  arrive(count, { readSeq, status })
   return { chat, arrive, reader: createReader(chat, ID) }
 }
 
@@ -33,6 +33,15 @@ describe('a reader', () => {
     arrive(6)
     expect(chat.thread(ID).readSeq).toBe(6)
     expect(reader.store.getState()).toEqual({ newAfterSeq: 3, unseen: 0 })
+  })
+
+  it('draws the line from saved messages, and drops it if they were read elsewhere', () => {
+    const { chat, arrive, reader } = setUp(5, 3, 'loading')
+    reader.follow(true)
+    expect(reader.store.getState().newAfterSeq).toBe(3)
+    expect(chat.thread(ID).readSeq).toBe(3)
+    arrive(5, { readSeq: 5 })
+    expect(reader.store.getState().newAfterSeq).toBeNull()
   })
 
   it('draws no line for what arrives in plain sight', () => {

@@ -22,13 +22,15 @@ export function createReader(chat: ReadableChat, conversationId: string) {
   }
 
   function update(watching: boolean) {
-    const { status, readSeq } = chat.thread(conversationId)
-    if (status === 'loading') return
+    const { status, readSeq, messages } = chat.thread(conversationId)
     const unseen = countUnseen(readSeq)
-    // What arrives in plain sight is not news.
-    const isNews = unseen > 0 && (opening || !watching)
-    opening &&= status !== 'ready'
-    store.setState({ unseen: watching ? 0 : unseen, ...(isNews && { newAfterSeq: readSeq }) })
+    store.setState({ unseen: watching ? 0 : unseen })
+    // Once it is open, what arrives in plain sight is not news.
+    if (opening || (unseen > 0 && !watching))
+      store.setState({ newAfterSeq: unseen > 0 ? readSeq : null })
+    // The server may yet say that another device has read further.
+    if (status === 'loading') return
+    opening &&= status !== 'ready' && messages.length === 0
     if (watching) chat.markRead(conversationId)
   }
 

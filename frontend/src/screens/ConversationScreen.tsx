@@ -1,0 +1,87 @@
+import { getConversation, type Conversation } from '@offmarket/shared/api/conversations'
+import { ApiError } from '@offmarket/shared/api/errors'
+import { useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
+import { EmptyState, IconButton, QueryView, Screen } from '@/components/ui'
+import {
+  BlockedBar,
+  Composer,
+  ComposerNotices,
+  ConversationTitle,
+  ListingLink,
+  MessageList,
+  ReportSheet,
+  UnseenListingNotice,
+  useConversationMenu,
+} from '@/features/chat'
+import { AttachButton, ChatAttachment, PendingAttachment, useChatUpload } from '@/features/media'
+import { AddressRequests, FirstAnswerNotice } from '@/features/visibility'
+import { useEndpoint } from '@/services/api'
+
+function Reply({ conversation }: { conversation: Conversation }) {
+  const { id, listingId, investorId } = conversation
+  const { attachment, markSent } = useChatUpload(id)
+  return (
+    <>
+      <ComposerNotices>
+        <AddressRequests investorId={investorId} />
+        <FirstAnswerNotice conversation={conversation} />
+        {listingId && attachment?.fromListing && (
+          <UnseenListingNotice conversation={conversation} listingId={listingId} />
+        )}
+      </ComposerNotices>
+      <PendingAttachment conversationId={id} />
+      <Composer
+        conversationId={id}
+        attachment={attachment && { ...attachment, docType: attachment.docType ?? null }}
+        renderAttach={(prefill) => (
+          <AttachButton conversationId={id} listingId={listingId} onAttach={prefill} />
+        )}
+        onSent={markSent}
+      />
+    </>
+  )
+}
+
+function OpenConversation({ conversation }: { conversation: Conversation }) {
+  const { id, blocked } = conversation
+  const [reporting, setReporting] = useState(false)
+  const openMenu = useConversationMenu(conversation, () => setReporting(true))
+  return (
+    <Screen
+      scroll={false}
+      backTo="/inbox"
+      titleContent={<ConversationTitle conversation={conversation} />}
+      actions={<IconButton label="More" icon="ellipsisVertical" onPress={() => openMenu()} />}
+      offlineMessage="You're offline. Messages are sent when you're back."
+      footer={
+        blocked ? <BlockedBar conversation={conversation} /> : <Reply conversation={conversation} />
+      }
+    >
+      <ListingLink conversation={conversation} />
+      <MessageList conversationId={id} Attachment={ChatAttachment} />
+      {reporting && <ReportSheet conversation={conversation} onClose={() => setReporting(false)} />}
+    </Screen>
+  )
+}
+
+export function ConversationScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const query = useEndpoint(getConversation, { params: { id } })
+  const hidden = query.error instanceof ApiError && query.error.status === 404
+  if (query.data && !hidden) return <OpenConversation key={id} conversation={query.data} />
+  return (
+    <Screen title="Conversation" backTo="/inbox">
+      {hidden ? (
+        <EmptyState
+          icon="eyeOff"
+          tone="muted"
+          title="This conversation is not available"
+          message="If the investor has lost their verification, it comes back when they regain it."
+        />
+      ) : (
+        <QueryView query={query}>{() => null}</QueryView>
+      )}
+    </Screen>
+  )
+}
