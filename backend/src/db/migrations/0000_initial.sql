@@ -125,11 +125,17 @@ CREATE TABLE "follower_lists" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "follower_notes" (
+	"seller_id" uuid NOT NULL,
+	"investor_id" uuid NOT NULL,
+	"note" text NOT NULL,
+	CONSTRAINT "follower_notes_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
+);
+--> statement-breakpoint
 CREATE TABLE "follows" (
 	"seller_id" uuid NOT NULL,
 	"investor_id" uuid NOT NULL,
 	"invite_id" uuid,
-	"note" text DEFAULT '' NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "follows_seller_id_investor_id_pk" PRIMARY KEY("seller_id","investor_id")
 );
@@ -328,6 +334,8 @@ ALTER TABLE "follow_requests" ADD CONSTRAINT "follow_requests_investor_id_invest
 ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_list_id_follower_lists_id_fk" FOREIGN KEY ("list_id") REFERENCES "public"."follower_lists"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follower_list_members" ADD CONSTRAINT "follower_list_members_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follower_lists" ADD CONSTRAINT "follower_lists_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follower_notes" ADD CONSTRAINT "follower_notes_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follower_notes" ADD CONSTRAINT "follower_notes_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_invite_id_invites_id_fk" FOREIGN KEY ("invite_id") REFERENCES "public"."invites"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint

@@ -96,8 +96,6 @@ export const follows = pgTable(
     sellerId: sellerRef(),
     investorId: investorRef(),
     inviteId: uuid().references(() => invites.id, setNull),
-    /** The seller's private note. */
-    note: text().notNull().default(''),
     createdAt: instant().notNull(),
   },
   (t) => [
@@ -106,6 +104,13 @@ export const follows = pgTable(
     index().on(t.investorId),
     index().on(t.inviteId),
   ],
+)
+
+/** Apart from the follow, so that an investor who leaves cannot erase what the seller wrote. */
+export const followerNotes = pgTable(
+  'follower_notes',
+  { sellerId: sellerRef(), investorId: investorRef(), note: text().notNull() },
+  (t) => [primaryKey({ columns: [t.sellerId, t.investorId] })],
 )
 
 export const followerLists = pgTable(

@@ -1,7 +1,7 @@
 import { MAX_FOLLOWER_LISTS, type FollowerList } from '@offmarket/shared/api/followers'
 import { and, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm'
 import { conflict, found, invalidField } from '../../core/errors'
-import { followerListMembers, followerLists, follows } from '../../db/schema'
+import { followerListMembers, followerLists, followerNotes, follows } from '../../db/schema'
 import { isAmong, keepExceptedByName } from '../access/narrowing'
 import type { Context } from '../context'
 import { changingFollowing, lockFollowing } from '../invites/changes'
@@ -128,9 +128,12 @@ export function changeFollower(
     await requireFollower(tx, sellerId, investorId)
     if (note !== undefined) {
       await tx.db
-        .update(follows)
-        .set({ note })
-        .where(and(eq(follows.sellerId, sellerId), eq(follows.investorId, investorId)))
+        .insert(followerNotes)
+        .values({ sellerId, investorId, note })
+        .onConflictDoUpdate({
+          target: [followerNotes.sellerId, followerNotes.investorId],
+          set: { note },
+        })
     }
     if (listIds) {
       const own = await tx.db.$count(

@@ -9,6 +9,7 @@ import {
   accounts,
   followerListMembers,
   followerLists,
+  followerNotes,
   follows,
   investors,
   invites,
@@ -31,10 +32,15 @@ const listIdsOfFollower = sql<string[]>`array(select ${followerLists.id}::text
   where ${followerListMembers.investorId} = ${follows.investorId}
     and ${followerLists.sellerId} = ${follows.sellerId})`
 
+const noteOnFollower = and(
+  eq(followerNotes.sellerId, follows.sellerId),
+  eq(followerNotes.investorId, follows.investorId),
+)
+
 const matching = (sellerId: string, { q, listId }: FollowerFilter) =>
   and(
     isShownFollowerOf(sellerId),
-    q ? or(contains(investors.displayName, q), contains(follows.note, q)) : undefined,
+    q ? or(contains(investors.displayName, q), contains(followerNotes.note, q)) : undefined,
     listId
       ? sql`exists (select from ${followerListMembers}
           join ${followerLists} on ${followerLists.id} = ${followerListMembers.listId}
@@ -49,7 +55,7 @@ const selectFollowers = (ctx: Context) =>
       sellerId: follows.sellerId,
       investorId: follows.investorId,
       inviteId: follows.inviteId,
-      note: follows.note,
+      note: sql<string>`coalesce(${followerNotes.note}, '')`,
       createdAt: follows.createdAt,
       displayName: investors.displayName,
       verified: investors.verified,
@@ -62,6 +68,7 @@ const selectFollowers = (ctx: Context) =>
     })
     .from(follows)
     .innerJoin(investors, eq(investors.id, follows.investorId))
+    .leftJoin(followerNotes, noteOnFollower)
     .innerJoin(accounts, eq(accounts.id, investors.authId))
     .leftJoin(invites, eq(invites.id, follows.inviteId))
     .leftJoin(listings, eq(listings.id, invites.listingId))
@@ -95,6 +102,7 @@ export async function listFollowersOf(
       .select({ total: count() })
       .from(follows)
       .innerJoin(investors, eq(investors.id, follows.investorId))
+      .leftJoin(followerNotes, noteOnFollower)
       .where(matching(sellerId, query)),
   ])
   return {

@@ -48,7 +48,7 @@ function RemovalSheet({
   return (
     <Sheet
       title={`Remove ${displayName}?`}
-      description="They stop seeing your listings for followers, and need your approval to come back. They are not told, and your note on them is deleted."
+      description="They stop seeing your listings for followers, and need your approval to come back. They are not told."
       onClose={onClose}
       footer={
         <Button
