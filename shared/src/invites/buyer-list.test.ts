@@ -38,6 +38,7 @@ describe('reads the same two buyers from', () => {
       'typed rows': 'Ann Lee, ann@example.com\n\n Bo Díaz ,\u00a0mailto:bo@example.com\u200b',
       'typed rows without a separator': 'Ann Lee ann@example.com\nBo Díaz bo@example.com',
       "a mail's To line": '"Ann Lee" <ann@example.com>; Bo Díaz <bo@example.com>',
+      'a sheet with a million empty rows below': `Ann Lee,ann@example.com\nBo Díaz,bo@example.com${'\n,'.repeat(1_000_000)}`,
       'two exports joined':
         'Name,Email\nAnn Lee,ann@example.com\nName,Email\nBo Díaz,bo@example.com',
     }),
@@ -66,6 +67,8 @@ test('refuses what it cannot read, and says why', () => {
   expect(refusalOf('Name,Email\n"Ann,ann@example.com\nBo,bo@example.com')).toMatch(
     /^Line 2 has a quotation mark/,
   )
+  expect(refusalOf(`${'\n'.repeat(100_000)}a@example.com`)).toMatch(/100,000 lines/)
+  expect(refusalOf(`Name\n${'@'.repeat(100_001)}`)).toMatch(/^Line 2 is too long/)
   expect(refusalOf('PK\u0003\u0004\0\0')).toMatch(/CSV UTF-8/)
 })
 

@@ -37,8 +37,9 @@ const bad = (cell: string | undefined) => ({
 /** Takes `a@b.com`, `mailto:a@b.com` and `Ann Lee <a@b.com>`. Of several in one cell, the first. */
 function addressIn(cell: string): { name: string; email: string } | undefined {
   const at = cell.indexOf('@')
+  if (at < 0) return undefined
   const end = cell.slice(at).search(/:::|[,;>]| \S+@/)
-  const first = at < 0 ? '' : cell.slice(0, end < 0 ? undefined : at + end)
+  const first = cell.slice(0, end < 0 ? undefined : at + end)
   const bracket = first.lastIndexOf('<')
   const typed = first
     .slice(bracket + 1)
@@ -71,14 +72,16 @@ function readByHeadings({ cells }: Row, columns: Columns): Reading[] {
   return [{ name: name ?? '', email: address.email }]
 }
 
+const splitAddresses = (cell: string, separator: RegExp) =>
+  cell.indexOf('@') < cell.lastIndexOf('@') ? cell.split(separator).filter(Boolean) : [cell]
+
 function readWithoutHeadings({ cells }: Row): Reading[] {
   const filled = cells.filter(Boolean)
   // Addresses copied from a mail's "To" line stand side by side, and each is a buyer.
   if (filled.every(hasAddress)) {
     return filled
-      .flatMap((cell) =>
-        cell.split('@').length > 2 ? cell.split(/(?<=@[^\s,;]{1,255})[\s,;]+/) : [cell],
-      )
+      .flatMap((cell) => splitAddresses(cell, /[,;] ?/))
+      .flatMap((cell) => splitAddresses(cell, / /))
       .map((cell) => addressIn(cell) ?? addressIn(cell.replace(/ (?=[^ ]+$)/, ' <')) ?? bad(cell))
   }
   const address = filled.map(addressIn).find(Boolean)

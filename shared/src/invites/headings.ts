@@ -25,7 +25,7 @@ const PERSON = /^(buyer|investor|contact|lead|client|customer)s?$/
 const LONGEST_HEADING = 60
 
 function meaningOf(heading: string): keyof Columns | undefined {
-  if (heading.length > LONGEST_HEADING) return undefined
+  if (!heading || heading.length > LONGEST_HEADING) return undefined
   const words = heading
     .replace(/([a-z])([A-Z\d])/g, '$1 $2')
     .toLowerCase()
