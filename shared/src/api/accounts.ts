@@ -64,8 +64,8 @@ export const confirmSignInLink = defineEndpoint({
   summary:
     'Spend a mailed link. If the address was never confirmed, the password and other sign-ins ' +
     "end, unless this is the confirmation link (?for=confirm) and comes with the account's " +
-    'bearer token or password.',
-  body: z.object({ token: tokenField, password: passwordField.optional() }),
+    'password or the refresh token of one of its sign-ins.',
+  body: z.object({ token: tokenField, password: passwordField.optional(), refreshToken: tokenField.optional() }),
   response: sellerSessionSchema.extend({ mustSetPassword: z.boolean() }),
 })
 

@@ -1,5 +1,7 @@
+import { VERIFICATION_STATES } from '@offmarket/shared/api/accounts'
+import { VERIFICATION_DECISIONS } from '@offmarket/shared/api/operator'
 import { SELLER_TYPES, VISIBILITIES } from '@offmarket/shared/vocabulary'
-import { boolean, doublePrecision, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { accounts } from './accounts'
 import { counter, instant, primaryId, setNull } from './columns'
 
@@ -35,7 +37,27 @@ export const investors = pgTable('investors', {
   displayName: text().notNull(),
   verified: boolean().notNull().default(false),
   verifiedAt: instant(),
+  /** Where their request stands. Access depends on `verified` alone. */
+  verification: text({ enum: VERIFICATION_STATES }).notNull().default('none'),
+  company: text(),
+  phone: text(),
+  note: text(),
+  requestedAt: instant(),
+  returnTo: text(),
   mailUnreadMessages: boolean().notNull().default(true),
   mailNewListings: boolean().notNull().default(true),
   createdAt: instant().notNull(),
-})
+}, (t) => [index().on(t.createdAt, t.id)])
+
+/** The operator's record. Rows are only ever added. */
+export const verificationDecisions = pgTable(
+  'verification_decisions',
+  {
+    id: integer().primaryKey().generatedByDefaultAsIdentity(),
+    investorId: uuid().notNull().references(() => investors.id),
+    decision: text({ enum: VERIFICATION_DECISIONS }).notNull(),
+    basis: text().notNull(),
+    decidedAt: instant().notNull(),
+  },
+  (t) => [index().on(t.investorId)],
+)

@@ -1,0 +1,110 @@
+import { isIPv6 } from 'node:net'
+import { resolve } from 'node:path'
+import * as z from 'zod'
+
+/** A fault that the operator can fix. It is printed as one line, without a stack. */
+export class SetupError extends Error {}
+
+const wholeNumber = (min: number, max: number) => {
+  const error = `must be a whole number from ${min} to ${max}`
+  return z.coerce.number(error).int(error).min(min, error).max(max, error)
+}
+
+const url = (protocol: RegExp, example: string) =>
+  z.url({ protocol, error: `must be a URL like ${example}` })
+
+const addressOrRange = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+])
+
+const trustProxy = z.union(
+  [
+    z.string().regex(/^\d$/).transform(Number),
+    // The nearest hop alone: the rest of X-Forwarded-For is whatever the client wrote.
+    z.stringbool().transform(Number),
+    z
+      .string()
+      .transform((list) => list.split(/\s*,\s*/))
+      .refine((list) => list.every((entry) => addressOrRange.safeParse(entry).success)),
+  ],
+  'must be the number of proxies in front of the server, or their addresses separated by commas',
+)
+
+const environment = z.object({
+  HOST: z
+    .union([z.ipv6(), z.hostname()], 'must be a host name or an IP address')
+    .default('127.0.0.1'),
+  PORT: wholeNumber(0, 65_535).default(4000),
+  PUBLIC_URL: url(/^https?$/, 'https://deals.example.com')
+    .refine((value) => /^\w+:\/\/[^/?#@]+\/?$/.test(value), 'must have no path')
+    .transform((value) => new URL(value).origin)
+    .optional(),
+  DATA_DIR: z.string().default('data'),
+  DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/offmarket').optional(),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  S3_BUCKET: z.string().optional(),
+  S3_ENDPOINT: url(/^https?$/, 'https://s3.example.com').optional(),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
+  MAIL_FROM: z
+    .string()
+    .regex(/^[^\r\n]+@[^\r\n]+$/, 'must be an address like Off Market <deals@example.com>')
+    .optional(),
+  OPERATOR_TOKEN: z
+    .string()
+    .regex(/^[!-~]{12,}$/, 'must be at least 12 ASCII characters, without spaces')
+    .optional(),
+  OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
+  TRUST_PROXY: trustProxy.default(0),
+  GEOCODER_URL: url(/^https?$/, 'https://nominatim.example.com').optional(),
+  RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
+  LOG_LEVEL: z
+    .enum(
+      ['debug', 'info', 'warn', 'error', 'silent'],
+      'must be debug, info, warn, error or silent',
+    )
+    .default('info'),
+})
+
+export function originOf(host: string, port: number): string {
+  const reachable = host === '0.0.0.0' || host === '::' ? '127.0.0.1' : host
+  return `http://${isIPv6(reachable) ? `[${reachable}]` : reachable}:${port}`
+}
+
+export function readSettings(variables: Record<string, string | undefined>) {
+  const given = Object.entries(variables)
+    .map(([name, value]) => [name, value?.trim()] as const)
+    .filter(([, value]) => value)
+  const parsed = environment.safeParse(Object.fromEntries(given))
+  if (!parsed.success) {
+    const faults = parsed.error.issues.map(({ path, message }) => `${String(path[0])} ${message}.`)
+    throw new SetupError([...new Set(faults)].join('\n'))
+  }
+  const env = parsed.data
+  if (env.S3_ENDPOINT && !env.S3_BUCKET) throw new SetupError('S3_ENDPOINT needs S3_BUCKET too.')
+  const publicUrl = env.PUBLIC_URL ?? originOf(env.HOST, env.PORT)
+  return {
+    host: env.HOST,
+    port: env.PORT,
+    /** An origin, without a trailing slash. */
+    publicUrl,
+    dataDir: resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    databasePoolSize: env.DATABASE_POOL_SIZE,
+    s3Bucket: env.S3_BUCKET,
+    s3Endpoint: env.S3_ENDPOINT,
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM ?? `Off Market <no-reply@${new URL(publicUrl).hostname}>`,
+    operatorToken: env.OPERATOR_TOKEN,
+    operatorEmail: env.OPERATOR_EMAIL,
+    trustProxy: env.TRUST_PROXY,
+    geocoderUrl: env.GEOCODER_URL,
+    rateLimitScale: env.RATE_LIMIT_SCALE,
+    logLevel: env.LOG_LEVEL,
+  }
+}
+
+export type Settings = ReturnType<typeof readSettings>

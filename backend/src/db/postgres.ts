@@ -1,0 +1,55 @@
+import { drizzle } from 'drizzle-orm/node-postgres'
+import { migrate } from 'drizzle-orm/node-postgres/migrator'
+import pg from 'pg'
+import { causeChain, type Logger } from '../core/logging'
+import { paths } from '../core/paths'
+import { SetupError } from '../core/settings'
+import type { Database, Db, DriverOptions } from './database'
+
+// As the embedded database does. No count or price comes near 2^53.
+pg.types.setTypeParser(pg.types.builtins.INT8, Number)
+
+const MIGRATION_LOCK = 0x0ff_3a4c
+
+async function migrateAlone(pool: pg.Pool) {
+  const client = await pool.connect().catch((error: unknown) => {
+    const reason = causeChain(error).at(-1)?.message
+    throw new SetupError(`DATABASE_URL names a database that cannot be used: ${reason}`)
+  })
+  try {
+    await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
+    await migrate(drizzle(client), { migrationsFolder: paths.migrations })
+  } finally {
+    // Closing the connection frees the lock, whatever state it is in.
+    client.release(true)
+  }
+}
+
+export async function openPostgres(
+  url: string,
+  poolSize: number,
+  log: Logger,
+  { queryLogger }: DriverOptions = {},
+): Promise<Database> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: poolSize,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    application_name: 'offmarket',
+    // The access policy's many small subplans look costly to the planner, which would compile them.
+    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+  })
+  pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'))
+  // A connection that is lost while in use fails its query; unheard, it would also end the process.
+  pool.on('connect', (client) => client.on('error', () => {}))
+  await migrateAlone(pool)
+
+  return {
+    db: drizzle(pool, { casing: 'snake_case', logger: queryLogger }) as unknown as Db,
+    pool,
+    executeSql: (text, values) => pool.query(text, values),
+    close: () => pool.end(),
+  }
+}
