@@ -4,3 +4,6 @@ export interface Clock {
 }
 
 export const systemClock: Clock = { now: () => new Date() }
+
+export const minutesFromNow = (clock: Clock, minutes: number): string =>
+  new Date(clock.now().getTime() + minutes * 60_000).toISOString()

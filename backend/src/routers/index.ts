@@ -1,0 +1,17 @@
+import type { PartySocket, SocketServer } from '../adapters/events'
+import type { Context } from '../services/context'
+import { accountRoutes } from './accounts'
+import { investorAccountRoutes } from './investor-accounts'
+import { operatorRoutes } from './operator'
+import type { App } from './route'
+import { unsubscribeRoutes } from './unsubscribe'
+
+export const routers: ((app: App) => unknown)[] = [
+  accountRoutes,
+  investorAccountRoutes,
+  operatorRoutes,
+  unsubscribeRoutes,
+]
+
+/** Each is called once at start, and what it returns for every socket that has signed in. */
+export const socketRouters: ((ctx: Context, io: SocketServer) => (socket: PartySocket) => void)[] = []

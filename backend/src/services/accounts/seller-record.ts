@@ -1,0 +1,28 @@
+import type { Seller } from '@offmarket/shared/api/people'
+import { and, eq, sql } from 'drizzle-orm'
+import { found } from '../../core/errors'
+import { accounts, follows, listings, sellers } from '../../db/schema'
+import { mayDealWith } from '../access/policy'
+import type { Context } from '../context'
+
+export async function sellerRecord(ctx: Context, sellerId: string): Promise<Seller> {
+  const [row] = await ctx.db
+    .select({
+      seller: sellers,
+      account: accounts,
+      followerCount: sql<number>`${ctx.db.$count(follows, and(eq(follows.sellerId, sellerId), mayDealWith(sellerId, follows.investorId)))}`,
+      activeListingCount: sql<number>`${ctx.db.$count(listings, and(eq(listings.sellerId, sellerId), eq(listings.status, 'active')))}`,
+    })
+    .from(sellers)
+    .innerJoin(accounts, eq(accounts.id, sellers.authId))
+    .where(eq(sellers.id, sellerId))
+  const { seller, account, ...counts } = found(row, 'account')
+  return {
+    ...seller,
+    ...counts,
+    authId: account.id,
+    email: account.email,
+    emailConfirmed: account.emailConfirmedAt !== null,
+    photoUrl: null,
+  }
+}

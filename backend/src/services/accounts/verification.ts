@@ -1,0 +1,88 @@
+import type * as accountsApi from '@offmarket/shared/api/accounts'
+import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
+import type * as api from '@offmarket/shared/api/operator'
+import { and, eq, inArray, or, sql } from 'drizzle-orm'
+import { conflict, found } from '../../core/errors'
+import { newestFirst } from '../../db/paging'
+import { accounts, investors, sellers, verificationDecisions } from '../../db/schema'
+import { changingAudience } from '../access/changes'
+import { sellersKnownBy } from '../access/policy'
+import type { Context } from '../context'
+import { investorAccount, lockInvestor, selectInvestors } from './investors'
+import { countAttempt } from './throttle'
+
+const REQUESTS = { name: 'verification-requests', attempts: 10, minutes: 60 }
+
+export async function requestVerification(ctx: Context, investorId: string, details: ParsedRequest<typeof accountsApi.requestVerification>['body']) {
+  await countAttempt(ctx, REQUESTS, investorId)
+  const command = `offmarket investors verify ${investorId} --basis "what you checked"`
+  const account = await ctx.transaction(async (tx) => {
+    const { verified, displayName, email } = await lockInvestor(tx, investorId)
+    if (verified) throw conflict('already_verified', 'You are already verified.')
+    await tx.db
+      .update(investors)
+      .set({ ...details, verification: 'pending', requestedAt: tx.clock.now().toISOString() })
+      .where(eq(investors.id, investorId))
+    const { operatorEmail: to } = tx.settings
+    const facts = [displayName, email, details.company, details.phone, details.note].join('\n')
+    const text = `To grant this request, run:\n${command}\n\nThe investor wrote:\n${facts}\n`
+    if (to) await tx.mail.send({ to, subject: 'An investor asks for verification', text })
+    tx.events.changed([investorId], ['account'])
+    return investorAccount(tx, investorId)
+  })
+  ctx.log.warn({ investorId }, 'An investor asks for verification. See: offmarket investors')
+  return account
+}
+
+export async function listInvestors(ctx: Context, { verification, who, ...query }: ParsedRequest<typeof api.listInvestors>['query']) {
+  const paging = newestFirst(query, investors.createdAt, investors.id)
+  const rows = await selectInvestors(ctx)
+    .where(
+      and(
+        paging.where,
+        verification && eq(investors.verification, verification),
+        who ? or(eq(accounts.email, who), sql`${investors.id}::text = ${who}`) : undefined,
+      ),
+    )
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit)
+  const decisions = await ctx.db
+    .select()
+    .from(verificationDecisions)
+    .where(inArray(verificationDecisions.investorId, rows.map(({ id }) => id)))
+    .orderBy(verificationDecisions.id)
+  const files = rows.map((row) => ({ ...row, decisions: decisions.filter(({ investorId }) => investorId === row.id) }))
+  return paging.page(files, (file) => [file.createdAt, file.id])
+}
+
+const OUTCOMES = {
+  verified: { subject: 'You are verified on Off Market', text: 'You can now open the links that sellers sent you:' },
+  declined: { subject: 'Your Off Market request was declined', text: 'We could not verify you this time. You can ask again, with more detail:' },
+  removed: { subject: 'Your Off Market verification has ended', text: 'Listings and conversations are closed to you until you are verified again. You can ask here:' },
+}
+
+export async function decide(ctx: Context, investorId: string, decision: api.VerificationDecision, basis: string) {
+  await changingAudience(ctx, { investorId }, async (tx) => {
+    const before = await lockInvestor(tx, investorId)
+    if (decision === 'declined' && before.verified) {
+      throw conflict('already_verified', 'This investor is verified. Unverify them instead.')
+    }
+    const decidedAt = tx.clock.now().toISOString()
+    const verified = decision === 'verified'
+    await tx.db.insert(verificationDecisions).values({ investorId, decision, basis, decidedAt })
+    await tx.db
+      .update(investors)
+      .set({ verified, verification: decision, verifiedAt: verified ? (before.verifiedAt ?? decidedAt) : null })
+      .where(eq(investors.id, investorId))
+    // RESUME
+
+    const known = await tx.db.select({ id: sellers.id }).from(sellers).where(inArray(sellers.id, sellersKnownBy(investorId)))
+    tx.events.changed([investorId, ...known.map(({ id }) => id)], ['account', 'listings', 'media', 'access', 'conversations', 'invites', 'followers', 'reputation'])
+    if (before.verification === decision) return
+    const { subject, text } = OUTCOMES[decision]
+    const link = tx.settings.publicUrl + (before.returnTo ?? '/buyer')
+    await tx.mail.send({ to: before.email, subject, text: `${text}\n\n${link}\n` })
+  })
+  const { items } = await listInvestors(ctx, { who: investorId, limit: 1 })
+  return found(items[0], 'investor')
+}
