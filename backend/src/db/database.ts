@@ -3,8 +3,12 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import type { Pool } from 'pg'
 import { causeChain } from '../core/logging'
 
+interface Rows<Row> {
+  rows: Row[]
+}
+
 interface RowsResult extends PgQueryResultHKT {
-  type: { rows: this['row'][] }
+  type: Rows<this['row']>
 }
 
 /** What both drivers have in common. `db.execute<Row>()` answers with `{rows}`. */

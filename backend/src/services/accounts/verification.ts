@@ -13,7 +13,11 @@ import { countAttempt } from './throttle'
 
 const REQUESTS = { name: 'verification-requests', attempts: 10, minutes: 60 }
 
-export async function requestVerification(ctx: Context, investorId: string, details: ParsedRequest<typeof accountsApi.requestVerification>['body']) {
+export async function requestVerification(
+  ctx: Context,
+  investorId: string,
+  details: ParsedRequest<typeof accountsApi.requestVerification>['body'],
+) {
   await countAttempt(ctx, REQUESTS, investorId)
   const command = `offmarket investors verify ${investorId} --basis "what you checked"`
   const account = await ctx.transaction(async (tx) => {
@@ -34,7 +38,10 @@ export async function requestVerification(ctx: Context, investorId: string, deta
   return account
 }
 
-export async function listInvestors(ctx: Context, { verification, who, ...query }: ParsedRequest<typeof api.listInvestors>['query']) {
+export async function listInvestors(
+  ctx: Context,
+  { verification, who, ...query }: ParsedRequest<typeof api.listInvestors>['query'],
+) {
   const paging = newestFirst(query, investors.createdAt, investors.id)
   const rows = await selectInvestors(ctx)
     .where(
@@ -49,19 +56,41 @@ export async function listInvestors(ctx: Context, { verification, who, ...query 
   const decisions = await ctx.db
     .select()
     .from(verificationDecisions)
-    .where(inArray(verificationDecisions.investorId, rows.map(({ id }) => id)))
+    .where(
+      inArray(
+        verificationDecisions.investorId,
+        rows.map(({ id }) => id),
+      ),
+    )
     .orderBy(verificationDecisions.id)
-  const files = rows.map((row) => ({ ...row, decisions: decisions.filter(({ investorId }) => investorId === row.id) }))
+  const files = rows.map((row) => ({
+    ...row,
+    decisions: decisions.filter(({ investorId }) => investorId === row.id),
+  }))
   return paging.page(files, (file) => [file.createdAt, file.id])
 }
 
 const OUTCOMES = {
-  verified: { subject: 'You are verified on Off Market', text: 'You can now open the links that sellers sent you:' },
-  declined: { subject: 'Your Off Market request was declined', text: 'We could not verify you this time. You can ask again, with more detail:' },
-  removed: { subject: 'Your Off Market verification has ended', text: 'Listings and conversations are closed to you until you are verified again. You can ask here:' },
+  verified: {
+    subject: 'You are verified on Off Market',
+    text: 'You can now open the links that sellers sent you:',
+  },
+  declined: {
+    subject: 'Your Off Market request was declined',
+    text: 'We could not verify you this time. You can ask again, with more detail:',
+  },
+  removed: {
+    subject: 'Your Off Market verification has ended',
+    text: 'Listings and conversations are closed to you until you are verified again. You can ask here:',
+  },
 }
 
-export async function decide(ctx: Context, investorId: string, decision: api.VerificationDecision, basis: string) {
+export async function decide(
+  ctx: Context,
+  investorId: string,
+  decision: api.VerificationDecision,
+  basis: string,
+) {
   await changingAudience(ctx, { investorId }, async (tx) => {
     const before = await lockInvestor(tx, investorId)
     if (decision === 'declined' && before.verified) {
@@ -72,12 +101,30 @@ export async function decide(ctx: Context, investorId: string, decision: api.Ver
     await tx.db.insert(verificationDecisions).values({ investorId, decision, basis, decidedAt })
     await tx.db
       .update(investors)
-      .set({ verified, verification: decision, verifiedAt: verified ? (before.verifiedAt ?? decidedAt) : null })
+      .set({
+        verified,
+        verification: decision,
+        verifiedAt: verified ? (before.verifiedAt ?? decidedAt) : null,
+      })
       .where(eq(investors.id, investorId))
-    // RESUME
 
-    const known = await tx.db.select({ id: sellers.id }).from(sellers).where(inArray(sellers.id, sellersKnownBy(investorId)))
-    tx.events.changed([investorId, ...known.map(({ id }) => id)], ['account', 'listings', 'media', 'access', 'conversations', 'invites', 'followers', 'reputation'])
+    const known = await tx.db
+      .select({ id: sellers.id })
+      .from(sellers)
+      .where(inArray(sellers.id, sellersKnownBy(investorId)))
+    tx.events.changed(
+      [investorId, ...known.map(({ id }) => id)],
+      [
+        'account',
+        'listings',
+        'media',
+        'access',
+        'conversations',
+        'invites',
+        'followers',
+        'reputation',
+      ],
+    )
     if (before.verification === decision) return
     const { subject, text } = OUTCOMES[decision]
     const link = tx.settings.publicUrl + (before.returnTo ?? '/buyer')
