@@ -1,7 +1,6 @@
 import type { ChatClient } from '@offmarket/shared/chat/client'
 import { useEffect, useState } from 'react'
 import { create } from 'zustand'
-import { queryClient } from './api'
 import { useInvestor } from './investor'
 
 /** Null until the live session has loaded. */
@@ -24,7 +23,6 @@ export function useLiveSession() {
     }, setFailure)
 
     return () => {
-      queryClient.removeQueries({ type: 'inactive' })
       void opening.then((session) => {
         useChatClient.setState(null, true)
         session?.close()

@@ -5,7 +5,7 @@ import { onlineManager } from '@tanstack/react-query'
 import { v4 as newId } from 'uuid'
 import { api, queryClient } from './api'
 
-/** One verified investor's socket and chat client. Loaded on demand, as it is a third of the script. */
+/** One verified investor's socket and chat client. Loaded on demand, to keep the first load small. */
 export function openLiveSession(investorId: string) {
   const connection = openSocket({ url: location.origin, api, online: navigator.onLine })
   const chat = createChatClient({
@@ -18,12 +18,23 @@ export function openLiveSession(investorId: string) {
     onInboxChange: () => void invalidateSubjects(queryClient, ['conversations']),
   })
 
+  // A page that is not open must not flash what has since been taken away when it is next opened.
+  const forgetClosedPages = () => queryClient.removeQueries({ type: 'inactive' })
+  // The server closes or refuses the socket when verification or the sign-in has ended.
+  const checkAccount = () => void invalidateSubjects(queryClient, ['account'])
+
   connection.socket
-    .on('records:changed', ({ subjects }) => void invalidateSubjects(queryClient, subjects))
+    .on('records:changed', ({ subjects }) => {
+      forgetClosedPages()
+      void invalidateSubjects(queryClient, subjects)
+    })
     // Nothing is replayed, so anything may have changed while the socket was down.
-    .on('connect', () => void queryClient.invalidateQueries())
-    // The server closes the socket when verification or the sign-in ends.
-    .on('disconnect', () => void invalidateSubjects(queryClient, ['account']))
+    .on('connect', () => {
+      forgetClosedPages()
+      void queryClient.invalidateQueries()
+    })
+    .on('disconnect', checkAccount)
+    .on('connect_error', checkAccount)
 
   const onVisibility = () => (document.hidden ? void chat.flush() : connection.wake())
   document.addEventListener('visibilitychange', onVisibility)
@@ -34,6 +45,8 @@ export function openLiveSession(investorId: string) {
     close() {
       document.removeEventListener('visibilitychange', onVisibility)
       stopWatchingNetwork()
+      forgetClosedPages()
+      connection.socket.off('disconnect', checkAccount)
       void chat.close()
       connection.close()
     },
