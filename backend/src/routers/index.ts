@@ -1,7 +1,9 @@
 import type { PartySocket, SocketServer } from '../adapters/events'
 import type { Context } from '../services/context'
 import { accountRoutes } from './accounts'
+import { fileRoutes } from './files'
 import { investorAccountRoutes } from './investor-accounts'
+import { mediaRoutes } from './media'
 import { operatorRoutes } from './operator'
 import type { App } from './route'
 import { unsubscribeRoutes } from './unsubscribe'
@@ -9,9 +11,12 @@ import { unsubscribeRoutes } from './unsubscribe'
 export const routers: ((app: App) => unknown)[] = [
   accountRoutes,
   investorAccountRoutes,
+  mediaRoutes,
+  fileRoutes,
   operatorRoutes,
   unsubscribeRoutes,
 ]
 
 /** Each is called once at start, and what it returns for every socket that has signed in. */
-export const socketRouters: ((ctx: Context, io: SocketServer) => (socket: PartySocket) => void)[] = []
+export const socketRouters: ((ctx: Context, io: SocketServer) => (socket: PartySocket) => void)[] =
+  []

@@ -12,7 +12,7 @@ export function MediaScreen() {
       title="Photos and files"
       subtitle={listing.data?.title}
       backTo={`/listing/${id}`}
-      offlineMessage="You are offline. What you add now uploads when you are back."
+      offlineMessage="What you add now uploads later."
       className="gap-6"
     >
       <MediaManager listingId={id} />

@@ -275,7 +275,7 @@ CREATE TABLE "media" (
 	"position" integer DEFAULT 0 NOT NULL,
 	"upload_state" text DEFAULT 'pending' NOT NULL,
 	"failure" text,
-	"requested_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
+	"requested_at" timestamp(3) with time zone NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "media_storageKey_unique" UNIQUE("storage_key")
 );

@@ -1,5 +1,4 @@
 import { DOC_TYPES, FILE_AUDIENCES, MEDIA_KINDS, UPLOAD_STATES } from '@offmarket/shared/vocabulary'
-import { sql } from 'drizzle-orm'
 import { boolean, index, integer, pgTable, real, text, uuid } from 'drizzle-orm/pg-core'
 import { conversations } from './chat'
 import { cascade, counter, instant, primaryId } from './columns'
@@ -33,10 +32,10 @@ export const media = pgTable(
     uploadState: text({ enum: UPLOAD_STATES }).notNull().default('pending'),
     failure: text(),
     /** When an upload target was last given out. */
-    requestedAt: instant()
-      .notNull()
-      .default(sql`now()`),
+    requestedAt: instant().notNull(),
     createdAt: instant().notNull(),
   },
   (t) => [index().on(t.listingId, t.position), index().on(t.sellerId, t.conversationId)],
 )
+
+export type MediaRow = typeof media.$inferSelect

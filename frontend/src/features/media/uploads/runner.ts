@@ -62,7 +62,7 @@ async function succeed(upload: Upload, media: Media) {
   // The preview stands in for the profile photo until the new one is known.
   if (upload.to.type === 'profile') await refetchSubjects('account')
   forgetUploads(({ id }) => id === upload.id)
-  if (upload.to.type === 'listing') void refetchSubjects('listings')
+  if (upload.to.type === 'listing') void refetchSubjects('listings', 'media')
 }
 
 async function fail(upload: Upload, error: unknown) {
