@@ -4,7 +4,7 @@ import rateLimit from '@fastify/rate-limit'
 import swagger from '@fastify/swagger'
 import { API_PREFIX } from '@offmarket/shared/api/endpoint'
 import { sql } from 'drizzle-orm'
-import Fastify, { type FastifyBaseLogger } from 'fastify'
+import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { randomUUID } from 'node:crypto'
 import { tooOften } from '../services/accounts/throttle'
@@ -57,7 +57,7 @@ export async function buildApp(ctx: Context, operatorToken: string): Promise<App
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the URL, and with it slugs and signed tickets.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     trustProxy: typeof trustProxy === 'number' ? (_, hop) => hop < trustProxy : trustProxy,
     bodyLimit: MAX_BODY_BYTES,

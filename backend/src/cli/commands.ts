@@ -1,0 +1,8 @@
+import type { Command } from 'commander'
+import { investorsCommand } from './investors'
+import { serveCommand } from './serve'
+
+export const commands: ((program: Command) => void)[] = [
+  serveCommand,
+  investorsCommand,
+]

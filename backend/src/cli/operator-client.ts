@@ -1,0 +1,48 @@
+import { refreshSession } from '@offmarket/shared/api/accounts'
+import { createApiClient, type ApiClient } from '@offmarket/shared/api/client'
+import { ApiError } from '@offmarket/shared/api/errors'
+import { existsSync } from 'node:fs'
+import { readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { operatorTokenOf, operatorTokenPath } from '../core/data-folder'
+import { originOf, readSettings, SetupError, type Settings } from '../core/settings'
+
+/** Where the running server notes its address for the operator's commands. */
+export const serverUrlPath = (settings: Settings) => join(settings.dataDir, 'server-url')
+
+/** Commands go through the running server: it holds the embedded database, and the sockets. */
+export async function connectAsOperator(): Promise<ApiClient['call']> {
+  const settings = readSettings(process.env)
+  if (!settings.operatorToken && !existsSync(operatorTokenPath(settings))) {
+    throw new SetupError(`No server has run in ${settings.dataDir}. Set DATA_DIR or OPERATOR_TOKEN.`)
+  }
+  const accessToken = await operatorTokenOf(settings)
+  const configured = originOf(settings.host, settings.port)
+  const url =
+    process.env.PORT && settings.port > 0
+      ? configured
+      : await readFile(serverUrlPath(settings), 'utf8').catch(() => configured)
+
+  const client = createApiClient({
+    refreshPath: refreshSession.path,
+    credentials: {
+      read: () => ({ accountId: 'operator', accessToken, refreshToken: 'none' }),
+      write() {},
+      expire() {},
+    },
+    async transport({ url: path, method, headers, body }) {
+      const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) })
+      return { status: response.status, text: await response.text() }
+    },
+  })
+  return (...args) =>
+    client.call(...args).catch((error: unknown) => {
+      const status = error instanceof ApiError ? error.status : undefined
+      if (status === 0) throw new SetupError(`No server answers at ${url}. Start it first.`)
+      if (status === 401) throw new SetupError(`The server at ${url} has another OPERATOR_TOKEN.`)
+      throw error
+    })
+}
+
+/** What users typed must not steer the operator's terminal, or pose as another line. */
+export const printable = (text: string) => text.replace(/[\p{Cc}\p{Bidi_Control}]+/gu, ' ')

@@ -1,0 +1,44 @@
+import type { Command } from 'commander'
+import { rm, writeFile } from 'node:fs/promises'
+import { readSettings, type Settings } from '../core/settings'
+import type { RunningServer } from '../server'
+import { serverUrlPath } from './operator-client'
+
+const STOP_DEADLINE_MS = 9000
+
+/** Starts the server, says where it is, and stops it cleanly on SIGTERM or Ctrl-C. */
+export async function serve(settings: Settings): Promise<RunningServer> {
+  // Loaded here, so that the other commands start quickly.
+  const { startServer } = await import('../server')
+  const server = await startServer(settings)
+  const { log } = server.ctx
+  await writeFile(serverUrlPath(settings), server.url)
+
+  let stopping = false
+  async function stop() {
+    if (stopping) return
+    stopping = true
+    log.info('Stopping')
+    setTimeout(() => process.exit(1), STOP_DEADLINE_MS)
+    await server.stop()
+    if (!settings.databaseUrl) await rm(serverUrlPath(settings), { force: true })
+    process.exit(0)
+  }
+  for (const signal of ['SIGTERM', 'SIGINT']) process.on(signal, () => void stop())
+  // Node's own report would print the error whole, query parameters included.
+  process.on('unhandledRejection', (err) => log.error({ err }, 'A failure went unhandled'))
+
+  const { publicUrl } = server.ctx.settings
+  console.log(`Off Market is running at ${publicUrl}
+  Seller app   ${publicUrl}/
+  Buyer page   ${publicUrl}/buyer
+  Data folder  ${settings.dataDir}`)
+  return server
+}
+
+export function serveCommand(program: Command) {
+  program
+    .command('serve')
+    .description('serve the API, chat, the seller app and the buyer page')
+    .action(async () => void (await serve(readSettings(process.env))))
+}

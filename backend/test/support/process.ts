@@ -1,0 +1,73 @@
+import { simpleParser } from 'mailparser'
+import { execFile, spawn } from 'node:child_process'
+import { once } from 'node:events'
+import { readdir, readFile } from 'node:fs/promises'
+import { join } from 'node:path'
+import { promisify } from 'node:util'
+import { clientsOf } from './client'
+
+export const FROM_SOURCE = ['--import', 'tsx', join(import.meta.dirname, '../../src/cli/main.ts')]
+
+/** `offmarket serve` as a child process. `command` is what follows `node` to start it. */
+export async function startProduct(command: string[], dataDir: string, settings: Record<string, string> = {}) {
+  const env = { ...process.env, DATABASE_URL: '', PORT: '0', RATE_LIMIT_SCALE: '1000', DATA_DIR: dataDir, ...settings }
+  let output = ''
+
+  async function launch() {
+    const child = spawn(process.execPath, [...command, 'serve'], { env })
+    const exited = once(child, 'close')
+    output = ''
+    const url = await new Promise<string>((resolve, reject) => {
+      for (const stream of [child.stdout, child.stderr]) {
+        stream.on('data', (chunk) => {
+          output += chunk
+          const url = /is running at (\S+)\n/.exec(chunk)?.[1]
+          if (url) resolve(url)
+        })
+      }
+      void exited.then(([code]) => reject(new Error(`The server exited with ${code}:\n${output}`)))
+    })
+    env.PORT = new URL(url).port
+    return { child, exited, url }
+  }
+
+  let running = await launch()
+
+  /** Resolves with the exit code. */
+  async function stop(signal: NodeJS.Signals = 'SIGTERM') {
+    running.child.kill(signal)
+    return (await running.exited)[0]
+  }
+
+  async function mailsTo(address: string) {
+    const folder = join(dataDir, 'mail')
+    const names = (await readdir(folder).catch(() => [])).filter((name) => name.endsWith('.eml'))
+    const sources = await Promise.all(names.sort().map((name) => readFile(join(folder, name), 'utf8')))
+    const own = sources.filter((source) => source.includes(`${address.toLowerCase()}`))
+    const mails = await Promise.all(own.map((source) => simpleParser(source)))
+    return mails
+      .filter(({ to }) => [to].flat()[0]?.text === address.toLowerCase())
+      .map(({ subject = '', text = '' }) => ({ subject, text, link: /https?:\/\/\S+/.exec(text)?.[0] ?? '' }))
+  }
+  const lastMailTo = async (address: string) => (await mailsTo(address)).at(-1)!
+  const operatorToken = (await readFile(join(dataDir, 'operator-token'), 'utf8')).trim()
+
+  return {
+    ...clientsOf({ url: running.url, operatorToken, lastMailTo }),
+    url: running.url,
+    dataDir,
+    output: () => output,
+    mailsTo,
+    lastMailTo,
+    /** Runs another `offmarket` command with the same settings, and resolves with what it printed. */
+    cli: async (...args: string[]) => (await promisify(execFile)(process.execPath, [...command, ...args], { env })).stdout,
+    stop,
+    async restart(whileDown?: () => Promise<unknown>, signal?: NodeJS.Signals) {
+      await stop(signal)
+      await whileDown?.()
+      running = await launch()
+    },
+  }
+}
+
+export type Product = Awaited<ReturnType<typeof startProduct>>
