@@ -1,4 +1,5 @@
 // Builds the parts named as arguments, or all. A part whose inputs are unchanged is skipped.
+import { existsSync, readdirSync } from 'node:fs'
 import { readFile, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { promisify } from 'node:util'
@@ -13,12 +14,14 @@ async function buildServer() {
   const { dependencies } = JSON.parse(await readFile(join(root, 'backend/package.json'), 'utf8'))
   const outdir = join(root, 'backend/dist')
   await rm(outdir, { recursive: true, force: true })
+  // A service with threads of its own starts them from `<service>-worker.js`, beside the bundle.
+  const services = join(root, 'backend/src/services')
+  const workers = readdirSync(services)
+    .map((name) => [`${name}-worker`, join(services, name, 'worker/tasks.ts')])
+    .filter(([, entry]) => existsSync(entry))
   await build({
     absWorkingDir: root,
-    entryPoints: {
-      offmarket: 'backend/src/cli/main.ts',
-      'media-worker': 'backend/src/services/media/worker/tasks.ts',
-    },
+    entryPoints: { offmarket: 'backend/src/cli/main.ts', ...Object.fromEntries(workers) },
     outdir,
     bundle: true,
     splitting: true,
