@@ -68,7 +68,9 @@ const unreadable = () =>
 
 function urlOf(path: string, { params, query = {} }: RequestParts): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
-    [value].flat().flatMap((item) => (item == null ? [] : [[name, String(item)]])),
+    [value]
+      .flat()
+      .flatMap((item) => (item == null ? [] : [[name, String(item)] as [string, string]])),
   )
   const search = new URLSearchParams(pairs).toString()
   return API_PREFIX + fillPath(path, params) + (search && `?${search}`)
