@@ -1,5 +1,6 @@
 import type { Job } from '../services/context'
 import { tidyFilesJob } from '../services/media/removal'
 import { expireSignInsJob } from './expire-sign-ins'
+import { announceListingJob } from '../services/followers/announce'
 
-export const jobs: Job<object>[] = [expireSignInsJob, tidyFilesJob]
+export const jobs: Job<object>[] = [announceListingJob, expireSignInsJob, tidyFilesJob]

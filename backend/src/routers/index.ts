@@ -2,6 +2,8 @@ import type { PartySocket, SocketServer } from '../adapters/events'
 import type { Context } from '../services/context'
 import { accountRoutes } from './accounts'
 import { fileRoutes } from './files'
+import { followerRoutes } from './followers'
+import { inviteRoutes } from './invites'
 import { investorAccountRoutes } from './investor-accounts'
 import { mediaRoutes } from './media'
 import { operatorRoutes } from './operator'
@@ -13,6 +15,8 @@ export const routers: ((app: App) => unknown)[] = [
   investorAccountRoutes,
   mediaRoutes,
   fileRoutes,
+  inviteRoutes,
+  followerRoutes,
   operatorRoutes,
   unsubscribeRoutes,
 ]

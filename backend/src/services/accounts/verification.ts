@@ -8,6 +8,7 @@ import { accounts, investors, sellers, verificationDecisions } from '../../db/sc
 import { changingAudience } from '../access/changes'
 import { sellersKnownBy } from '../access/policy'
 import type { Context } from '../context'
+import { resumeWaitingJoins } from '../invites/joins'
 import { investorAccount, lockInvestor, selectInvestors } from './investors'
 import { countAttempt } from './throttle'
 
@@ -107,6 +108,7 @@ export async function decide(
         verifiedAt: verified ? (before.verifiedAt ?? decidedAt) : null,
       })
       .where(eq(investors.id, investorId))
+    if (verified) await resumeWaitingJoins(tx, investorId)
 
     const known = await tx.db
       .select({ id: sellers.id })

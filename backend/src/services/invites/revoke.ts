@@ -1,0 +1,157 @@
+import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
+import type { Revocation, revokeInvite } from '@offmarket/shared/api/invites'
+import { invitePath } from '@offmarket/shared/api/landing'
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
+import { follows, investors, inviteJoins, invites, listings } from '../../db/schema'
+import { changingAudience, previewAudienceChange } from '../access/changes'
+import { isAmong } from '../access/narrowing'
+import { isInConversation, mayDealWith, seesListing } from '../access/policy'
+import type { Context } from '../context'
+import { dismissFollowers } from '../followers/leaving'
+import { followingChanged } from './changes'
+import { newLink } from './links'
+import { lockTarget, ownLinkTo } from './manage'
+import { tellInvestor } from './notices'
+import { requireOwnLink, toInvite, type Link } from './records'
+
+const NAMES_SHOWN = 100
+
+const markRevoked = (tx: Context, id: string) =>
+  tx.db
+    .update(invites)
+    .set({ revokedAt: sql`coalesce(${invites.revokedAt}, ${tx.clock.now().toISOString()})` })
+    .where(eq(invites.id, id))
+
+/** Those in a conversation come first. */
+function peopleWhere(ctx: Context, sellerId: string, which: SQL) {
+  const inConversation = isInConversation(sellerId, investors.id)
+  return ctx.db
+    .select({
+      id: investors.id,
+      displayName: investors.displayName,
+      inConversation,
+      shown: mayDealWith(sellerId, investors.id),
+    })
+    .from(investors)
+    .where(which)
+    .orderBy(desc(inConversation), investors.displayName)
+}
+
+const followersBy = (ctx: Context, { id, sellerId }: Link) =>
+  peopleWhere(
+    ctx,
+    sellerId,
+    sql`${investors.id} in (select ${follows.investorId} from ${follows} where ${follows.inviteId} = ${id})`,
+  )
+
+/** Those who joined by this link and see its listing now. */
+function viewersBy(ctx: Context, { id, sellerId, listingId }: Link) {
+  const sees = sql`exists (select from ${listings} where ${listings.id} = ${listingId} and ${seesListing(investors.id, ctx.clock.now())})`
+  return peopleWhere(
+    ctx,
+    sellerId,
+    sql`${investors.id} in (select ${inviteJoins.investorId} from ${inviteJoins}
+    where ${inviteJoins.inviteId} = ${id} and ${inviteJoins.state} = 'joined') and ${sees}`,
+  )
+}
+
+type Person = Awaited<ReturnType<typeof peopleWhere>>[number]
+
+function summaryOf(everyone: Person[]): Revocation['losing'] {
+  const people = everyone.filter((person) => person.shown)
+  return {
+    count: people.length,
+    inConversation: people.filter((person) => person.inConversation).length,
+    people: people.slice(0, NAMES_SHOWN),
+  }
+}
+
+export async function whoLosesAccess(
+  ctx: Context,
+  sellerId: string,
+  id: string,
+): Promise<Revocation> {
+  const link = await requireOwnLink(ctx, sellerId, id)
+  const changes = link.listingId
+    ? await previewAudienceChange(ctx, { sellerId, listingId: link.listingId }, async (tx) =>
+        markRevoked(tx, id),
+      )
+    : []
+  const lost = changes.flatMap((change) => change.lost)
+  return {
+    losing: summaryOf(await peopleWhere(ctx, sellerId, isAmong(investors.id, lost))),
+    followers: summaryOf(await followersBy(ctx, link)),
+  }
+}
+
+/** They are entered as having joined, so their access never lapses. */
+async function givePersonalLink(tx: Context, link: Link, person: Person) {
+  const { sellerId, listingId } = link
+  const personal = { ...newLink(tx, sellerId, listingId), id: crypto.randomUUID() }
+  const { id: inviteId, createdAt } = personal
+  await tx.db
+    .insert(invites)
+    .values({ ...personal, forInvestorId: person.id, label: person.displayName, joinedCount: 1 })
+  await tx.db
+    .insert(inviteJoins)
+    .values({ inviteId, investorId: person.id, state: 'joined', createdAt, joinedAt: createdAt })
+  await tx.db
+    .update(follows)
+    .set({ inviteId })
+    .where(and(eq(follows.inviteId, link.id), eq(follows.investorId, person.id)))
+  await tellInvestor(tx, {
+    news: 'personal_link',
+    sellerId,
+    investorId: person.id,
+    path: invitePath(personal.slug),
+  })
+}
+
+async function endLink(tx: Context, link: Link, { removeFollowers, keepConversations }: Choices) {
+  const seeing = await viewersBy(tx, link)
+  await markRevoked(tx, link.id)
+  if (link.listingId) {
+    await tx.db
+      .update(listings)
+      .set({ shareSlug: null })
+      .where(and(eq(listings.id, link.listingId), eq(listings.shareSlug, link.slug)))
+  }
+  const stillSeeing = new Set((await viewersBy(tx, link)).map((person) => person.id))
+  const leaving = removeFollowers ? await followersBy(tx, link) : []
+
+  const affected = [...seeing.filter((person) => !stillSeeing.has(person.id)), ...leaving]
+  const kept = new Map(
+    affected
+      .filter((person) => keepConversations && person.inConversation && person.shown)
+      .map((person) => [person.id, person]),
+  )
+  for (const person of kept.values()) await givePersonalLink(tx, link, person)
+  await dismissFollowers(
+    tx,
+    link.sellerId,
+    leaving.map((person) => person.id).filter((id) => !kept.has(id)),
+  )
+
+  const holders = await tx.db
+    .select({ id: inviteJoins.investorId })
+    .from(inviteJoins)
+    .where(eq(inviteJoins.inviteId, link.id))
+  followingChanged(tx, [link.sellerId, ...holders.map((holder) => holder.id)])
+}
+
+type Choices = ParsedRequest<typeof revokeInvite>['body']
+
+export async function revokeLink(ctx: Context, sellerId: string, id: string, choices: Choices) {
+  const { listingId } = await requireOwnLink(ctx, sellerId, id)
+  return ctx.transaction(async (tx) => {
+    const { shareable } = await lockTarget(tx, sellerId, listingId)
+    const link = await requireOwnLink(tx, sellerId, id)
+    await changingAudience(tx, { sellerId }, (inner) => endLink(inner, link, choices))
+    const replaced = choices.replace && link.own && shareable
+    return {
+      ...toInvite(tx, await requireOwnLink(tx, sellerId, id)),
+      // Replacing a link must not drop its guards.
+      replacement: replaced ? await ownLinkTo(tx, sellerId, listingId, link) : null,
+    }
+  })
+}
