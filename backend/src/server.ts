@@ -4,6 +4,7 @@ import { openFileStore } from './adapters/files'
 import type { FileStore } from './adapters/files/store'
 import { createGeocoder } from './adapters/geocoder'
 import { openMailer, type Mail, type Mailer } from './adapters/mail'
+import { noPush, type PushSender } from './adapters/push'
 import { openQueue, type Worker } from './adapters/queue'
 import { systemClock, type Clock } from './core/clock'
 import { operatorTokenOf, prepareDataFolder } from './core/data-folder'
@@ -22,6 +23,7 @@ interface Parts {
   database?: Database
   files?: FileStore
   mailer?: Mailer
+  push?: PushSender
   clock?: Clock
   log?: Logger
   beforeListening?(app: App): void
@@ -35,14 +37,17 @@ export const filesOf = ({ dataDir, s3Bucket: bucket, s3Endpoint: endpoint }: Set
 export async function startServer(given: Settings, parts: Parts = {}) {
   const settings = { ...given }
   await prepareDataFolder(settings)
-  const { log = createLogger(settings.logLevel), clock = systemClock } = parts
+  const { log = createLogger(settings.logLevel), clock = systemClock, push = noPush } = parts
   const database = parts.database ?? (await openDatabase(settings, log))
   const files = parts.files ?? (await filesOf(settings))
   const mailer = parts.mailer ?? openMailer(settings, console.log)
   const queue = await openQueue(database, [MAIL_QUEUE, ...jobs], log)
-  const hub = openEventHub(database.pool, log)
+  const hub = await openEventHub(database.pool, log)
   const geocoder = createGeocoder(settings.geocoderUrl)
-  const ctx = await createContext({ db: database.db, settings, clock, log, files, geocoder }, { hub, queue, mailer })
+  const ctx = await createContext(
+    { db: database.db, prepare: database.prepare, settings, clock, log, files, geocoder },
+    { hub, queue, mailer, push },
+  )
   const app = await buildApp(ctx, await operatorTokenOf(settings))
   parts.beforeListening?.(app)
   hub.io.attach(app.server)
@@ -51,7 +56,7 @@ export async function startServer(given: Settings, parts: Parts = {}) {
   async function stop() {
     const impatience = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS)
     // Open sockets would keep the HTTP server from ever closing.
-    await Promise.all([hub.io.close(), app.close(), queue.stop()])
+    await Promise.all([hub.close(), app.close(), queue.stop()])
     clearTimeout(impatience)
     if (!parts.database) await database.close()
   }

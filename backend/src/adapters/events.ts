@@ -1,7 +1,7 @@
-import { createAdapter } from '@socket.io/postgres-adapter'
-import pg from 'pg'
+import type pg from 'pg'
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Logger } from '../core/logging'
+import { openBridge } from './bridge'
 
 export interface SocketData {
   role: 'seller' | 'investor'
@@ -19,25 +19,22 @@ type Notice =
   | { endedSessions: string[] }
 
 const MAX_SOCKET_EVENT_BYTES = 100_000
-/** NOTIFY takes a database-wide lock, so notices that follow closely travel together. */
-const RELAY_WINDOW_MS = 5
 /** Outlasts a handshake that read its session just before the session ended. */
 const REMEMBER_ENDED_MS = 60_000
 
-/** The adapter never returns a listening connection that dropped, so it gets one of its own. */
-function withOwnListener(pool: pg.Pool, onReconnect: () => void) {
-  let connections = 0
-  async function connect() {
-    const client = new pg.Client(pool.options).on('error', () => {})
-    await client.connect()
-    if (connections++ > 0) onReconnect()
-    return Object.assign(client, { release: () => void client.end() })
-  }
-  return { query: pool.query.bind(pool), connect } as unknown as pg.Pool
+const EVENT_PACKET = '2'
+
+/** An event as socket.io's protocol writes it on the main namespace. */
+export const encodeEvent = (event: string, payload: unknown): string =>
+  EVENT_PACKET + JSON.stringify([event, payload])
+
+/** Skips `emit`'s search for binary data and its broadcast set-up, which cost more than encoding. */
+export function writeEvent(socket: PartySocket, packet: string) {
+  if (socket.connected) socket.conn.write(packet)
 }
 
 /** Delivers events to this process's sockets at once and, on PostgreSQL, to other processes'. */
-export function openEventHub(pool: pg.Pool | undefined, log: Logger) {
+export async function openEventHub(pool: pg.Pool | undefined, log: Logger) {
   const io: SocketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_SOCKET_EVENT_BYTES,
@@ -46,8 +43,6 @@ export function openEventHub(pool: pg.Pool | undefined, log: Logger) {
     cors: { origin: '*' },
   })
   const endedSessions = new Set<string>()
-  let outgoing: Notice[] = []
-  let relaying = false
 
   /** Clients take this for a lost connection: they reconnect and catch up. */
   function dropConnections() {
@@ -56,8 +51,13 @@ export function openEventHub(pool: pg.Pool | undefined, log: Logger) {
 
   function deliver(notice: Notice) {
     if ('rooms' in notice) {
-      const audience = io.local.to(notice.rooms)
-      ;(notice.except ? audience.except(notice.except) : audience).emit(notice.event, notice.payload)
+      let packet: string | undefined
+      for (const room of notice.rooms.length > 1 ? new Set(notice.rooms) : notice.rooms) {
+        for (const id of io.sockets.adapter.rooms.get(room) ?? []) {
+          const socket = id !== notice.except && io.sockets.sockets.get(id)
+          if (socket) writeEvent(socket, (packet ??= encodeEvent(notice.event, notice.payload)))
+        }
+      }
       return
     }
     for (const id of notice.endedSessions) {
@@ -67,33 +67,20 @@ export function openEventHub(pool: pg.Pool | undefined, log: Logger) {
     io.local.in(notice.endedSessions).disconnectSockets(true)
   }
 
-  function relay() {
-    relaying = outgoing.length > 0
-    if (!relaying) return
-    io.serverSideEmit('relay', outgoing)
-    outgoing = []
-    setTimeout(relay, RELAY_WINDOW_MS)
-  }
+  const bridge =
+    pool &&
+    (await openBridge({ database: pool.options, log, receive: deliver, onGap: dropConnections }))
 
   function publish(notice: Notice) {
     deliver(notice)
-    if (!pool) return
-    outgoing.push(notice)
-    if (!relaying) setImmediate(relay)
-    relaying = true
-  }
-
-  if (pool) {
-    const errorHandler = (err: Error) => log.warn({ err }, 'An event did not pass between servers')
-    io.adapter(createAdapter(withOwnListener(pool, dropConnections), { errorHandler }))
-    io.on('relay', (notices: Notice[]) => notices.forEach(deliver))
+    bridge?.publish(notice)
   }
 
   return {
     io,
     dropConnections,
     hasEnded: (sessionId: string) => endedSessions.has(sessionId),
-    // To socket.io, no rooms means everyone.
+    close: () => io.close().finally(() => bridge?.close()),
     emit(rooms: string[], event: string, payload: unknown, except?: string) {
       if (rooms.length > 0) publish({ rooms, event, payload, except })
     },
@@ -103,4 +90,4 @@ export function openEventHub(pool: pg.Pool | undefined, log: Logger) {
   }
 }
 
-export type EventHub = ReturnType<typeof openEventHub>
+export type EventHub = Awaited<ReturnType<typeof openEventHub>>

@@ -2,6 +2,7 @@ import type { Logger as QueryLogger } from 'drizzle-orm'
 import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import type { Pool } from 'pg'
 import { causeChain } from '../core/logging'
+import type { Prepare } from './prepared'
 
 interface Rows<Row> {
   rows: Row[]
@@ -20,6 +21,7 @@ export interface Database {
   pool?: Pool
   /** Without `values`, the text may hold several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>
+  prepare: Prepare
   close(): Promise<void>
 }
 

@@ -10,6 +10,7 @@ import type { Logger } from '../core/logging'
 import { paths } from '../core/paths'
 import { SetupError } from '../core/settings'
 import type { Database, Db, DriverOptions } from './database'
+import { prepareOnEmbedded } from './prepared'
 import { SyncingFS } from './syncing-fs'
 
 const UPKEEP_MS = 60_000
@@ -38,6 +39,7 @@ export async function databaseOn(
         throw error
       }
     },
+    prepare: prepareOnEmbedded(client),
     close: () => client.close(),
   }
 }

@@ -5,6 +5,7 @@ import { causeChain, type Logger } from '../core/logging'
 import { paths } from '../core/paths'
 import { SetupError } from '../core/settings'
 import type { Database, Db, DriverOptions } from './database'
+import { prepareOnPool } from './prepared'
 
 // As the embedded database does. No count or price comes near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
@@ -25,12 +26,7 @@ async function migrateAlone(pool: pg.Pool) {
   }
 }
 
-export async function openPostgres(
-  url: string,
-  poolSize: number,
-  log: Logger,
-  { queryLogger }: DriverOptions = {},
-): Promise<Database> {
+function openPool(url: string, poolSize: number, log: Logger) {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -44,12 +40,25 @@ export async function openPostgres(
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'))
   // A connection that is lost while in use fails its query; unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}))
+  return pool
+}
+
+export async function openPostgres(
+  url: string,
+  poolSize: number,
+  log: Logger,
+  { queryLogger }: DriverOptions = {},
+): Promise<Database> {
+  const pool = openPool(url, poolSize, log)
+  // Chat has connections of its own, so that slow requests never hold it up.
+  const preparedPool = openPool(url, 2, log)
   await migrateAlone(pool)
 
   return {
     db: drizzle(pool, { casing: 'snake_case', logger: queryLogger }) as unknown as Db,
     pool,
     executeSql: (text, values) => pool.query(text, values),
-    close: () => pool.end(),
+    prepare: prepareOnPool(preparedPool),
+    close: async () => void (await Promise.all([pool.end(), preparedPool.end()])),
   }
 }

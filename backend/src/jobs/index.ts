@@ -2,5 +2,11 @@ import type { Job } from '../services/context'
 import { tidyFilesJob } from '../services/media/removal'
 import { expireSignInsJob } from './expire-sign-ins'
 import { announceListingJob } from '../services/followers/announce'
+import { mailUnreadJob } from './mail-unread'
 
-export const jobs: Job<object>[] = [announceListingJob, expireSignInsJob, tidyFilesJob]
+export const jobs: Job<object>[] = [
+  mailUnreadJob,
+  announceListingJob,
+  expireSignInsJob,
+  tidyFilesJob,
+]

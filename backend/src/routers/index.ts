@@ -1,6 +1,8 @@
 import type { PartySocket, SocketServer } from '../adapters/events'
 import type { Context } from '../services/context'
 import { accountRoutes } from './accounts'
+import { chatEvents } from './chat-events'
+import { conversationRoutes } from './conversations'
 import { fileRoutes } from './files'
 import { followerRoutes } from './followers'
 import { inviteRoutes } from './invites'
@@ -12,6 +14,7 @@ import { unsubscribeRoutes } from './unsubscribe'
 
 export const routers: ((app: App) => unknown)[] = [
   accountRoutes,
+  conversationRoutes,
   investorAccountRoutes,
   mediaRoutes,
   fileRoutes,
@@ -23,4 +26,4 @@ export const routers: ((app: App) => unknown)[] = [
 
 /** Each is called once at start, and what it returns for every socket that has signed in. */
 export const socketRouters: ((ctx: Context, io: SocketServer) => (socket: PartySocket) => void)[] =
-  []
+  [chatEvents]

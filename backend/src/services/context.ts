@@ -2,11 +2,13 @@ import type { Subject } from '@offmarket/shared/api/endpoint'
 import type { FileStore } from '../adapters/files/store'
 import type { Geocoder } from '../adapters/geocoder'
 import type { Mail } from '../adapters/mail'
+import type { PushNotice } from '../adapters/push'
 import type { EnqueueOptions, QueueSpec } from '../adapters/queue'
 import type { Clock } from '../core/clock'
 import type { Logger } from '../core/logging'
 import type { Settings } from '../core/settings'
 import type { Db } from '../db/database'
+import type { Prepare } from '../db/prepared'
 
 /** Inside a transaction, events wait for the commit and are dropped by a rollback. */
 export interface Events {
@@ -14,6 +16,8 @@ export interface Events {
   emit(partyIds: string[], event: string, payload: unknown, exceptSocketId?: string): void
   /** Sends `records:changed` with `{subjects}`, upon which clients refetch them. */
   changed(partyIds: string[], subjects: Subject[]): void
+  /** Hands the notice of a new message to the push adapter. */
+  push(notice: PushNotice): void
   /** Closes the sockets of sign-ins that have ended. */
   disconnect(sessionIds: string[]): void
 }
@@ -29,6 +33,7 @@ export const defineJob = <Data extends object = object>(job: Job<Data>): Job<Dat
 /** All that a service may touch. */
 export interface Context {
   db: Db
+  prepare: Prepare
   settings: Settings
   /** For signed links. The same in every process, and after a restart. */
   signingKey: string

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm'
 import type { EventHub } from '../adapters/events'
 import type { Mailer } from '../adapters/mail'
+import type { PushSender } from '../adapters/push'
 import type { Queue, QueueSpec } from '../adapters/queue'
 import { randomToken } from '../core/tokens'
 import { sqlStateOf, type Db } from '../db/database'
@@ -12,7 +13,7 @@ export const MAIL_QUEUE: QueueSpec = { name: 'send-mail', concurrency: 4, timeou
 const DEADLOCK = '40P01'
 const MAX_TRIES = 3
 
-type Shared = Pick<Context, 'db' | 'settings' | 'clock' | 'log' | 'files' | 'geocoder'>
+type Shared = Pick<Context, 'db' | 'prepare' | 'settings' | 'clock' | 'log' | 'files' | 'geocoder'>
 type Effect = () => void | Promise<void>
 
 async function signingKeyIn(db: Db): Promise<string> {
@@ -24,7 +25,7 @@ async function signingKeyIn(db: Db): Promise<string> {
 
 export async function createContext(
   shared: Shared,
-  { hub, queue, mailer }: { hub: EventHub; queue: Queue; mailer: Mailer },
+  { hub, queue, mailer, push }: { hub: EventHub; queue: Queue; mailer: Mailer; push: PushSender },
 ): Promise<Context> {
   const signingKey = await signingKeyIn(shared.db)
 
@@ -43,7 +44,9 @@ export async function createContext(
   /** `deferred` collects what must wait for the commit. */
   function contextOn(db: Db, deferred?: Effect[]): Context {
     const afterCommit = (effect: Effect) => (deferred ? void deferred.push(effect) : effect())
-    const enqueue = async (...[name, data, when]: [string, object, Parameters<Queue['add']>[3]?]) => {
+    const enqueue = async (
+      ...[name, data, when]: [string, object, Parameters<Queue['add']>[3]?]
+    ) => {
       await queue.add(db, name, data, when)
       await afterCommit(() => queue.wake(name))
     }
@@ -54,6 +57,7 @@ export async function createContext(
       events: {
         emit: (...args) => void afterCommit(() => hub.emit(...args)),
         changed: (partyIds, subjects) => ctx.events.emit(partyIds, 'records:changed', { subjects }),
+        push: (notice) => void afterCommit(() => push.notify(notice)),
         disconnect: (sessionIds) => void afterCommit(() => hub.disconnect(sessionIds)),
       },
       jobs: { enqueue: (job, data, when) => enqueue(job.name, data, when) },

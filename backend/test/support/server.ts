@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import { memoryFileStore } from '../../src/adapters/files/memory'
 import type { Mail } from '../../src/adapters/mail'
+import type { PushNotice } from '../../src/adapters/push'
 import { createLogger } from '../../src/core/logging'
 import { readSettings } from '../../src/core/settings'
 import { startServer } from '../../src/server'
@@ -16,6 +17,8 @@ const operatorToken = 'operator-token-for-tests'
 export async function startTestServer(env: Record<string, string> = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'offmarket-test-'))
   const mails: Mail[] = []
+  const pushes: PushNotice[] = []
+  const push = { notify: (notice: PushNotice) => void pushes.push(notice) }
   const logs: string[] = []
   const queries: string[] = []
   let faults: Faults = {}
@@ -27,14 +30,35 @@ export async function startTestServer(env: Record<string, string> = {}) {
       if (line.includes('"level":"error"') && !line.includes('injected')) console.error(line)
     },
   })
-  const database = await openTestDatabase(log, { queryLogger: { logQuery: (query) => void queries.push(query) } })
-  const clock = { now: () => new Date(Date.now() + skewMs), advance: (ms: number) => void (skewMs += ms) }
+  const database = await openTestDatabase(log, {
+    queryLogger: { logQuery: (query) => void queries.push(query) },
+  })
+  const clock = {
+    now: () => new Date(Date.now() + skewMs),
+    advance: (ms: number) => void (skewMs += ms),
+  }
   const files = memoryFileStore()
-  const mailer = env.SMTP_URL ? undefined : { remote: false, deliver: async (mail: Mail) => void mails.push(mail) }
+  const mailer = env.SMTP_URL
+    ? undefined
+    : { remote: false, deliver: async (mail: Mail) => void mails.push(mail) }
 
   async function launch(PORT: string) {
-    const settings = readSettings({ PORT, DATA_DIR: dataDir, OPERATOR_TOKEN: operatorToken, RATE_LIMIT_SCALE: '1000', ...env })
-    const started = await startServer(settings, { database, files, mailer, clock, log, beforeListening: (app) => injectHttpFaults(app, () => faults) })
+    const settings = readSettings({
+      PORT,
+      DATA_DIR: dataDir,
+      OPERATOR_TOKEN: operatorToken,
+      RATE_LIMIT_SCALE: '1000',
+      ...env,
+    })
+    const started = await startServer(settings, {
+      database,
+      files,
+      mailer,
+      push,
+      clock,
+      log,
+      beforeListening: (app) => injectHttpFaults(app, () => faults),
+    })
     injectSocketFaults(started.hub.io, () => faults)
     return started
   }
@@ -62,6 +86,7 @@ export async function startTestServer(env: Record<string, string> = {}) {
     files,
     clock,
     mails,
+    pushes,
     mailsTo,
     lastMailTo,
     logs,

@@ -14,6 +14,8 @@ import { threadOf, updateThread, type ChatState } from './state'
 import { createTimeline } from './timeline'
 
 const INBOX_REFRESH_MS = 300
+/** A server process that dies between storing a message and announcing it leaves no other trace. */
+const RECHECK_MS = 45_000
 
 export interface ChatClientOptions {
   role: 'seller' | 'investor'
@@ -119,6 +121,7 @@ export function createChatClient(options: ChatClientOptions) {
     socket[method]('records:changed', onRecordsChanged)
   }
   listen('on')
+  const recheck = setInterval(() => socket.connected && syncWatched(), RECHECK_MS)
 
   return {
     store,
@@ -169,6 +172,7 @@ export function createChatClient(options: ChatClientOptions) {
     /** Unsent work stays on the device. The connection is its opener's to close. */
     close(): Promise<void> {
       listen('off')
+      clearInterval(recheck)
       outbox.stop()
       history.stop()
       receipts.stop()

@@ -91,9 +91,9 @@ export function openSocket({ url, api, online = true }: SocketOptions): Connecti
     connectLater()
     status.setState({ connected: false })
   })
-  socket.on('connect_error', () => {
-    const refusedByServer = !socket.active
-    if (refusedByServer && presented) void renewAndConnect(presented)
+  socket.on('connect_error', (error: Error & { data?: { retryable?: boolean } }) => {
+    const tokenRefused = !socket.active && !error.data?.retryable
+    if (tokenRefused && presented) void renewAndConnect(presented)
     else connectLater()
   })
   connect()

@@ -9,7 +9,7 @@ const MONEY = String.raw`(?:\$\s?\d|\d+\s?k\b|(?:funds|money|deposit|emd|earnest
 
 // "Wire" is also what a house has, so it counts only as something done to money.
 const SEND_MONEY = new RegExp(
-  String.raw`\b(?:wire|wiring|zelle|venmo)\s+(?:(?:me|us|the|your|my|our|over|full|a)\s+){0,3}${MONEY}` +
+  String.raw`\b(?:wire|zelle|venmo|wiring(?=\s+[a-z]))\s+(?:(?:me|us|the|your|my|our|over|full|a)\s+){0,3}${MONEY}` +
     String.raw`|\b(?:by|via)\s+(?:wire|zelle|western\s+union)\b|\bwire\s+(?:transfer|it\s+to|to\s+(?:this|my|our)\b)`,
   'i',
 )

@@ -97,10 +97,13 @@ CREATE TABLE "conversations" (
 	"investor_read_seq" integer DEFAULT 0 NOT NULL,
 	"seller_unread" integer DEFAULT 0 NOT NULL,
 	"investor_unread" integer DEFAULT 0 NOT NULL,
+	"seller_mailed_seq" integer DEFAULT 0 NOT NULL,
+	"investor_mailed_seq" integer DEFAULT 0 NOT NULL,
 	"asked_at" timestamp(3) with time zone,
 	"answered_at" timestamp(3) with time zone,
 	"declined_at" timestamp(3) with time zone,
 	"last_message_at" timestamp(3) with time zone NOT NULL,
+	"active_minute" timestamp(3) with time zone GENERATED ALWAYS AS (date_bin('1 minute', last_message_at, timestamptz '2000-01-01Z')) STORED NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "conversations_sellerId_investorId_listingKey_unique" UNIQUE NULLS NOT DISTINCT("seller_id","investor_id","listing_key")
 );
@@ -387,7 +390,6 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_investor_id_investors_id_fk" FOREIGN
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "messages" ADD CONSTRAINT "messages_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,7 +434,11 @@ CREATE INDEX "sessions_account_id_index" ON "sessions" USING btree ("account_id"
 CREATE INDEX "sessions_expires_at_index" ON "sessions" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "conversations_investor_id_index" ON "conversations" USING btree ("investor_id");--> statement-breakpoint
 CREATE INDEX "conversations_listing_id_index" ON "conversations" USING btree ("listing_id");--> statement-breakpoint
+CREATE INDEX "conversations_seller_id_active_minute_index" ON "conversations" USING btree ("seller_id","active_minute");--> statement-breakpoint
+CREATE INDEX "conversations_active_minute_index" ON "conversations" USING btree ("active_minute");--> statement-breakpoint
 CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
+CREATE INDEX "reports_conversation_id_index" ON "reports" USING btree ("conversation_id");--> statement-breakpoint
+CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "follower_list_members_investor_id_index" ON "follower_list_members" USING btree ("investor_id");--> statement-breakpoint
 CREATE INDEX "follower_lists_seller_id_index" ON "follower_lists" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "follows_seller_id_created_at_investor_id_index" ON "follows" USING btree ("seller_id","created_at","investor_id");--> statement-breakpoint

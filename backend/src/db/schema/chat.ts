@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm'
+import { isNotNull, sql } from 'drizzle-orm'
 import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 import { counter, instant, primaryId, setNull } from './columns'
 import { listings } from './listings'
@@ -18,18 +18,30 @@ export const conversations = pgTable(
     investorReadSeq: counter(),
     sellerUnread: counter(),
     investorUnread: counter(),
+    /** The unread message that the last mail was about. No other is sent until it has been read. */
+    sellerMailedSeq: counter(),
+    investorMailedSeq: counter(),
     /** When the investor first wrote. */
     askedAt: instant(),
     /** When the seller first answered. From then on the two are "in a conversation". */
     answeredAt: instant(),
     declinedAt: instant(),
     lastMessageAt: instant().notNull(),
+    /**
+     * Indexed in place of `lastMessageAt`. An update that changes no indexed value stays on its page
+     * and touches no index, and this way nearly every send is one.
+     */
+    activeMinute: instant()
+      .notNull()
+      .generatedAlwaysAs(sql`date_bin('1 minute', last_message_at, timestamptz '2000-01-01Z')`),
     createdAt: instant().notNull(),
   },
   (t) => [
     unique().on(t.sellerId, t.investorId, t.listingKey).nullsNotDistinct(),
     index().on(t.investorId),
     index().on(t.listingId),
+    index().on(t.sellerId, t.activeMinute),
+    index().on(t.activeMinute),
   ],
 )
 
@@ -42,7 +54,8 @@ export const messages = pgTable(
   'messages',
   {
     id: uuid().primaryKey(),
-    conversationId: conversationRef(),
+    /** No foreign key to check on each send: conversations are never deleted, and sends lock theirs. */
+    conversationId: uuid().notNull(),
     seq: integer().notNull(),
     senderId: uuid().notNull(),
     body: text().notNull(),
@@ -60,12 +73,16 @@ export const blocks = pgTable(
   (t) => [primaryKey({ columns: [t.sellerId, t.investorId] })],
 )
 
-export const reports = pgTable('reports', {
-  id: primaryId(),
-  reporterId: uuid().notNull(),
-  conversationId: conversationRef(),
-  reason: text().notNull(),
-  createdAt: instant().notNull(),
-  closedAt: instant(),
-  outcome: text(),
-})
+export const reports = pgTable(
+  'reports',
+  {
+    id: primaryId(),
+    reporterId: uuid().notNull(),
+    conversationId: conversationRef(),
+    reason: text().notNull(),
+    createdAt: instant().notNull(),
+    closedAt: instant(),
+    outcome: text(),
+  },
+  (t) => [index().on(t.conversationId), index().on(t.createdAt, t.id)],
+)

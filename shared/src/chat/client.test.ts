@@ -1,0 +1,213 @@
+import { randomUUID } from 'node:crypto'
+import { EventEmitter } from 'node:events'
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest'
+import { createStore } from 'zustand/vanilla'
+import { ApiError } from '../api/errors'
+import { createChatClient } from './client'
+
+// Rules of time and storage, against a scripted wire. backend/test/chat runs the real server.
+
+const [ME, THEM, CHAT] = ['me', 'them', 'chat']
+const tick = (ms = 0) => vi.advanceTimersByTimeAsync(ms)
+
+const messageAt = (seq, fields = {}) => ({
+  id: `m${seq}`,
+  conversationId: CHAT,
+  seq,
+  senderId: THEM,
+  body: `Message ${seq}`,
+  mediaId: null,
+  attachment: null,
+  state: 'sent',
+  createdAt: new Date().toISOString(),
+  ...fields,
+})
+const upTo = (count) => Array.from({ length: count }, (_, i) => messageAt(i + 1))
+
+async function device({ disk = new Map(), selfId = ME, stored = [], ...status } = {}) {
+  const wire = new EventEmitter()
+  const sent = []
+  const connection = {
+    status: createStore(() => ({ online: true, connected: true, ...status })),
+    socket: {
+      connected: true,
+      on: wire.on.bind(wire),
+      off: wire.off.bind(wire),
+      emit: (event, payload) => sent.push({ event, ...payload, onDisk: [...disk.values()].join() }),
+    },
+    wake: vi.fn(),
+    restart: vi.fn(),
+  }
+  const call = vi.fn(async (_, { query: { limit, afterSeq, beforeSeq = Infinity } }) => {
+    const rows = stored.filter(({ seq }) => seq > (afterSeq ?? 0) && seq < beforeSeq)
+    const items = afterSeq === undefined ? rows.slice(-limit) : rows.slice(0, limit)
+    return { items, nextCursor: null, readSeq: 0, peerReadSeq: 0 }
+  })
+  const storage = { getItem: async (key) => disk.get(key) ?? null, setItem: disk.set.bind(disk) }
+  const options = { role: 'seller', selfId, api: { call }, connection, storage, newId: randomUUID }
+  const chat = createChatClient(options)
+  await tick()
+  const rows = () => chat.timeline(chat.store.getState(), CHAT)
+  return {
+    ...{ chat, wire, sent, connection, disk, storage, call, rows },
+    states: () => rows().map((row) => row.state),
+    acknowledge: (id, seq) =>
+      wire.emit('message:ack', { id, message: messageAt(seq, { id, senderId: ME }) }),
+    push: (message) => wire.emit('conversation:update', { messages: [message] }),
+  }
+}
+
+beforeEach(() => vi.useFakeTimers())
+afterEach(() => vi.useRealTimers())
+
+describe('the 60 s rule', () => {
+  it('acceptance check 7: Message timeout', async () => {
+    const { chat, states, connection, sent } = await device({ connected: false })
+    const id = chat.send(CHAT, 'Hello')
+    await tick(59_999)
+    expect(states()).toEqual(['sending'])
+    await tick(1)
+    expect(states()).toEqual(['failed'])
+
+    connection.status.setState({ connected: true })
+    await tick(1000)
+    expect(sent).toEqual([])
+    chat.retry(id)
+    expect(sent).toMatchObject([{ id, body: 'Hello' }])
+  })
+
+  it('stands still without a network', async () => {
+    const { chat, states, connection } = await device({ connected: false })
+    chat.send(CHAT, 'Hello')
+    await tick(40_000)
+    connection.status.setState({ online: false })
+    await tick(3_600_000)
+    connection.status.setState({ online: true })
+    await tick(19_999)
+    expect(states()).toEqual(['sending'])
+    await tick(1)
+    expect(states()).toEqual(['failed'])
+  })
+
+  it('replaces a silent connection, and lets a late acknowledgement turn failed into sent', async () => {
+    const { chat, states, acknowledge, connection } = await device()
+    const id = chat.send(CHAT, 'Hello')
+    await tick(61_000)
+    expect(connection.restart).toHaveBeenCalled()
+    expect(states()).toEqual(['failed'])
+    acknowledge(id, 1)
+    expect(states()).toEqual(['sent'])
+  })
+
+  it('keeps a correction behind the message that timed out, also through a retry', async () => {
+    const { chat, states, connection, sent, acknowledge } = await device({ connected: false })
+    const first = chat.send(CHAT, '150k')
+    await tick(30_000)
+    const second = chat.send(CHAT, 'sorry, 160k')
+    await tick(30_000)
+    connection.status.setState({ connected: true })
+    expect(states()).toEqual(['failed', 'failed'])
+    chat.retry(second)
+    acknowledge(first, 1)
+    expect(sent.map((event) => event.body)).toEqual(['150k', 'sorry, 160k'])
+  })
+})
+
+describe('the outbox', () => {
+  it('shows a message at once, and has it on the device before it is sent', async () => {
+    const { chat, states, sent } = await device()
+    const id = chat.send(CHAT, 'Hello')
+    expect(states()).toEqual(['sending'])
+    await tick()
+    expect(sent[0].onDisk).toContain(id)
+  })
+
+  it('waits and repeats after a retryable refusal, without letting the next one pass', async () => {
+    const { chat, wire, sent } = await device()
+    const id = chat.send(CHAT, 'one')
+    chat.send(CHAT, 'two')
+    await tick()
+    wire.emit('message:ack', { id, error: { code: 'rate_limited', message: '', retryable: true } })
+    await tick(1000)
+    expect(sent.map((event) => event.body)).toEqual(['one', 'one'])
+  })
+
+  it('survives a killed app with the drafts, and never shows to another account', async () => {
+    const { chat, disk } = await device({ online: false, connected: false })
+    const id = chat.send(CHAT, 'Queued')
+    chat.setDraft(CHAT, 'Half a th')
+    await tick(500)
+
+    const other = await device({ disk, selfId: 'other' })
+    expect(other.chat.store.getState()).toMatchObject({ outbox: [], drafts: {} })
+    const again = await device({ disk })
+    expect(again.sent).toMatchObject([{ id }])
+    expect(again.chat.store.getState().drafts).toEqual({ [CHAT]: 'Half a th' })
+  })
+
+  it('keeps what two browser tabs queued', async () => {
+    const disk = new Map()
+    const tabs = [await device({ disk }), await device({ disk })]
+    for (const [n, tab] of tabs.entries()) {
+      tab.chat.send(CHAT, `Tab ${n}`)
+      await tick()
+    }
+    const { rows } = await device({ disk })
+    expect(rows().map((row) => row.body)).toEqual(['Tab 0', 'Tab 1'])
+  })
+
+  it('still sends when the device is full, and says that nothing is kept', async () => {
+    const { chat, storage, sent } = await device()
+    storage.setItem = () => Promise.reject(new Error('full'))
+    chat.send(CHAT, 'Hello')
+    await tick()
+    expect(sent).toHaveLength(1)
+    expect(chat.store.getState().storageFailed).toBe(true)
+  })
+})
+
+describe('history', () => {
+  it('fills a gap before it shows a later message', async () => {
+    const stored = upTo(3)
+    const { chat, push, rows } = await device({ stored })
+    chat.open(CHAT)
+    await tick()
+    const [firstRow] = rows()
+    stored.push(...upTo(300).slice(3))
+    push(stored.at(-1))
+    expect(rows()).toHaveLength(3)
+    await tick()
+    expect(rows().map((row) => row.seq)).toEqual(stored.map((message) => message.seq))
+    expect(rows()[0]).toBe(firstRow)
+  })
+
+  it('pages back to the start, and keeps only recent messages for offline use', async () => {
+    const { chat, rows, disk } = await device({ stored: upTo(120) })
+    await chat.refresh(CHAT)
+    await chat.loadOlder(CHAT)
+    await chat.loadOlder(CHAT)
+    expect(rows()).toHaveLength(120)
+    await chat.flush()
+    const offline = await device({ disk, online: false, connected: false })
+    expect(offline.rows().map((row) => row.seq)).toEqual(upTo(50).map(({ seq }) => seq + 70))
+  })
+
+  it('forgets a conversation that has been hidden', async () => {
+    const { chat, rows, call, disk } = await device({ stored: upTo(2) })
+    await chat.refresh(CHAT)
+    call.mockRejectedValue(new ApiError(404, 'not_found', ''))
+    await chat.refresh(CHAT)
+    await chat.flush()
+    expect(chat.thread(CHAT).status).toBe('gone')
+    expect(rows()).toEqual([])
+    expect([...disk.values()].join()).not.toContain('Message 1')
+  })
+
+  it('hands out the same rows while a draft is typed', async () => {
+    const { chat, rows } = await device({ stored: upTo(2) })
+    await chat.refresh(CHAT)
+    const before = rows()
+    chat.setDraft(CHAT, 'a')
+    expect(rows()).toBe(before)
+  })
+})
