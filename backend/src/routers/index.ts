@@ -1,5 +1,6 @@
 import type { PartySocket, SocketServer } from '../adapters/events'
 import type { Context } from '../services/context'
+import { accessRoutes } from './access'
 import { accountRoutes } from './accounts'
 import { chatEvents } from './chat-events'
 import { conversationRoutes } from './conversations'
@@ -13,6 +14,7 @@ import type { App } from './route'
 import { unsubscribeRoutes } from './unsubscribe'
 
 export const routers: ((app: App) => unknown)[] = [
+  accessRoutes,
   accountRoutes,
   conversationRoutes,
   investorAccountRoutes,

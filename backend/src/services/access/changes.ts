@@ -67,7 +67,7 @@ function differences(before: Snapshot, after: Snapshot) {
 type Difference = ReturnType<typeof differences>[number]
 
 /** One entry for each listing and reason. */
-async function lossEntries(ctx: Context, changes: Difference[]): Promise<AccessEntry[]> {
+async function lossEntries(ctx: Context, changes: Difference[], now: Date): Promise<AccessEntry[]> {
   const losses = changes.filter((change) => change.lost.length > 0)
   if (losses.length === 0) return []
   const listingIds = losses.flatMap(({ listingId, lost }) => lost.map(() => listingId))
@@ -75,7 +75,7 @@ async function lossEntries(ctx: Context, changes: Difference[]): Promise<AccessE
   const rows = await ctx.db
     .select({
       listingId: listings.id,
-      value: hiddenReason(sql`loss.investor_id`, ctx.clock.now()),
+      value: hiddenReason(sql`loss.investor_id`, now),
       investorIds: sql<string[]>`array_agg(loss.investor_id::text)`,
     })
     .from(listings)
@@ -88,8 +88,8 @@ async function lossEntries(ctx: Context, changes: Difference[]): Promise<AccessE
   return rows.map((row) => ({ ...row, kind: 'lost' }))
 }
 
-async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot) {
-  const after = await snapshot(ctx, scope, ctx.clock.now())
+async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot, now = ctx.clock.now()) {
+  const after = await snapshot(ctx, scope, now)
   const changes = differences(before, after)
   const entries = changes.flatMap(({ listingId, settings, changedSettings, gained, reason }) => [
     ...changedSettings.map((kind) => ({ listingId, kind, value: String(settings[kind]) })),
@@ -97,7 +97,7 @@ async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot) {
       ? [{ listingId, kind: 'gained' as const, investorIds: gained, value: reason }]
       : []),
   ])
-  await appendToLog(ctx, [...entries, ...(await lossEntries(ctx, changes))])
+  await appendToLog(ctx, [...entries, ...(await lossEntries(ctx, changes, now))])
 
   const parties = [...before, ...after].flatMap(({ sellerId, viewers }) => [sellerId, ...viewers])
   if (scope.sellerId) parties.push(scope.sellerId)
@@ -131,6 +131,14 @@ export function changingAudience<Result>(
     const result = await change(tx).finally(() => watched.set(tx.db, outer))
     await logAndNotify(tx, scope, before)
     return result
+  })
+}
+
+/** Does for a change that time alone has made what `changingAudience` does for any other. */
+export function noticeChangeAt(ctx: Context, scope: Scope, moment: Date) {
+  return ctx.transaction(async (tx) => {
+    const before = await snapshot(tx, scope, new Date(moment.getTime() - 1))
+    await logAndNotify(tx, scope, before, moment)
   })
 }
 

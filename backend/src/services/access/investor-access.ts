@@ -2,8 +2,10 @@ import type { InvestorAccessChange } from '@offmarket/shared/api/investor-sheet'
 import { and, eq, notInArray, sql } from 'drizzle-orm'
 import { notFound } from '../../core/errors'
 import { listings, narrowedPeople, privateLimits } from '../../db/schema'
+import { setBlocked } from '../chat/blocks'
 import type { Context } from '../context'
 import { changingAudience } from './changes'
+import { sheetOf } from './investor-sheet'
 import { isAmong } from './narrowing'
 import { requireContact } from './people'
 
@@ -98,5 +100,12 @@ export function changeInvestorAccess(
     if (hideFuturePrivate === false) await liftLimit(tx, pair)
     await showListings(tx, pair, show)
     await hideListings(tx, pair, hide)
+    return sheetOf(tx, sellerId, investorId)
   })
+}
+
+export async function blockContact(ctx: Context, sellerId: string, investorId: string, blocked: boolean) {
+  await requireContact(ctx, sellerId, investorId)
+  await setBlocked(ctx, sellerId, investorId, blocked)
+  return sheetOf(ctx, sellerId, investorId)
 }
