@@ -1,0 +1,97 @@
+import { getMe } from '@offmarket/shared/api/accounts'
+import { PUBLISH_REMINDERS } from '@offmarket/shared/listings/publishing'
+import { useEffect, useState } from 'react'
+import { Button, EmptyState, Notice, Sheet, SkeletonRows } from '@/components/ui'
+import { syncNow, type WorkingCopy } from '@/features/drafts'
+import { PublishMailChoice } from '@/features/followers'
+import { openShare, useStatusChange } from '@/features/listings'
+import { usePendingUploads } from '@/features/media'
+import { PublishAudience } from '@/features/visibility'
+import { refetchSubjects, useEndpoint } from '@/services/api'
+import { useOnline } from '@/services/network'
+import { toast } from '@/services/toast'
+
+interface PublishSheetProps {
+  copy: WorkingCopy
+  onClose(): void
+  /** Leaves the screen that the sheet was on, before any sharing starts. */
+  onPublished?: () => void
+}
+
+function whatToWaitFor({ listing, edit }: WorkingCopy, online: boolean, photosOnTheWay: number) {
+  if (!online) return 'Publishing needs a connection. Your draft is safe on this device.'
+  if (edit?.problem) return 'Close this and settle the changes that are not saved yet.'
+  if (!listing || edit) return 'Saving your latest changes…'
+  if (listing.coverMediaId) return undefined
+  return photosOnTheWay > 0 ? 'Waiting for the first photo to upload…' : 'Add at least one photo to publish.'
+}
+
+export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) {
+  const { id, listing, edit } = copy
+  const [unticked, setUnticked] = useState<string[]>([])
+  const [quiet, setQuiet] = useState(false)
+  const publishing = useStatusChange()
+  const sellerType = useEndpoint(getMe).data?.sellerType
+  const reminder = sellerType && PUBLISH_REMINDERS[sellerType]
+  const online = useOnline()
+  const { photoCount } = usePendingUploads(id)
+  const waitingFor = whatToWaitFor(copy, online, photoCount)
+
+  useEffect(() => {
+    const sync = () => void syncNow(id).catch((error: unknown) => toast.failure(error, sync))
+    if (online) sync()
+  }, [id, online])
+
+  useEffect(() => void refetchSubjects('listings'), [photoCount])
+
+  if (copy.live) {
+    const finish = (next?: typeof openShare) => () => {
+      onClose()
+      onPublished?.()
+      next?.(id)
+    }
+    return (
+      <Sheet
+        title="Published"
+        onClose={finish()}
+        footer={
+          <>
+            <Button label="Share link" icon="share2" onPress={finish(openShare)} />
+            <Button label="Not now" kind="ghost" onPress={finish()} />
+          </>
+        }
+      >
+        <EmptyState
+          icon="circleCheck"
+          tone="good"
+          title="Your listing is active"
+          message="Its link is ready. Send it to the buyers you have in mind."
+          className="py-4"
+        />
+      </Sheet>
+    )
+  }
+
+  const publish = () => publishing.mutate({ params: { id }, body: { status: 'active', quiet, exceptInvestorIds: unticked } })
+
+  return (
+    <Sheet
+      title="Publish this listing"
+      description="It never goes on a public listing system."
+      onClose={onClose}
+      footer={<Button label="Publish now" disabled={Boolean(waitingFor)} loading={publishing.isPending} onPress={publish} />}
+    >
+      {waitingFor && <Notice tone={online ? 'muted' : 'caution'} message={waitingFor} />}
+      {/* The audience is asked for only once the server has the visibility that was just chosen. */}
+      {listing && !edit ? (
+        <>
+          <PublishAudience listingId={id} unticked={unticked} onChange={setUnticked} />
+          <PublishMailChoice listingId={id} unticked={unticked} quiet={quiet} onChange={setQuiet} />
+        </>
+      ) : (
+        online && !edit?.problem && <SkeletonRows />
+      )}
+      {reminder && <Notice message={reminder} />}
+    </Sheet>
+  )
+}
