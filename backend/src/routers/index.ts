@@ -8,6 +8,7 @@ import { fileRoutes } from './files'
 import { followerRoutes } from './followers'
 import { inviteRoutes } from './invites'
 import { investorAccountRoutes } from './investor-accounts'
+import { listingRoutes } from './listings'
 import { mediaRoutes } from './media'
 import { operatorRoutes } from './operator'
 import type { App } from './route'
@@ -18,6 +19,7 @@ export const routers: ((app: App) => unknown)[] = [
   accountRoutes,
   conversationRoutes,
   investorAccountRoutes,
+  listingRoutes,
   mediaRoutes,
   fileRoutes,
   inviteRoutes,

@@ -1,7 +1,8 @@
 import { useEffect } from 'react'
 import { useChatService } from '@/features/chat'
+import { useDraftSync } from '@/features/drafts'
 import { useRecentConversations } from '@/features/inbox'
-import { useUploadQueue } from '@/features/media'
+import { resumeUploads, useUploadQueue } from '@/features/media'
 import { currentConnection } from '@/services/socket'
 
 /** Runs for as long as one account is signed in, whichever screen is open. */
@@ -9,6 +10,7 @@ export function SignedInServices() {
   useEffect(() => void currentConnection(), [])
   useChatService(useRecentConversations())
   useUploadQueue()
+  useDraftSync(resumeUploads)
 
   return null
 }

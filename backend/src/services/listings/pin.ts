@@ -1,16 +1,20 @@
 import type { ListingSave } from '@offmarket/shared/api/listings'
 import { and, eq, isNull } from 'drizzle-orm'
-import { createGeocoder, type Address } from '../../adapters/geocoder'
+import type { Address } from '../../adapters/geocoder'
 import { listings, type ListingRow } from '../../db/schema'
 import { changingAudience } from '../access/changes'
-import type { Context } from '../context'
+import { defineJob, type Context } from '../context'
 
 const ADDRESS_FIELDS = ['addressLine', 'city', 'region', 'postalCode'] as const
 
 const NO_PIN = { lat: null, lng: null, pinSource: null, pinApproximate: false }
 
 /** The pin's columns after a save, if they change. The seller's own pin outlasts a fixed typo. */
-export function pinChange(row: ListingRow, next: Address, { lat, lng }: Pick<ListingSave, 'lat' | 'lng'>) {
+export function pinChange(
+  row: ListingRow,
+  next: Address,
+  { lat, lng }: Pick<ListingSave, 'lat' | 'lng'>,
+) {
   // A client that sends back the pin it read has placed none.
   if (lat != null && lng != null && (lat !== row.lat || lng !== row.lng)) {
     return { lat, lng, pinSource: 'device' as const, pinApproximate: false }
@@ -24,7 +28,7 @@ async function placePin(ctx: Context, listingId: string) {
   const [row] = await ctx.db.select().from(listings).where(unpinned)
   if (!row) return
 
-  const place = await createGeocoder(ctx.settings.geocoderUrl)(row).catch(() => {
+  const place = await ctx.geocoder(row).catch(() => {
     // The error is left out, since it may quote the address.
     ctx.log.warn({ listingId }, 'The geocoder failed, so the listing has no pin.')
   })
@@ -40,7 +44,10 @@ async function placePin(ctx: Context, listingId: string) {
   )
 }
 
-//JOB
+export const placePinJob = defineJob<{ listingId: string }>({
+  name: 'place-pin',
+  run: (ctx, { listingId }) => placePin(ctx, listingId),
+})
 
 /** By a job, so that a slow geocoder delays no save. */
 export async function lookUpPinLater(tx: Context, { id, postalCode, city }: ListingRow) {

@@ -8,6 +8,7 @@ import { listings, type ListingRow } from '../../db/schema'
 import { changingAudience } from '../access/changes'
 import { exceptInvestors } from '../access/narrowing'
 import type { Context } from '../context'
+import { announceListing } from '../followers/announce'
 import { createListingLink, endListingLinks } from '../invites/links'
 import { recordSale } from '../reputation/sales'
 import { requireOwnListing } from './own'
@@ -25,16 +26,22 @@ function notAllowed(from: ListingStatus) {
 
 async function publish(tx: Context, row: ListingRow, change: StatusChange) {
   const missing = missingToPublish(row, row.coverMediaId !== null)
-  if (missing.length > 0) throw invalid(`Add ${nameNeeds(missing)} to publish.`, needsAsErrors(missing))
+  if (missing.length > 0)
+    throw invalid(`Add ${nameNeeds(missing)} to publish.`, needsAsErrors(missing))
 
   if (change.exceptInvestorIds?.length) await exceptInvestors(tx, row.id, change.exceptInvestorIds)
   const publishedAt = tx.clock.now().toISOString()
   await tx.db.update(listings).set({ publishedAt }).where(eq(listings.id, row.id))
   await createListingLink(tx, row)
-  //ANNOUNCE
+  if (!change.quiet) await announceListing(tx, row.id)
 }
 
-export async function moveListing(ctx: Context, sellerId: string, listingId: string, change: StatusChange) {
+export async function moveListing(
+  ctx: Context,
+  sellerId: string,
+  listingId: string,
+  change: StatusChange,
+) {
   await changingAudience(ctx, { sellerId, listingId }, async (tx) => {
     const row = await requireOwnListing(tx, sellerId, listingId, { lock: true })
     // A retry after a lost reply must not publish or count a sale twice.
