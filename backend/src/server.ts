@@ -31,6 +31,8 @@ interface Parts {
 
 const REQUEST_GRACE_MS = 4000
 
+export const queues = [MAIL_QUEUE, ...jobs]
+
 export const filesOf = ({ dataDir, s3Bucket: bucket, s3Endpoint: endpoint }: Settings) =>
   openFileStore(dataDir, bucket ? { bucket, endpoint } : undefined)
 
@@ -41,7 +43,7 @@ export async function startServer(given: Settings, parts: Parts = {}) {
   const database = parts.database ?? (await openDatabase(settings, log))
   const files = parts.files ?? (await filesOf(settings))
   const mailer = parts.mailer ?? openMailer(settings, console.log)
-  const queue = await openQueue(database, [MAIL_QUEUE, ...jobs], log)
+  const queue = await openQueue(database, queues, log)
   const hub = await openEventHub(database.pool, log)
   const geocoder = createGeocoder(settings.geocoderUrl)
   const ctx = await createContext(

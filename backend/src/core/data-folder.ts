@@ -3,7 +3,13 @@ import { join } from 'node:path'
 import { SetupError, type Settings } from './settings'
 import { randomToken } from './tokens'
 
-export const operatorTokenPath = (settings: Settings) => join(settings.dataDir, 'operator-token')
+type Folder = Pick<Settings, 'dataDir'>
+
+export class FolderInUseError extends SetupError {}
+
+export const operatorTokenPath = ({ dataDir }: Folder) => join(dataDir, 'operator-token')
+
+export const snapshotPath = ({ dataDir }: Folder, id: string) => join(dataDir, `snapshot-${id}`)
 
 export async function prepareDataFolder({ dataDir }: Settings) {
   try {

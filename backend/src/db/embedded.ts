@@ -6,9 +6,9 @@ import { existsSync } from 'node:fs'
 import { open, readdir, rename, rm } from 'node:fs/promises'
 import { join } from 'node:path'
 import { setImmediate } from 'node:timers/promises'
+import { FolderInUseError } from '../core/data-folder'
 import type { Logger } from '../core/logging'
 import { paths } from '../core/paths'
-import { SetupError } from '../core/settings'
 import type { Database, Db, DriverOptions } from './database'
 import { prepareOnEmbedded } from './prepared'
 import { SyncingFS } from './syncing-fs'
@@ -62,7 +62,7 @@ async function lockFolder(dataDir: string) {
   const lock = await open(join(dataDir, 'database.lock'), 'a+', 0o600)
   if (tryLock(lock.fd)) return lock
   await lock.close()
-  throw new SetupError(
+  throw new FolderInUseError(
     `Another Off Market process is using the embedded database in ${dataDir}. ` +
       'Stop it first, or set DATABASE_URL to run several.',
   )

@@ -9,8 +9,19 @@ import { clientsOf } from './client'
 export const FROM_SOURCE = ['--import', 'tsx', join(import.meta.dirname, '../../src/cli/main.ts')]
 
 /** `offmarket serve` as a child process. `command` is what follows `node` to start it. */
-export async function startProduct(command: string[], dataDir: string, settings: Record<string, string> = {}) {
-  const env = { ...process.env, DATABASE_URL: '', PORT: '0', RATE_LIMIT_SCALE: '1000', DATA_DIR: dataDir, ...settings }
+export async function startProduct(
+  command: string[],
+  dataDir: string,
+  settings: Record<string, string> = {},
+) {
+  const env = {
+    ...process.env,
+    DATABASE_URL: '',
+    PORT: '0',
+    RATE_LIMIT_SCALE: '1000',
+    DATA_DIR: dataDir,
+    ...settings,
+  }
   let output = ''
 
   async function launch() {
@@ -42,13 +53,24 @@ export async function startProduct(command: string[], dataDir: string, settings:
   async function mailsTo(address: string) {
     const folder = join(dataDir, 'mail')
     const names = (await readdir(folder).catch(() => [])).filter((name) => name.endsWith('.eml'))
-    const sources = await Promise.all(names.sort().map((name) => readFile(join(folder, name), 'utf8')))
+    const sources = await Promise.all(
+      names.sort().map((name) => readFile(join(folder, name), 'utf8')),
+    )
     const own = sources.filter((source) => source.includes(`${address.toLowerCase()}`))
     const mails = await Promise.all(own.map((source) => simpleParser(source)))
     return mails
       .filter(({ to }) => [to].flat()[0]?.text === address.toLowerCase())
-      .map(({ subject = '', text = '' }) => ({ subject, text, link: /https?:\/\/\S+/.exec(text)?.[0] ?? '' }))
+      .map(({ subject = '', text = '' }) => ({
+        subject,
+        text,
+        link: /https?:\/\/\S+/.exec(text)?.[0] ?? '',
+      }))
   }
+  async function cliWith(overrides: Record<string, string>, ...args: string[]) {
+    const options = { env: { ...env, ...overrides } }
+    return (await promisify(execFile)(process.execPath, [...command, ...args], options)).stdout
+  }
+
   const lastMailTo = async (address: string) => (await mailsTo(address)).at(-1)!
   const operatorToken = (await readFile(join(dataDir, 'operator-token'), 'utf8')).trim()
 
@@ -60,7 +82,8 @@ export async function startProduct(command: string[], dataDir: string, settings:
     mailsTo,
     lastMailTo,
     /** Runs another `offmarket` command with the same settings, and resolves with what it printed. */
-    cli: async (...args: string[]) => (await promisify(execFile)(process.execPath, [...command, ...args], { env })).stdout,
+    cli: (...args: string[]) => cliWith({}, ...args),
+    cliWith,
     stop,
     async restart(whileDown?: () => Promise<unknown>, signal?: NodeJS.Signals) {
       await stop(signal)

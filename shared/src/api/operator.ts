@@ -51,3 +51,12 @@ const decision = (verb: string, summary: string) =>
 export const verifyInvestor = decision('verify', 'Grant verification.')
 export const declineInvestor = decision('decline', 'Decline a request. They may ask again.')
 export const unverifyInvestor = decision('unverify', 'Remove verification, and with it all access.')
+
+export const snapshotDatabase = defineEndpoint({
+  method: 'POST',
+  path: '/operator/snapshots',
+  caller: 'operator',
+  subject: 'account',
+  summary: 'Write a copy of the database into the data folder, for `offmarket backup` to collect.',
+  response: idParams,
+})
