@@ -47,8 +47,19 @@ async function laneFor(mimeType: string) {
   return imageLane
 }
 
-export const cleanInWorker = async (task: CleanTask) =>
-  (await laneFor(task.claimedType))<CleanResult>('clean', task)
+export async function cleanInWorker(task: CleanTask): Promise<CleanResult> {
+  try {
+    return await (
+      await laneFor(task.claimedType)
+    )<CleanResult>('clean', task)
+  } catch (error) {
+    const { name, code } = error as NodeJS.ErrnoException
+    // A long video can be slow on a busy disk, and deserves another attempt.
+    const tooSlow = name === 'AbortError' && task.kind !== 'video'
+    if (!tooSlow && code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error
+    return { refusal: 'This file is too complex to check. Save a simpler copy and try again.' }
+  }
+}
 
 export const stampInWorker = async (task: StampTask) =>
   (await laneFor(task.mimeType))<Uint8Array>('stamp', task)

@@ -1,0 +1,204 @@
+/** The phones' side of uploads: the real pickers' wrappers and queue, on stand-ins for native code. */
+import { ApiError } from '@offmarket/shared/api/errors'
+import { launchImageLibraryAsync } from 'expo-image-picker'
+import { TurboModuleRegistry } from 'react-native'
+import { Video } from 'react-native-compressor'
+import { queueUpload, retryUpload } from '@/features/media/uploads/actions'
+import { runUploads } from '@/features/media/uploads/runner'
+import { allUploads } from '@/features/media/uploads/store'
+import { api } from '@/services/api/client'
+import { canShrinkVideo, pickFiles } from '@/services/files'
+import { beginSession, endSession } from '@/services/session/session'
+
+const MEGABYTE = 1024 * 1024
+/** Sizes by URI. */
+const mockDisk = new Map<string, number>()
+const mockUpload = jest.fn()
+const mockResize = jest.fn()
+
+jest.mock('expo-file-system', () => {
+  class Entry {
+    uri: string
+    constructor(...parts) {
+      this.uri = parts.map((part) => part.uri ?? part).join('/')
+    }
+    create() {}
+    get exists() {
+      return mockDisk.has(this.uri)
+    }
+    get size() {
+      return mockDisk.get(this.uri) ?? 0
+    }
+    async move(to) {
+      mockDisk.set(to.uri, this.size)
+      this.delete()
+    }
+    delete() {
+      mockDisk.delete(this.uri)
+    }
+    upload(url, options) {
+      return mockUpload({ url, sizeBytes: this.size, method: options.httpMethod })
+    }
+  }
+  return {
+    File: Entry,
+    Directory: Entry,
+    Paths: { cache: new Entry('file:///cache'), document: new Entry('file:///kept') },
+  }
+})
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
+jest.mock('expo-image-manipulator', () => {
+  const saveAsync = async () => (
+    mockDisk.set('file:///cache/small.jpg', MEGABYTE),
+    { uri: 'file:///cache/small.jpg' }
+  )
+  const context = {
+    resize: (size) => (mockResize(size), context),
+    renderAsync: async () => ({ width: 3024, height: 4032, saveAsync, release() {} }),
+    release() {},
+  }
+  return {
+    ImageManipulator: { manipulate: () => context },
+    SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+  }
+})
+jest.mock('react-native-compressor', () => ({
+  getVideoMetaData: async () => ({ width: 1920, height: 1080 }),
+  Video: {
+    compress: jest.fn(
+      async () => (mockDisk.set('file:///cache/720.mp4', 9 * MEGABYTE), 'file:///cache/720.mp4'),
+    ),
+  },
+}))
+jest.mock('@/services/ids', () => ({ newId: () => require('node:crypto').randomUUID() }))
+
+const LISTING = { type: 'listing', id: 'listing-1' } as const
+let declared,
+  listingExists,
+  stop,
+  accounts = 0,
+  accountId
+
+const signIn = async (id: string) => {
+  await beginSession({ accountId: id, accessToken: 'access', refreshToken: 'refresh' })
+  stop = runUploads()
+}
+const signOut = async () => {
+  stop()
+  await endSession('expired')
+}
+const pass = (seconds: number) => jest.advanceTimersByTimeAsync(seconds * 1000)
+
+function withCompressor(present: boolean) {
+  jest
+    .spyOn(TurboModuleRegistry, 'get')
+    .mockImplementation((name) => (name === 'Compressor' && present ? {} : null))
+}
+
+async function pick(kind: 'photo' | 'video', megabytes: number, asset = {}) {
+  mockDisk.set('file:///cache/picked', megabytes * MEGABYTE)
+  jest
+    .mocked(launchImageLibraryAsync)
+    .mockResolvedValue({ assets: [{ uri: 'file:///cache/picked', ...asset }] })
+  const [file] = await pickFiles(kind, 1)
+  const upload = await queueUpload(LISTING, file)
+  await pass(0)
+  return upload
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers()
+  jest.clearAllMocks()
+  mockDisk.clear()
+  mockUpload.mockResolvedValue({ status: 204, body: '' })
+  declared = []
+  listingExists = true
+  jest.spyOn(api, 'call').mockImplementation(async ({ path }, { params, body }) => {
+    if (path.endsWith('/confirm'))
+      return { id: params.id, listingId: LISTING.id, uploadState: 'ready' }
+    if (!listingExists) throw new ApiError(404, 'not_found', 'This listing is not available.')
+    declared.push(body)
+    return {
+      media: { uploadState: 'pending' },
+      uploadUrl: `https://elsewhere.example/api/v1/files/${body.id}/upload`,
+    }
+  })
+  await signIn((accountId = `seller-${++accounts}`))
+})
+
+afterEach(async () => {
+  await signOut()
+  jest.useRealTimers()
+})
+
+const CLIP = { fileName: 'tour.MOV', mimeType: 'video/quicktime', duration: 240_000 }
+
+test("a 1080p clip goes through the phone's compressor, and the smaller file is streamed from disk", async () => {
+  withCompressor(true)
+  await pick('video', 499, CLIP)
+  expect(Video.compress).toHaveBeenCalledWith(
+    expect.stringMatching(/^file:\/\/\/kept\/.*\.mov$/),
+    expect.objectContaining({ compressionMethod: 'manual', maxSize: 1280 }),
+    expect.any(Function),
+  )
+  expect(declared).toMatchObject([
+    { fileName: 'tour.mp4', mimeType: 'video/mp4', sizeBytes: 9 * MEGABYTE },
+  ])
+  expect(mockUpload.mock.calls).toMatchObject([[{ method: 'PUT', sizeBytes: 9 * MEGABYTE }]])
+  expect([allUploads(), mockDisk.size]).toEqual([[], 0])
+})
+
+test('without the compressor, as in Expo Go, the original goes', async () => {
+  withCompressor(false)
+  await pick('video', 120, CLIP)
+  expect(canShrinkVideo()).toBe(false)
+  expect(Video.compress).not.toHaveBeenCalled()
+  expect(declared).toMatchObject([{ fileName: 'tour.MOV', sizeBytes: 120 * MEGABYTE }])
+})
+
+test('a HEIC photo goes as a JPEG with a long edge of 2048 px', async () => {
+  await pick('photo', 6, { fileName: 'IMG_7.HEIC', mimeType: 'image/heic' })
+  expect(mockResize).toHaveBeenCalledWith({ width: 1536, height: 2048 })
+  expect(declared).toMatchObject([
+    { fileName: 'IMG_7.jpg', mimeType: 'image/jpeg', sizeBytes: MEGABYTE },
+  ])
+})
+
+test('a 21 MB photo with no name and no size, and a long clip, are refused on the phone', async () => {
+  const photo = await pick('photo', 21, { fileName: null, fileSize: null })
+  const clip = await pick('video', 50, { ...CLIP, duration: 302_000 })
+  expect(photo.problem.message).toBe('This photo is too large. The size limit is 20 MB.')
+  expect(clip.problem.message).toContain('5 minutes')
+  expect(declared).toEqual([])
+})
+
+test('a file is failed after three attempts, and Retry sends it under the same id', async () => {
+  mockUpload.mockRejectedValue(new Error('The connection was lost'))
+  const { id } = await pick('photo', 2)
+  await pass(120)
+  expect(mockUpload).toHaveBeenCalledTimes(3)
+  expect(allUploads()).toMatchObject([{ problem: { type: 'failed' } }])
+
+  mockUpload.mockResolvedValue({ status: 204, body: '' })
+  retryUpload(id)
+  await pass(0)
+  expect([allUploads(), declared.map((file) => file.id)]).toEqual([[], [id, id, id, id]])
+})
+
+test("a photo waits for its listing, through another seller's sign-in, without using an attempt", async () => {
+  listingExists = false
+  const { id } = await pick('photo', 2)
+  await pass(600)
+  expect(allUploads()).toMatchObject([{ failedAttempts: 0, problem: undefined }])
+
+  await signOut()
+  listingExists = true
+  await signIn('someone-else')
+  await pass(600)
+  expect([allUploads(), declared]).toEqual([[], []])
+
+  await signOut()
+  await signIn(accountId)
+  await pass(0)
+  expect([allUploads(), declared.map((file) => file.id)]).toEqual([[], [id]])
+})
