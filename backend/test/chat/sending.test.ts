@@ -70,13 +70,15 @@ describe('sending', () => {
     shapeless.forEach((payload) => investorLine.socket.emit('message:send', payload))
     const acks = await Promise.all([
       investorLine.send(id, 'Before'),
-      ...['', ' \n', 'a'.repeat(4001), 'nul\0', '\ud83c', 5].map((b) => investorLine.send(id, b)),
+      ...['', ' \n', 'a'.repeat(4001), 'a'.repeat(500_000), 'nul\0', '\ud83c', 5].map((b) =>
+        investorLine.send(id, b),
+      ),
       investorLine.send('not an id', 'Hi'),
       investorLine.send(id, 'Hi', { mediaId: randomUUID() }),
       investorLine.send(id, '🏠'.repeat(4000)),
     ])
     expect(acks.map((ack) => ack.message?.seq ?? ack.error.code)).toEqual([
-      ...[1, ...Array(7).fill('invalid')],
+      ...[1, ...Array(8).fill('invalid')],
       ...['file_missing', 2],
     ])
     expect(investorLine.received('message:ack').filter((ack) => ack.id === null)).toHaveLength(4)

@@ -3,7 +3,7 @@ import type { SendRefusal } from './events'
 import type { Connection } from './socket'
 import type { ChatStore, Failure, Outgoing } from './state'
 
-export const SEND_TIMEOUT_MS = 60_000
+const SEND_TIMEOUT_MS = 60_000
 const NO_ANSWER = 'Not sent: the server did not answer.'
 
 interface Flight {

@@ -5,9 +5,12 @@ import { REFUSALS } from './refusals'
 import { announce, answerRepeat, sendUnderLock } from './send'
 import { encodeSends, sendStatement, type Outcome, type Send } from './statement'
 
-const MAX_BATCH = 200
+const SMALL_BATCH = 32
+const MAX_BATCH = 500
 /** While the database commits one batch, this process delivers the last and gathers the next. */
 const MAX_BATCHES_IN_FLIGHT = 2
+/** After this many, the lock or first answer is likely past, and the rest try a batch again. */
+const MAX_TAKEN_SINGLY = 10
 const MAX_WAITING = 20_000
 
 export interface QueuedSend extends Send {
@@ -31,12 +34,14 @@ export function createSendQueue(ctx: Context) {
   let scheduled = false
 
   function takeBatch() {
+    // One batch of everything would leave the database and this process idle by turns.
+    const size = Math.min(MAX_BATCH, Math.max(SMALL_BATCH, Math.ceil(waiting.length / 3)))
     const batch: QueuedSend[] = []
     const ids = new Set<string>()
     const heldBack = new Set<string>()
     waiting = waiting.filter((send) => {
       const { id, conversationId } = send
-      if (batch.length === MAX_BATCH || busy.has(conversationId)) return true
+      if (batch.length === size || busy.has(conversationId)) return true
       if (ids.has(id)) heldBack.add(conversationId)
       if (heldBack.has(conversationId)) return true
       ids.add(id)
@@ -64,7 +69,9 @@ export function createSendQueue(ctx: Context) {
   }
 
   async function runSingly(conversationId: string, sends: QueuedSend[]) {
-    for (const send of sends) await settle(send, sendUnderLock(ctx, send))
+    for (const send of sends.slice(0, MAX_TAKEN_SINGLY))
+      await settle(send, sendUnderLock(ctx, send))
+    waiting.unshift(...sends.slice(MAX_TAKEN_SINGLY))
     busy.delete(conversationId)
     dispatch()
   }
