@@ -24,5 +24,10 @@ export const linkExpiredJob = defineJob<Expiry>({
 /** Call when a link gets a new expiry. */
 export async function watchExpiry(ctx: Context, inviteId: string, expiresAt?: string | null) {
   if (!expiresAt) return
-  await ctx.jobs.enqueue(linkExpiredJob, { inviteId, expiresAt }, { runAt: new Date(expiresAt) })
+  // The key keeps an expiry that is saved again unchanged from being logged twice.
+  await ctx.jobs.enqueue(
+    linkExpiredJob,
+    { inviteId, expiresAt },
+    { runAt: new Date(expiresAt), key: `${inviteId} ${expiresAt}` },
+  )
 }

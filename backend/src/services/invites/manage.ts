@@ -6,6 +6,7 @@ import { and, eq, isNull } from 'drizzle-orm'
 import { conflict, invalidField } from '../../core/errors'
 import { invites } from '../../db/schema'
 import { changingAudience } from '../access/changes'
+import { watchExpiry } from '../access/expiry'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { lockFollowing } from './changes'
@@ -70,6 +71,7 @@ export function createLink(
       .onConflictDoNothing()
       .returning({ id: invites.id })
     if (!created) throw conflict('id_taken', 'Make the link again with a new id.')
+    await watchExpiry(tx, created.id, options.expiresAt)
     tx.events.changed([sellerId], ['invites'])
     return toInvite(tx, await requireOwnLink(tx, sellerId, created.id))
   })
@@ -95,7 +97,9 @@ export async function ownLinkTo(
       await tx.db.update(invites).set({ label, needsApproval, maxJoins, expiresAt }).where(isOwn)
     }
     tx.events.changed([sellerId], ['invites'])
-    return toInvite(tx, await requireLink(tx, isOwn))
+    const link = await requireLink(tx, isOwn)
+    await watchExpiry(tx, link.id, link.expiresAt)
+    return toInvite(tx, link)
   })
 }
 
@@ -110,6 +114,7 @@ export async function changeLink(ctx: Context, sellerId: string, id: string, opt
       .update(invites)
       .set({ id, ...checked(tx, options) })
       .where(eq(invites.id, id))
+    await watchExpiry(tx, id, options.expiresAt)
     tx.events.changed([sellerId], ['invites', 'followers'])
     return toInvite(tx, await requireOwnLink(tx, sellerId, id))
   }
