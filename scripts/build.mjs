@@ -11,7 +11,8 @@ const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
 
 async function buildServer() {
   const { build } = await import('esbuild')
-  const { dependencies } = JSON.parse(await readFile(join(root, 'backend/package.json'), 'utf8'))
+  // The root package is what gets installed, so it lists the server's libraries. The rest is bundled.
+  const { dependencies } = JSON.parse(await readFile(join(root, 'package.json'), 'utf8'))
   const outdir = join(root, 'backend/dist')
   await rm(outdir, { recursive: true, force: true })
   // A service with threads of its own starts them from `<service>-worker.js`, beside the bundle.
@@ -28,7 +29,7 @@ async function buildServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: Object.keys(dependencies).filter((name) => !name.startsWith('@offmarket/')),
+    external: Object.keys(dependencies),
     // What is bundled for the shared workspace includes CommonJS.
     banner: {
       js: "import { createRequire as makeRequire } from 'node:module'\nconst require = makeRequire(import.meta.url)",
@@ -53,7 +54,9 @@ const PARTS = {
   frontend: { doing: 'Building the app for the web (about a minute)', make: buildClient },
 }
 
-const extra = JSON.stringify(Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')))
+const extra = JSON.stringify(
+  Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
+)
 const asked = process.argv.slice(2)
 await Promise.all(
   (asked.length > 0 ? asked : Object.keys(PARTS)).map((name) => {

@@ -1,11 +1,37 @@
 import { eq } from 'drizzle-orm'
-import { accounts, sellers } from '../../db/schema'
+import {
+  accounts,
+  blocks,
+  conversations,
+  listings,
+  privateLimits,
+  reviews,
+  sellers,
+  tasks,
+} from '../../db/schema'
 import { changingAudience } from '../access/changes'
-import type { Context } from '../context'
+import { defineJob, type Context } from '../context'
+import { eraseInvitesAndFollowers } from '../invites/erase'
+import { endSellerLinks } from '../invites/links'
+import { removeSellerMedia } from '../media/removal'
 import { signedInAccount } from './credentials'
 import { cancelSellerLinks } from './mail-links'
 import { requirePassword } from './passwords'
 import { endSessionsOf } from './sessions'
+
+/** Leaves only the emptied seller's row and the conversations, which investors keep. */
+export const eraseSellerJob = defineJob<{ sellerId: string }>({
+  name: 'erase-seller',
+  retryLimit: 16,
+  run: (ctx, { sellerId }) =>
+    ctx.transaction(async (tx) => {
+      await removeSellerMedia(tx, sellerId)
+      await eraseInvitesAndFollowers(tx, sellerId)
+      for (const table of [tasks, reviews, privateLimits, blocks, listings]) {
+        await tx.db.delete(table).where(eq(table.sellerId, sellerId))
+      }
+    }),
+})
 
 /** The access policy closes everything of a seller who is marked deleted. */
 export async function deleteAccount(ctx: Context, sessionId: string, password: string) {
@@ -15,6 +41,7 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
   await changingAudience(ctx, { sellerId }, async (tx) => {
     await endSessionsOf(tx, account.id)
     await cancelSellerLinks(tx, account.email)
+    await endSellerLinks(tx, sellerId)
     await tx.db.delete(accounts).where(eq(accounts.id, account.id))
     await tx.db
       .update(sellers)
@@ -24,9 +51,21 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
         bio: null,
         markets: [],
         pushToken: null,
+        ratingAvg: 0,
+        reviewCount: 0,
+        dealsClosed: 0,
         mailUnreadMessages: false,
         deletedAt: tx.clock.now().toISOString(),
       })
       .where(eq(sellers.id, sellerId))
+    await tx.jobs.enqueue(eraseSellerJob, { sellerId })
+    const partners = await tx.db
+      .selectDistinct({ id: conversations.investorId })
+      .from(conversations)
+      .where(eq(conversations.sellerId, sellerId))
+    tx.events.changed(
+      partners.map(({ id }) => id),
+      ['conversations'],
+    )
   })
 }

@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto'
+import { afterAll, beforeAll, expect, test } from 'vitest'
+import { reviews, tasks } from '../../src/db/schema'
+import { nextEvent, PASSWORD, startTestServer, type TestServer } from '../support'
+import { answeredConversation } from '../support/chat'
+import { publishedListing, soldListing } from '../support/listings'
+import { uploadDocument } from '../support/media'
+
+let server: TestServer
+beforeAll(async () => void (server = await startTestServer()))
+afterAll(() => server.stop())
+
+async function tablesHolding(text: string) {
+  const { executeSql } = server.database
+  const { rows } = await executeSql(`select format('%I.%I', schemaname, tablename) as name
+    from pg_tables where schemaname in ('public', 'pgboss') and tablename <> 'socket_io_attachments'
+    order by 1`)
+  const holding = []
+  for (const { name } of rows) {
+    const hits = await executeSql(`select from ${name} t where t::text ilike $1`, [`%${text}%`])
+    if (hits.rows.length > 0) holding.push(name)
+  }
+  return holding
+}
+
+async function storedFiles() {
+  const keys = []
+  for await (const key of server.files.list()) keys.push(key)
+  return keys
+}
+
+test('deleting an account leaves nothing of it in any table or file but the conversations', async () => {
+  const mark = 'erasable'
+  const seller = await server.signUpSeller({
+    email: `${mark}@example.com`,
+    displayName: mark,
+    city: mark,
+  })
+  const investor = await server.verifiedInvestor()
+  const listing = await publishedListing(seller, { title: mark, addressLine: `1 ${mark} St` })
+  await soldListing(seller, { description: mark })
+  await uploadDocument(seller, listing.id, { fileName: `${mark}.pdf` })
+  await seller.request('POST', '/invites', { target: 'profile', label: mark })
+  await answeredConversation(seller, investor)
+  const own = { sellerId: seller.id, createdAt: new Date().toISOString() }
+  await server.ctx.db.insert(tasks).values({ ...own, id: randomUUID(), title: mark })
+  await server.ctx.db
+    .insert(reviews)
+    .values({ ...own, investorId: investor.id, rating: 5, text: mark })
+  const seen = async () =>
+    (await investor.request('GET', `/investor/listings/${listing.id}`)).status
+  expect(await seen()).toBe(200)
+  expect((await tablesHolding(mark)).length).toBeGreaterThanOrEqual(7)
+  expect(await storedFiles()).not.toEqual([])
+
+  expect((await seller.request('DELETE', '/me', { password: 'wrong' })).status).toBe(400)
+  const closed = nextEvent(await seller.connect(), 'disconnect')
+  expect((await seller.request('DELETE', '/me', { password: PASSWORD })).status).toBe(204)
+  await closed
+  expect((await seller.request('GET', '/me')).status).toBe(401)
+  expect(await seen()).toBe(404)
+
+  await server.runJobs()
+  server.clock.advance(24 * 60 * 60_000)
+  await server.runJobs()
+  expect(await tablesHolding(mark)).toEqual([])
+  expect(await tablesHolding(seller.id)).toEqual([
+    'public.conversations',
+    'public.messages',
+    'public.sellers',
+  ])
+  expect(await storedFiles()).toEqual([])
+
+  await investor.renew()
+  const [conversation] = (await investor.request('GET', '/investor/conversations')).body.items
+  expect(conversation.sellerName).toBe('Deleted seller')
+  const history = await investor.request(
+    'GET',
+    `/investor/conversations/${conversation.id}/messages`,
+  )
+  expect(history.body.items.map(({ senderId }) => senderId)).toContain(seller.id)
+  expect((await server.signUpSeller({ email: seller.email })).id).not.toBe(seller.id)
+})
