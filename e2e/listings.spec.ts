@@ -1,0 +1,179 @@
+import { getMe } from '@offmarket/shared/api/accounts'
+import { listListings } from '@offmarket/shared/api/listings'
+import {
+  draftListing,
+  editListing,
+  publishedListing,
+  readListing,
+  setStatus,
+} from '../backend/test/support/listings'
+import { expect, PASSWORD, test } from './support'
+import { addPhoto, button, field, fillListing, shown } from './support/listings'
+
+// Requests that pass through a service worker cannot be made to fail.
+const DIRECT = { serviceWorkers: 'block' } as const
+const API = '**/api/**'
+
+/** The app's own files load again, as from a phone's disk, while the API stays out of reach. */
+async function reopenOffline(page) {
+  await page.route(API, (route) => route.abort())
+  await page.context().setOffline(false)
+  await page.reload()
+}
+
+const listingsOf = async (seller) => (await seller.call(listListings)).items
+
+test('acceptance check 5: Offline draft', async ({ product, openApp }) => {
+  const seller = await product.signUpSeller()
+  const { id } = await draftListing(seller)
+  const page = await openApp(seller, `/listing/${id}/edit`, DIRECT)
+  await expect(field(page, 'Title')).toHaveValue('Brick ranch')
+
+  await page.context().setOffline(true)
+  await field(page, 'Title').fill('Typed in a basement')
+  await reopenOffline(page)
+  await expect(field(page, 'Title')).toHaveValue('Typed in a basement')
+  expect((await readListing(seller, id)).title).toBe('Brick ranch')
+
+  await page.unroute(API)
+  await expect(shown(page, 'All changes saved')).toBeVisible()
+  expect((await readListing(seller, id)).title).toBe('Typed in a basement')
+})
+
+test('acceptance check 5: Offline draft, for a live listing changed on two devices', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  const { id } = await publishedListing(seller)
+  const page = await openApp(seller, `/listing/${id}/edit`, DIRECT)
+  await field(page, 'Title').fill('Not saved yet')
+  await page.reload()
+  await expect(shown(page, 'Unsaved changes')).toBeVisible()
+
+  await page.context().setOffline(true)
+  await field(page, 'Asking price').fill('240k')
+  expect((await readListing(seller, id)).title).toBe('Brick ranch')
+  await button(page, 'Save').click()
+  await editListing(seller, id, { askingPrice: 23_000_000, beds: 4 })
+  await reopenOffline(page)
+  await page.unroute(API)
+
+  await button(page, 'Compare and choose').click()
+  await expect(page.getByRole('radio', { name: 'Other device: $230,000' })).toBeVisible()
+  await page.getByRole('radio', { name: 'This device: $240,000' }).click()
+  await button(page, 'Keep these').click()
+  await expect
+    .poll(() => readListing(seller, id))
+    .toMatchObject({ title: 'Not saved yet', askingPrice: 24_000_000, beds: 4 })
+})
+
+test('a listing is made offline, with its photo and pin', async ({ product, openApp }) => {
+  const seller = await product.signUpSeller()
+  const geolocation = { latitude: 36.15, longitude: -95.95 }
+  const page = await openApp(seller, '/listings', {
+    ...DIRECT,
+    geolocation,
+    permissions: ['geolocation'],
+  })
+  await expect(shown(page, 'No listings yet')).toBeVisible()
+
+  await page.context().setOffline(true)
+  await button(page, 'New listing').click()
+  await fillListing(page)
+  await addPhoto(page)
+  await button(page, "I'm at the property").click()
+  await expect(shown(page, 'Pinned on site')).toBeVisible()
+  await button(page, 'Save draft').click()
+  await expect(button(page, 'Brick ranch, $250,000, Draft')).toContainText('Saved on this device')
+
+  await page.context().setOffline(false)
+  await expect
+    .poll(() => listingsOf(seller))
+    .toMatchObject([{ city: 'Tulsa', lat: 36.15, coverMediaId: expect.any(String) }])
+})
+
+test('acceptance check 10: Deal counter', async ({ product, openApp }) => {
+  const seller = await product.signUpSeller()
+  const { id } = await publishedListing(seller)
+  const page = await openApp(seller, `/listing/${id}`)
+  await button(page, 'Change status').click()
+  await button(page, 'Mark under contract').click()
+  await button(page, 'Mark sold').click()
+  await button(page, 'Confirm sale').click()
+  await expect(shown(page, 'Closed, and counted on your profile.')).toBeVisible()
+  expect((await seller.call(getMe)).dealsClosed).toBe(1)
+})
+
+test('acceptance check 12: Delete active listing', async ({ product, openApp }) => {
+  const seller = await product.signUpSeller()
+  await publishedListing(seller)
+  const page = await openApp(seller)
+  await button(page, /^Brick ranch/).click()
+  await expect(button(page, 'Delete listing')).toBeDisabled()
+
+  await button(page, 'Change status').click()
+  await button(page, 'Withdraw').click()
+  await page
+    .getByRole('dialog', { name: 'Withdraw this listing?' })
+    .getByRole('button', { name: 'Withdraw' })
+    .click()
+  await button(page, 'Delete listing').click()
+  await button(page, 'Delete').click()
+  await expect(shown(page, 'No listings yet')).toBeVisible()
+})
+
+test('changes to a listing that was sold elsewhere become a new draft', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  const { id } = await publishedListing(seller)
+  const page = await openApp(seller, `/listing/${id}/edit`)
+  await field(page, 'Title').fill('The one next door')
+  for (const status of ['under_contract', 'sold']) await setStatus(seller, id, status)
+
+  await button(page, 'Keep as a new draft').click()
+  await expect
+    .poll(() => listingsOf(seller))
+    .toMatchObject([
+      { title: 'The one next door', city: 'Tulsa', status: 'draft' },
+      { title: 'Brick ranch', status: 'sold' },
+    ])
+})
+
+test("an expired sign-in keeps its draft, which the phone's next seller never sees", async ({
+  product,
+  openApp,
+}) => {
+  const [first, second] = [await product.signUpSeller(), await product.signUpSeller()]
+  const page = await openApp(first, '/listings', DIRECT)
+  const signInAs = async ({ email }) => {
+    await field(page, 'E-mail').fill(email)
+    await page.getByLabel('Password', { exact: true }).fill(PASSWORD)
+    await button(page, 'Sign in').click()
+  }
+  const endSignIn = async () => {
+    const tokens = JSON.parse(await page.evaluate(() => localStorage.getItem('offmarket.session')))
+    await product
+      .clientWith(tokens)
+      .request('POST', '/auth/sign-out', { refreshToken: tokens.refreshToken })
+  }
+
+  await button(page, 'Create a listing').click()
+  await page.context().setOffline(true)
+  await field(page, 'Title').fill('Confidential duplex')
+  await endSignIn()
+  await page.context().setOffline(false)
+
+  await signInAs(second)
+  await expect(shown(page, 'No listings yet')).toBeVisible()
+  await expect(page.locator('body')).not.toContainText('Confidential')
+  await endSignIn()
+  await page.reload()
+
+  await signInAs(first)
+  await expect(button(page, /^Confidential duplex/)).toBeVisible()
+  await expect.poll(() => listingsOf(first)).toMatchObject([{ title: 'Confidential duplex' }])
+  expect(await listingsOf(second)).toEqual([])
+})
