@@ -10,6 +10,16 @@ const config: ExpoConfig = {
   web: { output: 'single' },
   plugins: [
     'expo-router',
+    'expo-video',
+    [
+      'expo-image-picker',
+      {
+        photosPermission:
+          'Adds the photos and videos you choose to a listing, a chat or your profile.',
+        cameraPermission: 'Takes photos for a listing, a chat or your profile.',
+        microphonePermission: false,
+      },
+    ],
     [
       'expo-location',
       {
