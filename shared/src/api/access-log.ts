@@ -21,7 +21,6 @@ export const ACCESS_EVENT_KINDS = [
   'narrowing',
   'document_audience',
 ] as const
-export type AccessEventKind = (typeof ACCESS_EVENT_KINDS)[number]
 
 const accessEventSchema = z.object({
   id,

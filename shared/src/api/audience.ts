@@ -6,7 +6,7 @@ import { APPROVAL_STATES, approvalSchema, investorListingSchema } from './access
 import { defineEndpoint } from './endpoint'
 import { pageOf, pageQuery } from './page'
 
-export const MAX_NAMED_PEOPLE = 10_000
+const MAX_NAMED_PEOPLE = 10_000
 const MAX_NAMED_LISTS = 200
 
 const AUDIENCE_REASONS = ['in_conversation', 'follower', 'link', 'buyer'] as const
@@ -142,7 +142,6 @@ export const listAudience = defineEndpoint({
 })
 
 const contactSchema = personSchema.extend({ hiddenReason: hiddenReasonSchema })
-export type Contact = z.infer<typeof contactSchema>
 
 export const listContacts = defineEndpoint({
   ...ofListing,

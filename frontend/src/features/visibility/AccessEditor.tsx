@@ -25,6 +25,7 @@ import { useOnline } from '@/services/network'
 import { toast } from '@/services/toast'
 import { AudienceNow } from './AudienceNow'
 import { NobodyNotice } from './AudienceSummary'
+import { DefaultVisibilityRow } from './DefaultVisibilitySetting'
 import { AddressSettings, DocumentSettings, WatermarkSettings } from './InsideSettings'
 import { FRESH } from './parts'
 import { previewInBrief, ReviewChange } from './ReviewChange'
@@ -159,6 +160,7 @@ function Editor({ access }: { access: ListingAccess }) {
       <AddressSettings draft={draft} />
       <DocumentSettings draft={draft} moved={(draft.dirty && preview.data?.documents) || []} />
       <WatermarkSettings draft={draft} />
+      <DefaultVisibilityRow />
 
       {picking && <SelectionPicker mode={sheet} draft={draft} onClose={close} />}
       <Sheet

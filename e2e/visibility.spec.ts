@@ -1,0 +1,87 @@
+import { ask, followedSeller, publish, STREET, titlesSeenBy } from '../backend/test/access/scene'
+import { uploadDocument } from '../backend/test/support/media'
+import { expect, test } from './support'
+
+const button = (scope, name: string) => scope.getByRole('button', { name, exact: true })
+
+test('a seller narrows a listing and withholds its address while a buyer has it open', async ({
+  product,
+  openApp,
+  openBuyerPage,
+}) => {
+  const {
+    seller,
+    followers: [ann, bo],
+  } = await followedSeller(product, 'Ann Archer', 'Bo Becker')
+  const { id } = await publish(seller, { visibility: 'followers' })
+  await uploadDocument(seller, id, { fileName: 'Numbers.pdf' })
+  const [app, annsPage, bosPage] = await Promise.all([
+    openApp(seller, `/listing/${id}/access`),
+    openBuyerPage(ann, `/buyer/listings/${id}`),
+    openBuyerPage(bo, `/buyer/listings/${id}`),
+  ])
+  await expect(app.getByText('2 people can see it now')).toBeVisible()
+  for (const page of [annsPage, bosPage]) await expect(page.getByText(STREET)).toBeVisible()
+
+  await button(app, 'Except these people').click()
+  await app.getByRole('checkbox', { name: 'Bo Becker' }).click()
+  await button(app, 'Done').click()
+  await app.getByRole('switch', { name: 'Address on approval' }).click()
+  await button(app, 'Review and save').click()
+  const review = app.getByRole('dialog', { name: 'Before you save' })
+  await expect(review).toContainText(/1 person loses access\s*Bo Becker/)
+  await expect(review).toContainText(/1 person loses the address\s*Ann Archer/)
+  await expect(review).toContainText('Numbers.pdf: investors you approve')
+  await button(review, 'Save').click()
+  await expect(bosPage.getByText('Brick ranch')).toBeHidden()
+  await expect(annsPage.getByText(STREET)).toBeHidden()
+
+  await button(annsPage, 'Ask for the address').click()
+  await button(app, 'Approve Ann Archer').click()
+  await expect(annsPage.getByText(STREET)).toBeVisible()
+  await button(app, 'Take back approval from Ann Archer').click()
+  await expect(annsPage.getByText(STREET)).toBeHidden()
+
+  await button(app, 'View as').click()
+  await button(app, 'Bo Becker').click()
+  await expect(app.getByText('Bo Becker gets nothing')).toBeVisible()
+  await button(app, 'What they can see').click()
+  await button(app, 'Brick ranch').click()
+  await button(app, 'Stop hiding it').click()
+  await expect(bosPage.getByText('Brick ranch').first()).toBeVisible()
+
+  await app.goto(`/listing/${id}/log`)
+  await expect(app.getByText('Bo Becker lost access')).toBeVisible()
+  await app.getByRole('radio', { name: 'By person' }).click()
+  await button(app, 'Ann Archer').click()
+  await expect(app.getByText('You took back approval from Ann Archer').last()).toBeVisible()
+})
+
+test('a first answer says what it opens, and the seller keeps one listing hidden', async ({
+  product,
+  openApp,
+}) => {
+  const [seller, ann] = await Promise.all([
+    product.signUpSeller(),
+    product.verifiedInvestor({ displayName: 'Ann Archer' }),
+  ])
+  const asked = await publish(seller, { title: 'Corner duplex' })
+  const other = await publish(seller, { title: 'Lake cabin' })
+  const conversation = await ask(ann, asked)
+
+  const app = await openApp(seller, `/listing/${other.id}/access`)
+  await expect(app.getByText('Nobody can see this listing')).toBeVisible()
+  await app.goto(`/conversation/${conversation.id}`)
+  await expect(
+    app.getByText('Your first answer opens 2 private listings to Ann Archer'),
+  ).toBeVisible()
+  await button(app, 'Choose what opens').click()
+  await app.getByRole('checkbox', { name: 'Lake cabin' }).click()
+  await button(app, 'Save').click()
+  await expect(app.getByText('opens 1 private listing to Ann Archer: Corner duplex')).toBeVisible()
+
+  await app.getByRole('textbox', { name: 'Message' }).fill('Have a look.')
+  await app.getByRole('button', { name: /^Send/ }).click()
+  await expect(button(app, 'Choose what opens')).toBeHidden()
+  expect(await titlesSeenBy(ann)).toEqual(['Corner duplex'])
+})
