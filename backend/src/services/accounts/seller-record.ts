@@ -1,16 +1,16 @@
 import type { Seller } from '@offmarket/shared/api/people'
 import { and, eq, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
-import { accounts, follows, listings, sellers } from '../../db/schema'
-import { mayDealWith } from '../access/policy'
+import { accounts, listings, sellers } from '../../db/schema'
 import type { Context } from '../context'
+import { followerCount } from '../followers/queries'
 
 export async function sellerRecord(ctx: Context, sellerId: string): Promise<Seller> {
   const [row] = await ctx.db
     .select({
       seller: sellers,
       account: accounts,
-      followerCount: sql<number>`${ctx.db.$count(follows, and(eq(follows.sellerId, sellerId), mayDealWith(sellerId, follows.investorId)))}`,
+      followerCount: followerCount(sellerId),
       activeListingCount: sql<number>`${ctx.db.$count(listings, and(eq(listings.sellerId, sellerId), eq(listings.status, 'active')))}`,
     })
     .from(sellers)

@@ -1,0 +1,214 @@
+import { readFile } from 'node:fs/promises'
+import { gzipSync } from 'node:zlib'
+import type { Page } from '@playwright/test'
+import jsQR from 'jsqr'
+import sharp from 'sharp'
+import { BROWSER, publish } from '../backend/test/invites/support'
+import { expect, test as base } from './support'
+
+// Headless Chromium names itself as a robot, and would not count as having opened a link.
+const test = base.extend({
+  shareScreen: ({ product, openApp }, use) =>
+    use(async (displayName, visibility) => {
+      const seller = await product.signUpSeller({ displayName })
+      const listing = visibility && (await publish(seller, visibility, { title: 'Corner duplex' }))
+      return openApp(seller, listing ? `/share?listingId=${listing.id}` : '/share', {
+        userAgent: BROWSER,
+      })
+    }),
+  visit: ({ openBuyerPage }, use) =>
+    use((investor, url) => openBuyerPage(investor, url, { userAgent: BROWSER })),
+})
+
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true })
+const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name })
+
+async function decodeQr(png: Buffer) {
+  const { data, info } = await sharp(png).ensureAlpha().raw().toBuffer({ resolveWithObject: true })
+  return jsQR(new Uint8ClampedArray(data), info.width, info.height)?.data
+}
+
+async function downloadBy(page: Page, name: string) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()])
+  return readFile(await download.path())
+}
+
+/** Presses Share with a stand-in for the system sheet, and returns the link that it was given. */
+async function share(page: Page) {
+  await page.evaluate(() => {
+    navigator.share = async (data) => void Object.assign(window, { shared: data?.text })
+  })
+  await button(page, 'Share').last().click()
+  return page.evaluate<string>('window.shared').then((text) => text.split('\n').at(-1) ?? '')
+}
+
+async function newLink(page: Page, label: string, fill: () => Promise<unknown>) {
+  await button(page, 'New link').click()
+  await page.getByLabel('Label', { exact: true }).fill(label)
+  await fill()
+  await button(page, 'Create link').click()
+  await expect(page.getByRole('dialog', { name: 'Share this link' })).toBeVisible()
+  const url = await share(page)
+  await page.keyboard.press('Escape')
+  return url
+}
+
+async function startEnding(page: Page, action: 'Revoke link' | 'Replace link') {
+  await button(page, 'Link actions').click()
+  await button(page, action).click()
+  return page.getByRole('dialog', { name: /this link\?/ })
+}
+
+test('a profile link leads from the share screen to a follower, and to its replacement', async ({
+  product,
+  shareScreen,
+  visit,
+}) => {
+  const app = await shareScreen('Dana Reyes')
+  await expect(heading(app, 'What this link opens')).toBeVisible()
+  const url = await share(app)
+
+  await button(app, 'Show QR code').click()
+  expect(await decodeQr(await downloadBy(app, 'Save image'))).toBe(url)
+  expect(
+    await decodeQr(await app.getByRole('img', { name: 'QR code of the link' }).screenshot()),
+  ).toBe(url)
+  await app.keyboard.press('Escape')
+
+  const own = await app.context().newPage()
+  await own.goto(url)
+  await expect(own.getByText('This is your own link')).toBeVisible()
+  await own.close()
+
+  const ann = await visit(await product.verifiedInvestor({ displayName: 'Ann Lee' }), url)
+  await button(ann, 'Follow').click()
+  await expect(heading(ann, 'You follow Dana Reyes')).toBeVisible()
+
+  await button(app, 'Link: Profile link').click()
+  await expect(app.getByRole('radio', { name: 'Opened, 1' })).toBeVisible()
+  await expect(app.getByRole('radio', { name: 'Joined, 1' })).toBeVisible()
+  const ending = await startEnding(app, 'Replace link')
+  await ending.getByRole('checkbox', { name: 'Also remove 1 follower who came by it' }).click()
+  await ending.getByRole('button', { name: 'Replace link' }).click()
+  await expect(heading(ann, 'This link was turned off')).toBeVisible()
+  await app.goto('/followers')
+  await expect(app.getByText('No followers yet')).toBeVisible()
+})
+
+test('a capped link with approval opens a listing, leads to a follower, and closes at once', async ({
+  product,
+  shareScreen,
+  visit,
+}) => {
+  const app = await shareScreen('Dana Reyes', 'link_only')
+  const url = await newLink(app, 'Meetup', async () => {
+    await app.getByRole('switch', { name: 'I approve each person' }).click()
+    await button(app, 'Add 7 days').click()
+    await app.getByLabel('Most people who can join').fill('1')
+  })
+
+  const ann = await visit(await product.verifiedInvestor({ displayName: 'Ann Lee' }), url)
+  await expect(heading(ann, 'Waiting for approval')).toBeVisible()
+  await button(app, 'Approve Ann Lee').click()
+  await expect(heading(ann, 'Corner duplex')).toBeVisible()
+
+  const bo = await visit(await product.verifiedInvestor(), url)
+  await expect(heading(bo, 'This link is full')).toBeVisible()
+
+  await button(ann, 'Ask to follow').click()
+  await button(app, 'Back').last().click()
+  await button(app, '1 request waiting').click()
+  await button(app, 'Approve Ann Lee').click()
+  await expect(button(ann, 'Following')).toBeVisible()
+
+  await button(app, 'Back').last().click()
+  await button(app, 'Link: Meetup').click()
+  const ending = await startEnding(app, 'Revoke link')
+  await expect(ending).toContainText('1 person will stop seeing this listing')
+  await expect(ending).toContainText('Ann Lee')
+  await ending.getByRole('button', { name: 'Revoke link' }).click()
+  await expect(heading(ann, 'This listing is not available')).toBeVisible()
+})
+
+test('a buyer list becomes personal links, one of them a follower with a note, and then revoked', async ({
+  product,
+  shareScreen,
+  visit,
+}) => {
+  const app = await shareScreen('Dana Reyes', 'followers')
+  const buyer = await product.signInInvestor({ displayName: 'Ann Lee' })
+  await button(app, 'Bring a buyer list').click()
+  const [chooser] = await Promise.all([
+    app.waitForEvent('filechooser'),
+    button(app, 'Choose a CSV file').click(),
+  ])
+  const csv = `\ufeffMy buyers;\r\nName;E-mail\r\nAnn Lee;${buyer.email}\r\n;\r\n=Cy;cy@example.com\r\nDi;di@\r\nAnn;${buyer.email}\r\n`
+  await chooser.setFiles({ name: 'buyers.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) })
+  await expect(app.getByText('Line 6')).toBeVisible()
+  await expect(app.getByRole('radio', { name: 'Duplicates, 1' })).toBeVisible()
+  await button(app, 'Make 2 personal links').click()
+  const saved = (await downloadBy(app, 'Save the links as CSV')).toString()
+  expect(saved).toContain(`"'=Cy"`)
+  const [url = ''] = saved.match(/http[^"]+/) ?? []
+
+  const bo = await visit(await product.verifiedInvestor(), url)
+  await expect(heading(bo, 'This link was meant for someone else')).toBeVisible()
+
+  const ann = await visit(buyer, url)
+  await ann.getByLabel('Company').fill('Lee Holdings')
+  await ann.getByLabel('Phone').fill('937 555 0100')
+  await button(ann, 'Ask for verification').click()
+  await expect(heading(ann, 'Waiting for verification')).toBeVisible()
+  await product.verify(buyer.id)
+  expect((await product.lastMailTo(buyer.email)).text).toContain(new URL(url).pathname)
+  await button(ann, 'Follow').click()
+  await expect(heading(ann, 'Corner duplex')).toBeVisible()
+
+  await app.goto('/followers')
+  await button(app, 'Note and lists for Ann Lee').click()
+  await app.getByLabel('Private note').fill('Pays cash')
+  await button(app, 'Save').click()
+  await expect(app.getByText(/Personal link\s+Pays cash/)).toBeVisible()
+
+  await app.goto('/invites')
+  await button(app, 'Link: Ann Lee').click()
+  const ending = await startEnding(app, 'Revoke link')
+  await ending.getByRole('checkbox', { name: /Also remove/ }).click()
+  await ending.getByRole('button', { name: 'Revoke link' }).click()
+  await expect(heading(ann, 'This listing is not available')).toBeVisible()
+})
+
+test("a private listing's link tells a stranger nothing, loads under 150 KB, and lets an investor ask", async ({
+  product,
+  shareScreen,
+  visit,
+  page,
+}) => {
+  const app = await shareScreen('Dana <b>Reyes</b>', 'private')
+  await expect(app.getByText(/can ask to see this listing/)).toBeVisible()
+  const url = await share(app)
+
+  const scripts: Promise<Buffer>[] = []
+  page.on('response', (response) => {
+    if (response.request().resourceType() === 'script') scripts.push(response.body())
+  })
+  await page.goto(url, { waitUntil: 'networkidle' })
+  await expect(heading(page, 'Dana <b>Reyes</b>')).toBeVisible()
+  await expect(page.locator('meta[property="og:title"]')).toHaveAttribute(
+    'content',
+    /Dana <b>Reyes<\/b>/,
+  )
+  await expect(page.locator('meta[name="robots"]')).toHaveAttribute('content', /noindex/)
+  expect(await page.content()).not.toMatch(/duplex|Tulsa/)
+  const gzipped = (await Promise.all(scripts)).reduce(
+    (sum, script) => sum + gzipSync(script).length,
+    0,
+  )
+  expect(gzipped).toBeGreaterThan(0)
+  expect(gzipped).toBeLessThan(150_000)
+
+  const ann = await visit(await product.verifiedInvestor(), url)
+  await button(ann, 'Ask to see it').click()
+  await expect(ann).toHaveURL(/\/buyer\/conversations\//)
+})
