@@ -18,34 +18,16 @@ export async function reachOf(
   sellerId: string,
   listingId: string | null,
 ): Promise<Reach> {
-  const {
-    id,
-    title,
-    propertyType,
-    addressLine,
-    city,
-    region,
-    visibility,
-    addressAudience,
-    narrowed,
-  } = listings
   const rows = await ctx.db
-    .select({
-      id,
-      title,
-      propertyType,
-      addressLine,
-      city,
-      region,
-      visibility,
-      addressAudience,
-      narrowed,
-    })
+    .select()
     .from(listings)
     .where(
       and(
         eq(listings.sellerId, sellerId),
-        or(inArray(listings.status, LIVE_STATUSES), listingId ? eq(id, listingId) : undefined),
+        or(
+          inArray(listings.status, LIVE_STATUSES),
+          listingId ? eq(listings.id, listingId) : undefined,
+        ),
       ),
     )
     .orderBy(desc(listings.createdAt))
