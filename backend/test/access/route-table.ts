@@ -153,6 +153,7 @@ export function routeTable(their) {
     'POST /operator/investors/{id}/verify': investor(basis),
     'POST /operator/investors/{id}/decline': investor(basis),
     'POST /operator/investors/{id}/unverify': investor(basis),
+    'POST /operator/snapshots': NAMES_NOTHING,
     'GET /operator/reports': NAMES_NOTHING,
     'GET /operator/reports/{id}': { id: their.report },
     'POST /operator/reports/{id}/close': { id: their.report, body: { outcome: 'None' } },

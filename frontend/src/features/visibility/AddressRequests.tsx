@@ -29,8 +29,8 @@ function Request({ request, filter }: { request: AddressRequest; filter: Filter 
           kind="outline"
           size="small"
           className="grow"
-          label={`Decline the address to ${displayName}`}
-          text="Decline"
+          label={`Don’t share the address with ${displayName}`}
+          text="Don’t share"
           disabled={isPending}
           onPress={() => decide(listingId, investorId, 'declined')}
         />
