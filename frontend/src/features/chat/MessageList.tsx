@@ -1,6 +1,6 @@
 import { createReader } from '@offmarket/shared/chat/presentation/reader'
 import { rowsOf, type ChatRow } from '@offmarket/shared/chat/presentation/rows'
-import { hasOlder, threadOf, type Thread } from '@offmarket/shared/chat/state'
+import { threadOf, type Thread } from '@offmarket/shared/chat/state'
 import { FlashList } from '@shopify/flash-list'
 import { useIsFocused } from 'expo-router'
 import { useCallback, useEffect, useMemo } from 'react'
@@ -124,21 +124,20 @@ export function MessageList({
         contentContainerStyle={PADDING}
         onStartReached={() => void chat.loadOlder(id)}
         onStartReachedThreshold={2}
-        ListHeaderComponent={
-          // Its height never changes, since that would move every message below it.
-          <View className="h-12 justify-center">
-            {hasOlder(thread) && (
-              <Button
-                kind="ghost"
-                size="small"
-                label="Show earlier messages"
-                loading={thread.older === 'loading'}
-                onPress={() => chat.loadOlder(id)}
-              />
-            )}
-          </View>
-        }
       />
+      {/* Over the list, so that its coming and going moves no message. */}
+      {thread.older !== 'idle' && (
+        <View className="absolute top-2 self-center">
+          <Button
+            kind="outline"
+            size="small"
+            label="Load earlier messages"
+            className="bg-card"
+            loading={thread.older === 'loading'}
+            onPress={() => chat.loadOlder(id)}
+          />
+        </View>
+      )}
       {!atEnd && (
         <View className="absolute bottom-3 right-4 items-center gap-1">
           <Badge count={unseen} label="new" />
