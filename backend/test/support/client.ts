@@ -10,7 +10,11 @@ export const PASSWORD = 'correct horse battery'
 export const tokenIn = (text: string) => /#token=([\w-]+)/.exec(text)![1]!
 
 /** The next `event` whose payload passes `test`. Call it before what causes the event. */
-export const nextEvent = (socket: Socket, event: string, test = (_payload: never) => true) =>
+export const nextEvent = (
+  socket: Socket,
+  event: string,
+  test: (payload: never) => boolean = () => true,
+) =>
   new Promise<never>((resolve) => {
     socket.on(event, function listener(payload: never) {
       if (!test(payload)) return
@@ -31,7 +35,11 @@ export function clientsOf({ url, operatorToken, lastMailTo }: Target) {
   const sockets: Socket[] = []
 
   function clientWith(tokens = { accessToken: '', refreshToken: '' }) {
-    let held = { accountId: 'test', accessToken: tokens.accessToken, refreshToken: tokens.refreshToken }
+    let held = {
+      accountId: 'test',
+      accessToken: tokens.accessToken,
+      refreshToken: tokens.refreshToken,
+    }
     const send = (method: string, path: string, headers: object, body?: unknown) =>
       fetch(url + path, { method, headers: { ...headers }, body: JSON.stringify(body) })
     const api: ApiClient = createApiClient({
@@ -54,11 +62,21 @@ export function clientsOf({ url, operatorToken, lastMailTo }: Target) {
         }
         const response = await send(method, API_PREFIX + path, headers, body)
         const text = await response.text()
-        return { status: response.status, headers: response.headers, text, body: text ? JSON.parse(text) : undefined }
+        return {
+          status: response.status,
+          headers: response.headers,
+          text,
+          body: text ? JSON.parse(text) : undefined,
+        }
       },
       renew: () => api.renewAccessToken(held.accessToken),
       connect(origin = url) {
-        const socket = io(origin, { auth: { token: held.accessToken }, transports: ['websocket'], forceNew: true, reconnection: false })
+        const socket = io(origin, {
+          auth: { token: held.accessToken },
+          transports: ['websocket'],
+          forceNew: true,
+          reconnection: false,
+        })
         sockets.push(socket)
         return new Promise<Socket>((resolve, reject) => {
           socket.once('connect', () => resolve(socket)).once('connect_error', reject)
@@ -74,7 +92,14 @@ export function clientsOf({ url, operatorToken, lastMailTo }: Target) {
   const verify = (id: string) => operator.call(verifyInvestor, decision(id))
 
   async function signUpSeller(fields = {}) {
-    const body = { email: address('seller'), password: PASSWORD, displayName: 'Sam Seller', sellerType: 'wholesaler' as const, city: 'Austin', ...fields }
+    const body = {
+      email: address('seller'),
+      password: PASSWORD,
+      displayName: 'Sam Seller',
+      sellerType: 'wholesaler' as const,
+      city: 'Austin',
+      ...fields,
+    }
     const session = await anonymous.call(accounts.signUp, { body })
     return { ...clientWith(session), ...session, ...body, id: session.seller.id }
   }
