@@ -1,4 +1,4 @@
-import { getMe } from '@offmarket/shared/api/accounts'
+import { getMe, signIn } from '@offmarket/shared/api/accounts'
 import { listListings } from '@offmarket/shared/api/listings'
 import {
   draftListing,
@@ -174,6 +174,8 @@ test("an expired sign-in keeps its draft, which the phone's next seller never se
 
   await signInAs(first)
   await expect(button(page, /^Confidential duplex/)).toBeVisible()
-  await expect.poll(() => listingsOf(first)).toMatchObject([{ title: 'Confidential duplex' }])
+  const body = { email: first.email, password: PASSWORD }
+  const firstAgain = product.clientWith(await product.anonymous.call(signIn, { body }))
+  await expect.poll(() => listingsOf(firstAgain)).toMatchObject([{ title: 'Confidential duplex' }])
   expect(await listingsOf(second)).toEqual([])
 })

@@ -3,10 +3,20 @@ import { fieldsWithEdit } from '@offmarket/shared/listings/edits'
 import { isLive } from '@offmarket/shared/listings/states'
 import { memo } from 'react'
 import { Button, Chip, EmptyState, PagedList, Screen } from '@/components/ui'
+import { UnconfirmedAddressNotice } from '@/features/accounts'
 import { EditChip, useEdit, useStrandedIds } from '@/features/drafts'
 import { useListingUnread } from '@/features/inbox'
 import { RequestsBanner } from '@/features/invites'
-import { FirstListing, ListingCard, ListingCardSkeleton, ListingFilters, openEditor, openListing, openNewListing, useListingFilter } from '@/features/listings'
+import {
+  FirstListing,
+  ListingCard,
+  ListingCardSkeleton,
+  ListingFilters,
+  openEditor,
+  openListing,
+  openNewListing,
+  useListingFilter,
+} from '@/features/listings'
 import { MediaImage, usePendingUploads } from '@/features/media'
 import { AudienceLine } from '@/features/visibility'
 import { countOf } from '@/services/format'
@@ -30,7 +40,9 @@ const ListingRow = memo(function ListingRow({ id, listing }: Row) {
   const flags = (edit || requests > 0) && (
     <>
       <EditChip edit={edit} live={isLive(status)} />
-      {requests > 0 && <Chip tone="accent" icon="mapPin" label={countOf(requests, 'address request')} />}
+      {requests > 0 && (
+        <Chip tone="accent" icon="mapPin" label={countOf(requests, 'address request')} />
+      )}
     </>
   )
   return (
@@ -39,7 +51,13 @@ const ListingRow = memo(function ListingRow({ id, listing }: Row) {
       status={status}
       unread={unread}
       cover={coverUri ? <MediaImage uri={coverUri} className="flex-1" /> : undefined}
-      audience={<AudienceLine visibility={(listing ?? fields).visibility} status={status} count={listing?.audienceCount ?? 0} />}
+      audience={
+        <AudienceLine
+          visibility={(listing ?? fields).visibility}
+          status={status}
+          count={listing?.audienceCount ?? 0}
+        />
+      }
       flags={flags}
       onPress={() => (listing ? openListing(id) : openEditor(id))}
     />
@@ -51,7 +69,9 @@ const idOf = (row: Row) => row.id
 
 export function ListingsScreen() {
   const filter = useListingFilter()
-  const stranded = useStrandedIds().filter((id) => !filter.query.items.some((listing) => listing.id === id))
+  const stranded = useStrandedIds().filter(
+    (id) => !filter.query.items.some((listing) => listing.id === id),
+  )
   const showsLocal = !filter.search && (filter.status ?? 'draft') === 'draft'
   const rows: Row[] = [
     ...(showsLocal ? stranded.map((id) => ({ id })) : []),
@@ -65,8 +85,20 @@ export function ListingsScreen() {
       title="Listings"
       scroll={false}
       offlineMessage="You are offline. You can still create and edit listings."
-      actions={<Button label="New listing" icon="plus" size="small" kind={isFirstVisit ? 'outline' : 'solid'} onPress={openNewListing} />}
-      toolbar={!isFirstVisit && <ListingFilters filter={filter} localDrafts={filter.search ? 0 : stranded.length} />}
+      actions={
+        <Button
+          label="New listing"
+          icon="plus"
+          size="small"
+          kind={isFirstVisit ? 'outline' : 'solid'}
+          onPress={openNewListing}
+        />
+      }
+      toolbar={
+        !isFirstVisit && (
+          <ListingFilters filter={filter} localDrafts={filter.search ? 0 : stranded.length} />
+        )
+      }
     >
       <PagedList
         query={filter.query}
@@ -74,7 +106,14 @@ export function ListingsScreen() {
         keyOf={idOf}
         renderItem={renderRow}
         skeleton={<ListingCardSkeleton />}
-        header={!filter.isNarrowed && <RequestsBanner />}
+        header={
+          !filter.isNarrowed && (
+            <>
+              <RequestsBanner />
+              <UnconfirmedAddressNotice />
+            </>
+          )
+        }
         empty={
           isFirstVisit ? (
             <FirstListing />
