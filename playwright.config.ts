@@ -4,7 +4,9 @@ import { delimiter, join } from 'node:path'
 
 const onPath = (process.env.PATH ?? '')
   .split(delimiter)
-  .flatMap((folder) => ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)))
+  .flatMap((folder) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => join(folder, name)),
+  )
   .find(existsSync)
 
 export default defineConfig({

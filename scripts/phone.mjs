@@ -7,7 +7,9 @@ const address = Object.values(networkInterfaces())
   .flat()
   .find(({ family, internal }) => family === 'IPv4' && !internal)?.address
 if (!address && !process.env.PUBLIC_URL) {
-  console.error('This computer is on no network. Join the one that the phone is on, or set PUBLIC_URL.')
+  console.error(
+    'This computer is on no network. Join the one that the phone is on, or set PUBLIC_URL.',
+  )
   process.exit(1)
 }
 process.env.HOST ??= '0.0.0.0'

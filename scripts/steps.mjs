@@ -1,7 +1,15 @@
 // Uses only Node itself, because it runs before anything is installed.
 import { spawn } from 'node:child_process'
 import { createHash } from 'node:crypto'
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs'
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs'
 import { dirname, join } from 'node:path'
 
 export const root = dirname(import.meta.dirname)
@@ -19,7 +27,10 @@ const isInput = (name) => !/^(\.|node_modules$|dist$|test$)|\.(test\.tsx?|tsbuil
 
 export function filesUnder(path, keep = isInput) {
   if (!statSync(path).isDirectory()) return [path]
-  return readdirSync(path).filter(keep).sort().flatMap((name) => filesUnder(join(path, name), keep))
+  return readdirSync(path)
+    .filter(keep)
+    .sort()
+    .flatMap((name) => filesUnder(join(path, name), keep))
 }
 
 /** Does `work` unless its output exists and was made from these very inputs. */

@@ -1,4 +1,9 @@
-import { test as base, type BrowserContext, type BrowserContextOptions, type Page } from '@playwright/test'
+import {
+  test as base,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -9,7 +14,8 @@ export { expect } from '@playwright/test'
 export * from '../../backend/test/support/client'
 export type { Product }
 
-const BIN = process.env.OFFMARKET_BIN ?? join(import.meta.dirname, '../../backend/dist/offmarket.js')
+const BIN =
+  process.env.OFFMARKET_BIN ?? join(import.meta.dirname, '../../backend/dist/offmarket.js')
 
 type User = TestClient & { id: string }
 /** Opens a browser of the user's own, already signed in. */
@@ -26,7 +32,10 @@ const signedInAt =
   (newPage: Fixtures['newPage'], origin: string, key: string, home: string): OpenAs =>
   async (user, path = home, options) => {
     const value = JSON.stringify({ ...user.tokens(), accountId: user.id, version: 1 })
-    const storageState = { cookies: [], origins: [{ origin, localStorage: [{ name: key, value }] }] }
+    const storageState = {
+      cookies: [],
+      origins: [{ origin, localStorage: [{ name: key, value }] }],
+    }
     const page = await newPage({ storageState, ...options })
     await page.goto(path)
     return page
@@ -37,7 +46,9 @@ export const test = base.extend<Fixtures, { product: Product }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const dataDir = await mkdtemp(join(tmpdir(), 'offmarket-e2e-'))
-      const product = await startProduct([BIN], dataDir, { DATABASE_URL: process.env.E2E_DATABASE_URL ?? '' })
+      const product = await startProduct([BIN], dataDir, {
+        DATABASE_URL: process.env.E2E_DATABASE_URL ?? '',
+      })
       await use(product)
       product.closeSockets()
       await product.stop()
@@ -55,6 +66,8 @@ export const test = base.extend<Fixtures, { product: Product }>({
     })
     await Promise.all(contexts.map((context) => context.close()))
   },
-  openApp: ({ newPage, product }, use) => use(signedInAt(newPage, product.url, 'offmarket.session', '/listings')),
-  openBuyerPage: ({ newPage, product }, use) => use(signedInAt(newPage, product.url, 'offmarket.buyer.session.v1', '/buyer')),
+  openApp: ({ newPage, product }, use) =>
+    use(signedInAt(newPage, product.url, 'offmarket.session', '/listings')),
+  openBuyerPage: ({ newPage, product }, use) =>
+    use(signedInAt(newPage, product.url, 'offmarket.buyer.session.v1', '/buyer')),
 })

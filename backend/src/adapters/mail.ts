@@ -24,7 +24,9 @@ function compose(from: string, { to, subject, text, unsubscribeUrl }: Mail) {
     from,
     to: { name: '', address: to },
     subject,
-    text: unsubscribeUrl ? `${text.trimEnd()}\n\nTo stop mail like this: ${unsubscribeUrl}\n` : text,
+    text: unsubscribeUrl
+      ? `${text.trimEnd()}\n\nTo stop mail like this: ${unsubscribeUrl}\n`
+      : text,
     textEncoding: 'quoted-printable' as const,
     headers: {
       'Auto-Submitted': 'auto-generated',

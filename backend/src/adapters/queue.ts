@@ -119,7 +119,7 @@ export async function openQueue(database: Database, specs: QueueSpec[], log: Log
     },
     /** Resolves once nothing is due or running in this process. */
     async drain(workers: Worker[]) {
-      for (let busy = true; busy; ) {
+      for (let busy = true; busy;) {
         busy = (await Promise.all([...running, ...workers.map(runNext)])).includes(true)
         busy ||= active.size > 0
       }

@@ -32,10 +32,16 @@ export function investorsCommand(program: Command) {
   investors
     .command('list', { isDefault: true })
     .description('list investors, newest first')
-    .addOption(new Option('--state <state>', 'only those in this state').choices(VERIFICATION_STATES))
+    .addOption(
+      new Option('--state <state>', 'only those in this state').choices(VERIFICATION_STATES),
+    )
     .action(list)
 
-  const decisions = { verify: api.verifyInvestor, decline: api.declineInvestor, unverify: api.unverifyInvestor }
+  const decisions = {
+    verify: api.verifyInvestor,
+    decline: api.declineInvestor,
+    unverify: api.unverifyInvestor,
+  }
   for (const [name, endpoint] of Object.entries(decisions)) {
     investors
       .command(name)

@@ -14,7 +14,9 @@ export const serverUrlPath = (settings: Settings) => join(settings.dataDir, 'ser
 export async function connectAsOperator(): Promise<ApiClient['call']> {
   const settings = readSettings(process.env)
   if (!settings.operatorToken && !existsSync(operatorTokenPath(settings))) {
-    throw new SetupError(`No server has run in ${settings.dataDir}. Set DATA_DIR or OPERATOR_TOKEN.`)
+    throw new SetupError(
+      `No server has run in ${settings.dataDir}. Set DATA_DIR or OPERATOR_TOKEN.`,
+    )
   }
   const accessToken = await operatorTokenOf(settings)
   const configured = originOf(settings.host, settings.port)

@@ -9,7 +9,9 @@ import { bearerOf, route, type App } from './route'
 export function accountRoutes(app: App) {
   route(app, api.signUp, ({ ctx, body, request }) => signUp(ctx, body, request.ip))
   route(app, api.signIn, ({ ctx, body, request }) => signIn(ctx, body, request.ip))
-  route(app, api.requestSignInLink, ({ ctx, body, request }) => requestSignInLink(ctx, body, request.ip))
+  route(app, api.requestSignInLink, ({ ctx, body, request }) =>
+    requestSignInLink(ctx, body, request.ip),
+  )
   route(app, api.confirmSignInLink, ({ ctx, body, request }) =>
     confirmSignInLink(ctx, { ...body, accessToken: bearerOf(request) }),
   )
@@ -24,5 +26,7 @@ export function accountRoutes(app: App) {
   route(app, api.changeEmail, ({ ctx, sessionId, body }) => changeEmail(ctx, sessionId, body))
   route(app, api.resendConfirmation, ({ ctx, sessionId }) => resendConfirmation(ctx, sessionId))
   route(app, api.getMe, ({ ctx, sellerId }) => sellerRecord(ctx, sellerId))
-  route(app, api.deleteAccount, ({ ctx, sessionId, body }) => deleteAccount(ctx, sessionId, body.password))
+  route(app, api.deleteAccount, ({ ctx, sessionId, body }) =>
+    deleteAccount(ctx, sessionId, body.password),
+  )
 }

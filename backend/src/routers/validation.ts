@@ -32,5 +32,9 @@ export function useZod(app: FastifyInstance) {
     return { error: invalid(issues[0]?.message ?? 'Check what you entered.', details) }
   })
 
-  app.setSerializerCompiler<ZodType>(({ schema }) => (answer) => JSON.stringify(schema.parse(answer)))
+  app.setSerializerCompiler<ZodType>(
+    ({ schema }) =>
+      (answer) =>
+        JSON.stringify(schema.parse(answer)),
+  )
 }

@@ -12,10 +12,12 @@ const FINGERPRINTED = /[\\/]dist[\\/](assets|_expo)[\\/]/
 
 const NOT_BUILT = '<!doctype html><head><title>Off Market</title></head><p>Run npm run build.</p>'
 
-const pageIn = (folder: string) => readFile(join(folder, 'index.html'), 'utf8').catch(() => NOT_BUILT)
+const pageIn = (folder: string) =>
+  readFile(join(folder, 'index.html'), 'utf8').catch(() => NOT_BUILT)
 
 const HTML_ESCAPES = /[&<>"']/g
-export const escapeHtml = (text: string) => text.replace(HTML_ESCAPES, (c) => `&#${c.charCodeAt(0)};`)
+export const escapeHtml = (text: string) =>
+  text.replace(HTML_ESCAPES, (c) => `&#${c.charCodeAt(0)};`)
 
 export const sendHtml = (reply: FastifyReply, html: string) =>
   reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-cache').send(html)
@@ -30,7 +32,10 @@ export async function sendBuyerPage(
     `<title>${title}</title><meta property="og:title" content="${title}">` +
     `<meta property="og:description" content="${escapeHtml(preview.description)}">`
   const page = await pageIn(paths.buyerPage)
-  return sendHtml(reply, page.replace(/<title>.*?<\/title>/s, () => tags))
+  return sendHtml(
+    reply,
+    page.replace(/<title>.*?<\/title>/s, () => tags),
+  )
 }
 
 /** The seller app at `/` and the buyer page at `/buyer`. Each routes its own addresses. */

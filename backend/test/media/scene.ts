@@ -60,17 +60,15 @@ export function useScenes() {
     })
     let seq = 0
     const send = (file) =>
-      db
-        .insert(messages)
-        .values({
-          id: randomUUID(),
-          conversationId,
-          seq: ++seq,
-          senderId: seller.id,
-          body: 'File',
-          mediaId: file.id,
-          createdAt: now(),
-        })
+      db.insert(messages).values({
+        id: randomUUID(),
+        conversationId,
+        seq: ++seq,
+        senderId: seller.id,
+        body: 'File',
+        mediaId: file.id,
+        createdAt: now(),
+      })
     return { ...scene, photo, investor, follower, conversationId, send }
   }
 

@@ -17,7 +17,11 @@ export async function embeddedTemplate() {
     hash.update(await readFile(join(paths.migrations, name)))
   }
   hash.update(await readFile(join(paths.migrations, 'meta/_journal.json')))
-  const path = join(import.meta.dirname, '../../../node_modules/.cache/offmarket', hash.digest('hex'))
+  const path = join(
+    import.meta.dirname,
+    '../../../node_modules/.cache/offmarket',
+    hash.digest('hex'),
+  )
   if (!existsSync(path)) {
     const client = await PGlite.create()
     await databaseOn(client)
@@ -44,7 +48,10 @@ export async function createPostgresDatabase() {
   return { url: url.href, drop: () => administer(`drop database ${name} with (force)`) }
 }
 
-export async function openTestDatabase(log: Logger, options: DriverOptions): Promise<Database & { url?: string }> {
+export async function openTestDatabase(
+  log: Logger,
+  options: DriverOptions,
+): Promise<Database & { url?: string }> {
   if (!process.env.DATABASE_URL) {
     const loadDataDir = new Blob([await readFile(await embeddedTemplate())])
     return databaseOn(await PGlite.create({ loadDataDir }), options)

@@ -65,7 +65,11 @@ export const confirmSignInLink = defineEndpoint({
     'Spend a mailed link. If the address was never confirmed, the password and other sign-ins ' +
     "end, unless this is the confirmation link (?for=confirm) and comes with the account's " +
     'password or the refresh token of one of its sign-ins.',
-  body: z.object({ token: tokenField, password: passwordField.optional(), refreshToken: tokenField.optional() }),
+  body: z.object({
+    token: tokenField,
+    password: passwordField.optional(),
+    refreshToken: tokenField.optional(),
+  }),
   response: sellerSessionSchema.extend({ mustSetPassword: z.boolean() }),
 })
 

@@ -28,33 +28,39 @@ export const sellers = pgTable('sellers', {
   deletedAt: instant(),
 })
 
-export const investors = pgTable('investors', {
-  id: primaryId(),
-  authId: uuid()
-    .notNull()
-    .unique()
-    .references(() => accounts.id),
-  displayName: text().notNull(),
-  verified: boolean().notNull().default(false),
-  verifiedAt: instant(),
-  /** Where their request stands. Access depends on `verified` alone. */
-  verification: text({ enum: VERIFICATION_STATES }).notNull().default('none'),
-  company: text(),
-  phone: text(),
-  note: text(),
-  requestedAt: instant(),
-  returnTo: text(),
-  mailUnreadMessages: boolean().notNull().default(true),
-  mailNewListings: boolean().notNull().default(true),
-  createdAt: instant().notNull(),
-}, (t) => [index().on(t.createdAt, t.id)])
+export const investors = pgTable(
+  'investors',
+  {
+    id: primaryId(),
+    authId: uuid()
+      .notNull()
+      .unique()
+      .references(() => accounts.id),
+    displayName: text().notNull(),
+    verified: boolean().notNull().default(false),
+    verifiedAt: instant(),
+    /** Where their request stands. Access depends on `verified` alone. */
+    verification: text({ enum: VERIFICATION_STATES }).notNull().default('none'),
+    company: text(),
+    phone: text(),
+    note: text(),
+    requestedAt: instant(),
+    returnTo: text(),
+    mailUnreadMessages: boolean().notNull().default(true),
+    mailNewListings: boolean().notNull().default(true),
+    createdAt: instant().notNull(),
+  },
+  (t) => [index().on(t.createdAt, t.id)],
+)
 
 /** The operator's record. Rows are only ever added. */
 export const verificationDecisions = pgTable(
   'verification_decisions',
   {
     id: integer().primaryKey().generatedByDefaultAsIdentity(),
-    investorId: uuid().notNull().references(() => investors.id),
+    investorId: uuid()
+      .notNull()
+      .references(() => investors.id),
     decision: text({ enum: VERIFICATION_DECISIONS }).notNull(),
     basis: text().notNull(),
     decidedAt: instant().notNull(),

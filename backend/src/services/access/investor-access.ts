@@ -104,7 +104,12 @@ export function changeInvestorAccess(
   })
 }
 
-export async function blockContact(ctx: Context, sellerId: string, investorId: string, blocked: boolean) {
+export async function blockContact(
+  ctx: Context,
+  sellerId: string,
+  investorId: string,
+  blocked: boolean,
+) {
   await requireContact(ctx, sellerId, investorId)
   await setBlocked(ctx, sellerId, investorId, blocked)
   return sheetOf(ctx, sellerId, investorId)

@@ -19,7 +19,11 @@ export async function signedInAccount(ctx: Context, sessionId: string) {
   return row
 }
 
-export async function setPassword(ctx: Context, sessionId: string, { password, currentPassword }: { password: string; currentPassword?: string }) {
+export async function setPassword(
+  ctx: Context,
+  sessionId: string,
+  { password, currentPassword }: { password: string; currentPassword?: string },
+) {
   const { account, session } = await signedInAccount(ctx, sessionId)
   const cameByLink = (session.mayResetUntil ?? '') > ctx.clock.now().toISOString()
   if (account.passwordHash && !cameByLink) {
@@ -39,7 +43,11 @@ export async function setPassword(ctx: Context, sessionId: string, { password, c
 
 const alreadyConfirmed = () => conflict('email_confirmed', 'This address is already confirmed.')
 
-export async function changeEmail(ctx: Context, sessionId: string, { email, password }: { email: string; password: string }) {
+export async function changeEmail(
+  ctx: Context,
+  sessionId: string,
+  { email, password }: { email: string; password: string },
+) {
   const { account, session } = await signedInAccount(ctx, sessionId)
   await requirePassword(ctx, account, password)
   await countLinkRequest(ctx, email, account.id)

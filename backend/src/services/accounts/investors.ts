@@ -19,11 +19,17 @@ export async function investorAccount(ctx: Context, investorId: string) {
 }
 
 export async function lockInvestor(tx: Context, investorId: string) {
-  const [investor] = await selectInvestors(tx).where(eq(investors.id, investorId)).for('no key update', { of: investors })
+  const [investor] = await selectInvestors(tx)
+    .where(eq(investors.id, investorId))
+    .for('no key update', { of: investors })
   return found(investor, 'investor')
 }
 
-export async function requestInvestorLink(ctx: Context, request: ParsedRequest<typeof api.requestInvestorLink>['body'], client: string) {
+export async function requestInvestorLink(
+  ctx: Context,
+  request: ParsedRequest<typeof api.requestInvestorLink>['body'],
+  client: string,
+) {
   await countLinkRequest(ctx, request.email, client)
   await mailLink(ctx, { ...request, role: 'investor', purpose: 'sign_in' })
 }
@@ -55,14 +61,21 @@ export function confirmInvestorLink(ctx: Context, token: string) {
   })
 }
 
-export function updateInvestor(ctx: Context, investorId: string, changes: ParsedRequest<typeof api.updateInvestorMe>['body']) {
+export function updateInvestor(
+  ctx: Context,
+  investorId: string,
+  changes: ParsedRequest<typeof api.updateInvestorMe>['body'],
+) {
   return ctx.transaction(async (tx) => {
     const investor = await lockInvestor(tx, investorId)
     const { displayName = investor.displayName } = changes
     if (investor.verified && displayName !== investor.displayName) {
       throw invalidField('displayName', 'You were verified under this name, so it stays.')
     }
-    await tx.db.update(investors).set({ ...changes, displayName }).where(eq(investors.id, investorId))
+    await tx.db
+      .update(investors)
+      .set({ ...changes, displayName })
+      .where(eq(investors.id, investorId))
     tx.events.changed([investorId], ['account'])
     return investorAccount(tx, investorId)
   })

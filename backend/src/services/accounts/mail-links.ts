@@ -15,8 +15,16 @@ const LINKS_FROM_CLIENT = { name: 'links-from-client', attempts: 100, minutes: 1
 // No name or other typed text: anyone can have this mail sent to any address.
 const WORDS = {
   sign_in: { subject: 'Sign in to Off Market', action: 'sign in', query: '' },
-  reset: { subject: 'Choose a new Off Market password', action: 'choose a new password', query: '?for=reset' },
-  confirm: { subject: 'Confirm your address for Off Market', action: 'confirm your e-mail address', query: '?for=confirm' },
+  reset: {
+    subject: 'Choose a new Off Market password',
+    action: 'choose a new password',
+    query: '?for=reset',
+  },
+  confirm: {
+    subject: 'Confirm your address for Off Market',
+    action: 'confirm your e-mail address',
+    query: '?for=confirm',
+  },
 }
 
 /** `client` is the caller's network address, or their account once signed in. */
@@ -45,16 +53,26 @@ export const linkExpired = () =>
   new ApiError(400, 'link_expired', 'This link has expired or was already used. Ask for a new one.')
 
 const isLive = (ctx: Context, role: Link['role'], token: string) =>
-  and(eq(mailLinks.hash, hashToken(token)), eq(mailLinks.role, role), gt(mailLinks.expiresAt, ctx.clock.now().toISOString()))
+  and(
+    eq(mailLinks.hash, hashToken(token)),
+    eq(mailLinks.role, role),
+    gt(mailLinks.expiresAt, ctx.clock.now().toISOString()),
+  )
 
 export async function readLink(ctx: Context, role: Link['role'], token: string) {
-  const [link] = await ctx.db.select().from(mailLinks).where(isLive(ctx, role, token))
+  const [link] = await ctx.db
+    .select()
+    .from(mailLinks)
+    .where(isLive(ctx, role, token))
   if (!link) throw linkExpired()
   return link
 }
 
 export async function spendLink(tx: Context, role: Link['role'], token: string) {
-  const [link] = await tx.db.delete(mailLinks).where(isLive(tx, role, token)).returning()
+  const [link] = await tx.db
+    .delete(mailLinks)
+    .where(isLive(tx, role, token))
+    .returning()
   if (!link) throw linkExpired()
   return link
 }

@@ -14,7 +14,11 @@ interface Guarded {
 }
 
 /** Takes as long, and counts the same, whether or not there is a password to match. */
-export async function isRightPassword(ctx: Context, { email, passwordHash }: Guarded, typed: string) {
+export async function isRightPassword(
+  ctx: Context,
+  { email, passwordHash }: Guarded,
+  typed: string,
+) {
   await countAttempt(ctx, GUESSES_AT_ACCOUNT, email)
   const right = passwordHash
     ? await verify(passwordHash, typed.normalize('NFKC'))
@@ -23,7 +27,12 @@ export async function isRightPassword(ctx: Context, { email, passwordHash }: Gua
   return right
 }
 
-export async function requirePassword(ctx: Context, account: Guarded, typed: string, field = 'password') {
+export async function requirePassword(
+  ctx: Context,
+  account: Guarded,
+  typed: string,
+  field = 'password',
+) {
   if (!account.passwordHash) {
     throw invalidField(field, 'This account has no password yet. Set one through an e-mail link.')
   }

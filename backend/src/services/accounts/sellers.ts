@@ -29,17 +29,36 @@ function wrongCredentials() {
 
 const accountsAt = (ctx: Context, email: string) =>
   ctx.db
-    .select({ accountId: accounts.id, sellerId: sellers.id, email: accounts.email, passwordHash: accounts.passwordHash, confirmedAt: accounts.emailConfirmedAt })
+    .select({
+      accountId: accounts.id,
+      sellerId: sellers.id,
+      email: accounts.email,
+      passwordHash: accounts.passwordHash,
+      confirmedAt: accounts.emailConfirmedAt,
+    })
     .from(accounts)
     .innerJoin(sellers, eq(sellers.authId, accounts.id))
     .where(and(eq(accounts.email, email), eq(accounts.role, 'seller')))
 
-async function signedIn(tx: Context, { accountId, sellerId }: { accountId: string; sellerId: string }, mayResetUntil?: string) {
-  const tokens = await startSession(tx, { accountId, role: 'seller', partyId: sellerId, mayResetUntil })
+async function signedIn(
+  tx: Context,
+  { accountId, sellerId }: { accountId: string; sellerId: string },
+  mayResetUntil?: string,
+) {
+  const tokens = await startSession(tx, {
+    accountId,
+    role: 'seller',
+    partyId: sellerId,
+    mayResetUntil,
+  })
   return { ...tokens, seller: await sellerRecord(tx, sellerId) }
 }
 
-export async function signUp(ctx: Context, { email, password, city, ...profile }: ParsedRequest<typeof api.signUp>['body'], client: string) {
+export async function signUp(
+  ctx: Context,
+  { email, password, city, ...profile }: ParsedRequest<typeof api.signUp>['body'],
+  client: string,
+) {
   await countAttempt(ctx, SIGN_UPS, client)
   const passwordHash = await hashPassword(password)
   return ctx.transaction(async (tx) => {
@@ -51,13 +70,19 @@ export async function signUp(ctx: Context, { email, password, city, ...profile }
       .returning({ id: accounts.id })
     if (!account) throw addressTaken()
     const sellerId = randomUUID()
-    await tx.db.insert(sellers).values({ ...profile, id: sellerId, authId: account.id, markets: [city], createdAt })
+    await tx.db
+      .insert(sellers)
+      .values({ ...profile, id: sellerId, authId: account.id, markets: [city], createdAt })
     await mailLink(tx, { role: 'seller', email, purpose: 'confirm' })
     return signedIn(tx, { accountId: account.id, sellerId })
   })
 }
 
-export async function signIn(ctx: Context, { email, password }: ParsedRequest<typeof api.signIn>['body'], client: string) {
+export async function signIn(
+  ctx: Context,
+  { email, password }: ParsedRequest<typeof api.signIn>['body'],
+  client: string,
+) {
   await countAttempt(ctx, GUESSES_FROM_CLIENT, client)
   const [account] = await accountsAt(ctx, email)
   if (!(await isRightPassword(ctx, account ?? { email }, password))) throw wrongCredentials()
@@ -70,7 +95,11 @@ export async function signIn(ctx: Context, { email, password }: ParsedRequest<ty
   })
 }
 
-export async function requestSignInLink(ctx: Context, { email, purpose }: ParsedRequest<typeof api.requestSignInLink>['body'], client: string) {
+export async function requestSignInLink(
+  ctx: Context,
+  { email, purpose }: ParsedRequest<typeof api.requestSignInLink>['body'],
+  client: string,
+) {
   await countLinkRequest(ctx, email, client)
   const [account] = await accountsAt(ctx, email)
   if (account) await mailLink(ctx, { role: 'seller', email, purpose })

@@ -10,7 +10,10 @@ import type { Context } from '../context'
 const ACCESS_MINUTES = 15
 const IDLE_MINUTES = 90 * 24 * 60
 
-type NewSession = Pick<typeof sessions.$inferInsert, 'accountId' | 'role' | 'partyId' | 'mayResetUntil'>
+type NewSession = Pick<
+  typeof sessions.$inferInsert,
+  'accountId' | 'role' | 'partyId' | 'mayResetUntil'
+>
 
 export interface HeldTokens {
   accessToken?: string
@@ -31,7 +34,9 @@ export async function startSession(tx: Context, session: NewSession): Promise<To
   const id = randomUUID()
   const refreshToken = randomToken()
   const expiresAt = minutesFromNow(tx.clock, IDLE_MINUTES)
-  await tx.db.insert(sessions).values({ ...session, id, refreshHash: hashToken(refreshToken), expiresAt })
+  await tx.db
+    .insert(sessions)
+    .values({ ...session, id, refreshHash: hashToken(refreshToken), expiresAt })
   return grant(tx, id, refreshToken)
 }
 
@@ -49,7 +54,9 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
         refreshHash: hashToken(successor),
         expiresAt: minutesFromNow(tx.clock, IDLE_MINUTES),
       })
-      .where(and(hasRefreshToken(refreshToken), gt(sessions.expiresAt, tx.clock.now().toISOString())))
+      .where(
+        and(hasRefreshToken(refreshToken), gt(sessions.expiresAt, tx.clock.now().toISOString())),
+      )
       .returning({ id: sessions.id })
     if (!session) throw unauthorized('Your sign-in has ended. Sign in again.')
     return grant(tx, session.id, successor)
@@ -67,7 +74,12 @@ export async function identify(ctx: Context, accessToken: string) {
     .from(accessTokens)
     .innerJoin(sessions, eq(sessions.id, accessTokens.sessionId))
     .leftJoin(investors, eq(investors.id, sessions.partyId))
-    .where(and(eq(accessTokens.hash, hashToken(accessToken)), gt(accessTokens.expiresAt, ctx.clock.now().toISOString())))
+    .where(
+      and(
+        eq(accessTokens.hash, hashToken(accessToken)),
+        gt(accessTokens.expiresAt, ctx.clock.now().toISOString()),
+      ),
+    )
   return identity
 }
 
@@ -77,7 +89,10 @@ export function heldBy(ctx: Context, { accessToken = '', refreshToken = '' }: He
     .select({ id: accessTokens.sessionId })
     .from(accessTokens)
     .where(eq(accessTokens.hash, hashToken(accessToken)))
-  const byRefreshToken = ctx.db.select({ id: sessions.id }).from(sessions).where(hasRefreshToken(refreshToken))
+  const byRefreshToken = ctx.db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(hasRefreshToken(refreshToken))
   return inArray(sessions.id, sql`(${byAccessToken} union ${byRefreshToken})`)
 }
 
@@ -88,7 +103,10 @@ export async function endSessions(ctx: Context, which: SQL) {
 
 export function endSessionsOf(ctx: Context, accountId: string, keptSessionId?: string) {
   const owned = eq(sessions.accountId, accountId)
-  return endSessions(ctx, keptSessionId ? sql`${owned} and ${ne(sessions.id, keptSessionId)}` : owned)
+  return endSessions(
+    ctx,
+    keptSessionId ? sql`${owned} and ${ne(sessions.id, keptSessionId)}` : owned,
+  )
 }
 
 export const signOut = (ctx: Context, tokens: HeldTokens) => endSessions(ctx, heldBy(ctx, tokens))

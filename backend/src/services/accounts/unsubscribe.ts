@@ -28,9 +28,15 @@ export async function unsubscribe(ctx: Context, ticket: string) {
   const choice = readTicket(ctx, ticket)
   if (!choice) return
   const { partyId, mailSwitch } = choice
-  await ctx.db.update(investors).set({ [mailSwitch]: false }).where(eq(investors.id, partyId))
+  await ctx.db
+    .update(investors)
+    .set({ [mailSwitch]: false })
+    .where(eq(investors.id, partyId))
   if (mailSwitch === 'mailUnreadMessages') {
-    await ctx.db.update(sellers).set({ [mailSwitch]: false }).where(eq(sellers.id, partyId))
+    await ctx.db
+      .update(sellers)
+      .set({ [mailSwitch]: false })
+      .where(eq(sellers.id, partyId))
   }
   ctx.events.changed([partyId], ['account'])
 }

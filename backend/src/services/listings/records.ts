@@ -28,7 +28,13 @@ export async function readListing(ctx: Context, sellerId: string, listingId: str
   return found(record, 'listing')
 }
 
-const SEARCHED = [listings.title, listings.addressLine, listings.city, listings.region, listings.postalCode]
+const SEARCHED = [
+  listings.title,
+  listings.addressLine,
+  listings.city,
+  listings.region,
+  listings.postalCode,
+]
 
 /** Every word must be found, in any of the fields: "oak, tulsa" finds 12 Oak St in Tulsa. */
 const matching = (sellerId: string, search = '') =>
@@ -49,7 +55,13 @@ export async function pageOfListings(
   const rows = await ctx.db
     .select()
     .from(listings)
-    .where(and(matching(sellerId, query.q), query.status && eq(listings.status, query.status), paging.where))
+    .where(
+      and(
+        matching(sellerId, query.q),
+        query.status && eq(listings.status, query.status),
+        paging.where,
+      ),
+    )
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
   const { items, nextCursor } = paging.page(rows, (row) => [row.createdAt, row.id])

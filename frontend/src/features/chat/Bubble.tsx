@@ -29,13 +29,11 @@ function showOptions({ body, createdAt }: TimelineMessage, parts: TextPart[]) {
   const links = new Map(parts.flatMap(({ text, href }) => (href ? [[text, href]] : [])))
   showMenu(formatDateTime(createdAt), [
     { label: 'Copy', icon: 'copy', onPress: () => copyText(body, 'Message copied') },
-    ...[...links]
-      .slice(0, LINKS_IN_MENU)
-      .map(([text, href]) => ({
-        label: `Open ${text}`,
-        icon: 'externalLink' as const,
-        onPress: () => openLink(href),
-      })),
+    ...[...links].slice(0, LINKS_IN_MENU).map(([text, href]) => ({
+      label: `Open ${text}`,
+      icon: 'externalLink' as const,
+      onPress: () => openLink(href),
+    })),
   ])
 }
 

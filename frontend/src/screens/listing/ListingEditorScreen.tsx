@@ -1,12 +1,26 @@
 import { getMe } from '@offmarket/shared/api/accounts'
 import { unsavedFields } from '@offmarket/shared/listings/edits'
-import { blankValues, shownFields, type FormValues, type ParsedForm } from '@offmarket/shared/listings/form'
+import {
+  blankValues,
+  shownFields,
+  type FormValues,
+  type ParsedForm,
+} from '@offmarket/shared/listings/form'
 import { missingToPublish, nameNeeds, needsAsErrors } from '@offmarket/shared/listings/publishing'
 import { LISTING_STATES } from '@offmarket/shared/listings/states'
 import { VISIBILITY_WORDS } from '@offmarket/shared/vocabulary'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState } from 'react'
-import { Button, ButtonRow, confirm, EmptyState, FieldError, IconButton, QueryView, Screen } from '@/components/ui'
+import {
+  Button,
+  ButtonRow,
+  confirm,
+  EmptyState,
+  FieldError,
+  IconButton,
+  QueryView,
+  Screen,
+} from '@/components/ui'
 import { editSummary, useWorkingCopy, type WorkingCopy } from '@/features/drafts'
 import { ListingFormFields, ListingSkeleton, useListingForm } from '@/features/listings'
 import { PinField } from '@/features/location'
@@ -23,7 +37,15 @@ const confirmAudience = ({ visibility }: ParsedForm) =>
     confirmLabel: 'Save and change',
   })
 
-function Editor({ copy, values, isNew }: { copy: WorkingCopy; values: FormValues; isNew: boolean }) {
+function Editor({
+  copy,
+  values,
+  isNew,
+}: {
+  copy: WorkingCopy
+  values: FormValues
+  isNew: boolean
+}) {
   const { id, listing, edit, live } = copy
   const form = useListingForm(values, copy.type)
   const fields = useMemo(() => shownFields(values), [values])
@@ -41,27 +63,45 @@ function Editor({ copy, values, isNew }: { copy: WorkingCopy; values: FormValues
   /** Runs `next` if the listing is fit to be live, and otherwise points at what is not. */
   const whenComplete = (next: () => unknown) => () => {
     setAttempted(true)
-    return form.handleSubmit(() => (missing.length > 0 ? showFieldErrors(form, needsAsErrors(missing)) : next()))()
+    return form.handleSubmit(() =>
+      missing.length > 0 ? showFieldErrors(form, needsAsErrors(missing)) : next(),
+    )()
   }
 
   async function save() {
-    if (live && fields.visibility !== listing?.visibility && !(await confirmAudience(fields))) return
+    if (live && fields.visibility !== listing?.visibility && !(await confirmAudience(fields)))
+      return
     copy.begin()
     copy.save()
     leave()
   }
 
-  const complaint = missing.length > 0 && `Add ${nameNeeds(missing)} to ${live ? 'save' : 'publish'}.`
+  const complaint =
+    missing.length > 0 && `Add ${nameNeeds(missing)} to ${live ? 'save' : 'publish'}.`
   const footer = (
     <>
       <FieldError message={(attempted && complaint) || undefined} />
       {isDraft ? (
         <ButtonRow>
-          <Button label="Save draft" kind="outline" className="grow" disabled={!exists} onPress={form.handleSubmit(save)} />
-          <Button label="Publish" className="grow" onPress={whenComplete(() => setPublishing(true))} />
+          <Button
+            label="Save draft"
+            kind="outline"
+            className="grow"
+            disabled={!exists}
+            onPress={form.handleSubmit(save)}
+          />
+          <Button
+            label="Publish"
+            className="grow"
+            onPress={whenComplete(() => setPublishing(true))}
+          />
         </ButtonRow>
       ) : (
-        <Button label="Save" disabled={live && !hasUnsaved} onPress={live ? whenComplete(save) : form.handleSubmit(save)} />
+        <Button
+          label="Save"
+          disabled={live && !hasUnsaved}
+          onPress={live ? whenComplete(save) : form.handleSubmit(save)}
+        />
       )}
     </>
   )
@@ -72,14 +112,30 @@ function Editor({ copy, values, isNew }: { copy: WorkingCopy; values: FormValues
       subtitle={editSummary(copy) ?? (exists ? 'All changes saved' : 'Saves as you type')}
       onBack={leave}
       offlineMessage="You are offline. Your changes are kept on this device."
-      actions={!listing && edit && <IconButton label="Delete listing" icon="trash" tone="muted" onPress={remove} />}
+      actions={
+        !listing &&
+        edit && <IconButton label="Delete listing" icon="trash" tone="muted" onPress={remove} />
+      }
       toolbar={edit?.problem && <WorkNotice copy={copy} />}
       footer={edit?.problem?.kind !== 'closed' && footer}
     >
-      <ListingPhotosField listingId={id} onPick={copy.begin} error={attempted ? needsAsErrors(missing).photos : undefined} />
-      <ListingFormFields form={form} fields={fields} addressWithheld={listing?.addressAudience === 'approved'} renderPin={(pin) => <PinField {...pin} />} />
+      <ListingPhotosField
+        listingId={id}
+        onPick={copy.begin}
+        error={attempted ? needsAsErrors(missing).photos : undefined}
+      />
+      <ListingFormFields
+        form={form}
+        fields={fields}
+        addressWithheld={listing?.addressAudience === 'approved'}
+        renderPin={(pin) => <PinField {...pin} />}
+      />
       {publishing && (
-        <PublishSheet copy={copy} onClose={() => setPublishing(false)} onPublished={() => router.dismissTo(`/listing/${id}`)} />
+        <PublishSheet
+          copy={copy}
+          onClose={() => setPublishing(false)}
+          onPublished={() => router.dismissTo(`/listing/${id}`)}
+        />
       )}
     </Screen>
   )
@@ -92,11 +148,19 @@ export function ListingEditorScreen() {
   const copy = useWorkingCopy(id, blank)
   const isFrozen = copy.listing && !LISTING_STATES[copy.listing.status].editable && !copy.edit
 
-  if (copy.values && !isFrozen) return <Editor key={id} copy={copy} values={copy.values} isNew={Boolean(isNew)} />
+  if (copy.values && !isFrozen)
+    return <Editor key={id} copy={copy} values={copy.values} isNew={Boolean(isNew)} />
   return (
     <Screen title="Edit listing">
       <QueryView query={copy.query} skeleton={<ListingSkeleton />}>
-        {() => <EmptyState icon="lock" tone="muted" title="This listing is sold" message="It stays as it is, as the record of the deal." />}
+        {() => (
+          <EmptyState
+            icon="lock"
+            tone="muted"
+            title="This listing is sold"
+            message="It stays as it is, as the record of the deal."
+          />
+        )}
       </QueryView>
     </Screen>
   )

@@ -5,11 +5,32 @@ import { LISTING_STATES, whyNotDeletable, type Transition } from '@offmarket/sha
 import { LISTING_STATUS_LABELS } from '@offmarket/shared/vocabulary'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
 import { useState } from 'react'
-import { Button, ButtonRow, Card, confirm, ListRow, Notice, QueryView, RowGroup, Screen, Section, showMenu, Text } from '@/components/ui'
+import {
+  Button,
+  ButtonRow,
+  Card,
+  confirm,
+  ListRow,
+  Notice,
+  QueryView,
+  RowGroup,
+  Screen,
+  Section,
+  showMenu,
+  Text,
+} from '@/components/ui'
 import { useWorkingCopy, type WorkingCopy } from '@/features/drafts'
 import { ListingConversations } from '@/features/inbox'
 import { ShareListingButton } from '@/features/invites'
-import { ACTIONS, ListingHeading, ListingSkeleton, openEditor, ProgressRail, STATUS_MEANINGS, useStatusChange } from '@/features/listings'
+import {
+  ACTIONS,
+  ListingHeading,
+  ListingSkeleton,
+  openEditor,
+  ProgressRail,
+  STATUS_MEANINGS,
+  useStatusChange,
+} from '@/features/listings'
 import { describePin } from '@/features/location'
 import { ListingDocuments, ListingGallery, usePendingUploads } from '@/features/media'
 import { MarkSoldSheet } from '@/features/reputation'
@@ -21,7 +42,8 @@ import { useListingRemoval, WorkNotice } from './work'
 const confirmWithdrawal = () =>
   confirm({
     title: 'Withdraw this listing?',
-    message: 'Nobody else will see it, and all of its links end for good. Conversations stay, and you can relist it.',
+    message:
+      'Nobody else will see it, and all of its links end for good. Conversations stay, and you can relist it.',
     confirmLabel: 'Withdraw',
     danger: true,
   })
@@ -31,7 +53,9 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const { transitions, editable, deletable } = LISTING_STATES[status]
   const fields = fieldsWithEdit(listing, copy.edit) ?? listing
   const [sheet, setSheet] = useState<'publish' | 'mark_sold'>()
-  const change = useStatusChange((changed) => toast.success(`Now ${LISTING_STATUS_LABELS[changed.status].toLowerCase()}`))
+  const change = useStatusChange((changed) =>
+    toast.success(`Now ${LISTING_STATUS_LABELS[changed.status].toLowerCase()}`),
+  )
   const remove = useListingRemoval(copy)
   const hasPhoto = usePendingUploads(id).photoCount > 0 || listing.coverMediaId !== null
   const missing = status === 'draft' ? missingToPublish(fields, hasPhoto) : []
@@ -42,7 +66,8 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const closeSheet = () => setSheet(undefined)
 
   async function take({ action, to }: Transition) {
-    if (action === 'publish' && missing.length > 0) return toast.error(needs, { label: 'Edit', onPress: edit })
+    if (action === 'publish' && missing.length > 0)
+      return toast.error(needs, { label: 'Edit', onPress: edit })
     if (action === 'publish' || action === 'mark_sold') return setSheet(action)
     if (action === 'withdraw' && copy.live && !(await confirmWithdrawal())) return
     change.mutate({ params: { id }, body: { status: to } })
@@ -51,7 +76,10 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const chooseStatus = () =>
     showMenu(
       'Change status',
-      transitions.map((transition) => ({ ...ACTIONS[transition.action], onPress: () => take(transition) })),
+      transitions.map((transition) => ({
+        ...ACTIONS[transition.action],
+        onPress: () => take(transition),
+      })),
     )
 
   const [next] = transitions
@@ -59,13 +87,24 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
     status === 'active' ? (
       <ShareListingButton listingId={id} className="grow" />
     ) : (
-      next && <Button label={ACTIONS[next.action].label} className="grow" loading={change.isPending} onPress={() => take(next)} />
+      next && (
+        <Button
+          label={ACTIONS[next.action].label}
+          className="grow"
+          loading={change.isPending}
+          onPress={() => take(next)}
+        />
+      )
     )
 
   return (
     <Screen
       title="Listing"
-      actions={status === 'under_contract' && <ShareListingButton listingId={id} kind="ghost" size="small" />}
+      actions={
+        status === 'under_contract' && (
+          <ShareListingButton listingId={id} kind="ghost" size="small" />
+        )
+      }
       footer={
         editable && (
           <ButtonRow>
@@ -81,7 +120,10 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
       {missing.length > 0 && <Notice title="Almost ready" message={needs} />}
       <AddressRequests listingId={id} />
 
-      <Section title="Status" action={next && { label: 'Change status', text: 'Change', onPress: chooseStatus }}>
+      <Section
+        title="Status"
+        action={next && { label: 'Change status', text: 'Change', onPress: chooseStatus }}
+      >
         <Card className="gap-2.5">
           {status !== 'withdrawn' && <ProgressRail status={status} />}
           <Text variant="small">{STATUS_MEANINGS[status]}</Text>
@@ -99,10 +141,27 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
 
       <Section title="More">
         <RowGroup>
-          <ListRow icon="imagePlus" title="Add media" subtitle="Photos, videos and documents" onPress={manageMedia} />
-          <ListRow icon="listChecks" title="Add task" subtitle="An inspection, a deadline, a call" onPress={() => router.push(`/task/new?listingId=${id}`)} />
+          <ListRow
+            icon="imagePlus"
+            title="Add media"
+            subtitle="Photos, videos and documents"
+            onPress={manageMedia}
+          />
+          <ListRow
+            icon="listChecks"
+            title="Add task"
+            subtitle="An inspection, a deadline, a call"
+            onPress={() => router.push(`/task/new?listingId=${id}`)}
+          />
           <ListRow icon="mapPin" title="Location" subtitle={describePin(listing)} />
-          <ListRow icon="trash" title="Delete listing" danger subtitle={deletable ? undefined : whyNotDeletable(status)} disabled={!deletable} onPress={() => void remove()} />
+          <ListRow
+            icon="trash"
+            title="Delete listing"
+            danger
+            subtitle={deletable ? undefined : whyNotDeletable(status)}
+            disabled={!deletable}
+            onPress={() => void remove()}
+          />
         </RowGroup>
       </Section>
 

@@ -23,7 +23,9 @@ function whatToWaitFor({ listing, edit }: WorkingCopy, online: boolean, photosOn
   if (edit?.problem) return 'Close this and settle the changes that are not saved yet.'
   if (!listing || edit) return 'Saving your latest changes…'
   if (listing.coverMediaId) return undefined
-  return photosOnTheWay > 0 ? 'Waiting for the first photo to upload…' : 'Add at least one photo to publish.'
+  return photosOnTheWay > 0
+    ? 'Waiting for the first photo to upload…'
+    : 'Add at least one photo to publish.'
 }
 
 export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) {
@@ -72,14 +74,25 @@ export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) 
     )
   }
 
-  const publish = () => publishing.mutate({ params: { id }, body: { status: 'active', quiet, exceptInvestorIds: unticked } })
+  const publish = () =>
+    publishing.mutate({
+      params: { id },
+      body: { status: 'active', quiet, exceptInvestorIds: unticked },
+    })
 
   return (
     <Sheet
       title="Publish this listing"
       description="It never goes on a public listing system."
       onClose={onClose}
-      footer={<Button label="Publish now" disabled={Boolean(waitingFor)} loading={publishing.isPending} onPress={publish} />}
+      footer={
+        <Button
+          label="Publish now"
+          disabled={Boolean(waitingFor)}
+          loading={publishing.isPending}
+          onPress={publish}
+        />
+      }
     >
       {waitingFor && <Notice tone={online ? 'muted' : 'caution'} message={waitingFor} />}
       {/* The audience is asked for only once the server has the visibility that was just chosen. */}
