@@ -1,11 +1,11 @@
-import { refreshSession } from '@offmarket/shared/api/accounts'
-import { createApiClient, type ApiClient } from '@offmarket/shared/api/client'
+import type { ApiClient } from '@offmarket/shared/api/client'
 import { ApiError } from '@offmarket/shared/api/errors'
 import { existsSync } from 'node:fs'
 import { readFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { operatorTokenOf, operatorTokenPath } from '../core/data-folder'
 import { originOf, readSettings, SetupError, type Settings } from '../core/settings'
+import { clientWithToken } from './token-client'
 
 /** Where the running server notes its address for the operator's commands. */
 export const serverUrlPath = (settings: Settings) => join(settings.dataDir, 'server-url')
@@ -25,18 +25,7 @@ export async function connectAsOperator(): Promise<ApiClient['call']> {
       ? configured
       : await readFile(serverUrlPath(settings), 'utf8').catch(() => configured)
 
-  const client = createApiClient({
-    refreshPath: refreshSession.path,
-    credentials: {
-      read: () => ({ accountId: 'operator', accessToken, refreshToken: 'none' }),
-      write() {},
-      expire() {},
-    },
-    async transport({ url: path, method, headers, body }) {
-      const response = await fetch(url + path, { method, headers, body: JSON.stringify(body) })
-      return { status: response.status, text: await response.text() }
-    },
-  })
+  const client = clientWithToken(url, accessToken)
   return (...args) =>
     client.call(...args).catch((error: unknown) => {
       const status = error instanceof ApiError ? error.status : undefined

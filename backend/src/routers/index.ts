@@ -12,6 +12,7 @@ import { listingRoutes } from './listings'
 import { mediaRoutes } from './media'
 import { operatorRoutes } from './operator'
 import type { App } from './route'
+import { taskRoutes } from './tasks'
 import { unsubscribeRoutes } from './unsubscribe'
 
 export const routers: ((app: App) => unknown)[] = [
@@ -25,6 +26,7 @@ export const routers: ((app: App) => unknown)[] = [
   inviteRoutes,
   followerRoutes,
   operatorRoutes,
+  taskRoutes,
   unsubscribeRoutes,
 ]
 

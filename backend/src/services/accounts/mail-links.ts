@@ -33,18 +33,23 @@ export async function countLinkRequest(ctx: Context, email: string, client: stri
   await countAttempt(ctx, LINKS_TO_ADDRESS, email)
 }
 
-export function mailLink(ctx: Context, link: Link) {
+/** Stores a one-time link and returns its token. */
+export async function issueLink(ctx: Context, link: Link) {
   const token = randomToken()
+  const expiresAt = minutesFromNow(ctx.clock, MAIL_LINK_MINUTES)
+  await ctx.db.insert(mailLinks).values({ ...link, hash: hashToken(token), expiresAt })
+  return token
+}
+
+export function mailLink(ctx: Context, link: Link) {
   const { subject, action, query } = WORDS[link.purpose]
   const page = link.role === 'seller' ? '/sign-in-link' : '/buyer/sign-in'
-  const text = [
-    `Open this link to ${action}:`,
-    `${ctx.settings.publicUrl}${page}${query}#token=${token}`,
-    `It works once, for ${MAIL_LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
-  ].join('\n\n')
   return ctx.transaction(async (tx) => {
-    const expiresAt = minutesFromNow(tx.clock, MAIL_LINK_MINUTES)
-    await tx.db.insert(mailLinks).values({ ...link, hash: hashToken(token), expiresAt })
+    const text = [
+      `Open this link to ${action}:`,
+      `${tx.settings.publicUrl}${page}${query}#token=${await issueLink(tx, link)}`,
+      `It works once, for ${MAIL_LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.\n`,
+    ].join('\n\n')
     await tx.mail.send({ to: link.email, subject, text })
   })
 }

@@ -1,0 +1,26 @@
+import { signIn } from '@offmarket/shared/api/accounts'
+import { listConversations } from '@offmarket/shared/api/conversations'
+import { listListings } from '@offmarket/shared/api/listings'
+import { expect, onTestFinished, test } from 'vitest'
+import { SAMPLE_SELLER } from '../src/cli/demo/samples'
+import { seedOnce } from '../src/cli/demo/seed'
+import { startTestServer } from './support'
+
+test('the sample data is made once, and its printed sign-in works', async () => {
+  const server = await startTestServer()
+  onTestFinished(() => server.stop())
+  await seedOnce(server)
+  await seedOnce(server)
+
+  const { email, password } = SAMPLE_SELLER
+  const seller = server.clientWith(
+    await server.anonymous.call(signIn, { body: { email, password } }),
+  )
+  const listings = (await seller.call(listListings)).items
+  expect(listings.map(({ status, audienceCount }) => [status, audienceCount]).sort()).toEqual([
+    ['active', 1],
+    ['draft', 0],
+    ['under_contract', 2],
+  ])
+  expect((await seller.call(listConversations)).items).toHaveLength(2)
+})
