@@ -8,6 +8,7 @@ const SignInPage = lazy(() => import('./pages/SignInPage'))
 const AccountPage = lazy(() => import('./pages/AccountPage'))
 const ListingPage = lazy(() => import('./pages/ListingPage'))
 const ConversationPage = lazy(() => import('./pages/ConversationPage'))
+const SellerPage = lazy(() => import('./pages/SellerPage'))
 const NotFoundPage = lazy(() => import('./pages/NotFoundPage'))
 
 export function Routes() {
@@ -19,6 +20,7 @@ export function Routes() {
       <Route path="/buyer/account" component={AccountPage} />
       <Route path="/buyer/listings/:id" component={ListingPage} />
       <Route path="/buyer/conversations/:id" component={ConversationPage} />
+      <Route path="/buyer/sellers/:id" component={SellerPage} />
       <Route component={NotFoundPage} />
     </Switch>
   )

@@ -11,6 +11,7 @@ import { investorAccountRoutes } from './investor-accounts'
 import { listingRoutes } from './listings'
 import { mediaRoutes } from './media'
 import { operatorRoutes } from './operator'
+import { reputationRoutes } from './reputation'
 import type { App } from './route'
 import { taskRoutes } from './tasks'
 import { unsubscribeRoutes } from './unsubscribe'
@@ -25,6 +26,7 @@ export const routers: ((app: App) => unknown)[] = [
   fileRoutes,
   inviteRoutes,
   followerRoutes,
+  reputationRoutes,
   operatorRoutes,
   taskRoutes,
   unsubscribeRoutes,

@@ -32,6 +32,7 @@ export function routeTable(their) {
     'POST /auth/email': NAMES_NOTHING,
     'POST /auth/email/resend': NAMES_NOTHING,
     'GET /me': NAMES_NOTHING,
+    'PATCH /me': NAMES_NOTHING,
     'DELETE /me': NAMES_NOTHING,
     'PUT /me/default-visibility': NAMES_NOTHING,
     'POST /me/photo': NAMES_NOTHING,
@@ -114,6 +115,9 @@ export function routeTable(their) {
     'DELETE /follower-lists/{id}': list(),
     'POST /follower-lists/{id}/members': list({ remove: [their.investor] }),
 
+    'GET /reviews': NAMES_NOTHING,
+    'POST /reviews/{id}/reply': { id: their.review, body: { reply: 'Taken' } },
+
     'GET /tasks': byListing,
     'GET /tasks/{id}': { id: their.task },
     'PUT /tasks/{id}': {
@@ -145,6 +149,13 @@ export function routeTable(their) {
     'POST /investor/invites/{slug}/visit': link({ visitorId: their.visitor }),
     'POST /investor/invites/{slug}/open': link({}),
     'POST /investor/invites/{slug}/join': link(),
+    'GET /investor/sellers/{id}': seller,
+    'GET /investor/sellers/{id}/reviews': seller,
+    'GET /investor/conversations/{id}/review': conversation(),
+    'POST /investor/reviews': {
+      body: { sellerId: their.seller, listingId: their.listing, rating: 1, text: 'None' },
+      differs: 'A block leaves the right to review.',
+    },
     'GET /investor/sellers/{id}/follow': seller,
     'POST /investor/sellers/{id}/follow': seller,
     'DELETE /investor/sellers/{id}/follow': seller,

@@ -6,6 +6,7 @@ import { changeListMembers, createFollowerList } from '@offmarket/shared/api/fol
 import { blockInvestor } from '@offmarket/shared/api/investor-sheet'
 import { createInvite, listRequests } from '@offmarket/shared/api/invites'
 import { getInvestorMediaLink } from '@offmarket/shared/api/media'
+import { writeReview } from '@offmarket/shared/api/reviews'
 import { randomUUID } from 'node:crypto'
 import { beforeAll, expect, test } from 'vitest'
 import { uploadDocument } from '../support/media'
@@ -61,6 +62,9 @@ async function sellerWithSecrets() {
     params: { id: conversation.id },
     body: { reason: SECRET },
   })
+  const review = await unverified.call(writeReview, {
+    body: { sellerId: seller.id, rating: 4, text: SECRET },
+  })
   const task = randomUUID()
   await seller.request('PUT', `/tasks/${task}`, { title: SECRET, listingId: listing.id })
   const { url } = await blocked.call(getInvestorMediaLink, { params: { id: document.id } })
@@ -79,6 +83,7 @@ async function sellerWithSecrets() {
     request: (await seller.call(listRequests)).items[0].id,
     list: list.id,
     report: report.id,
+    review: review.id,
     task,
     // Issued while its holder could still open the document.
     ticket: new URL(url).searchParams.get('ticket'),

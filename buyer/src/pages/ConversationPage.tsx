@@ -3,6 +3,7 @@ import { Loaded, OfflineBanner, Page, Skeleton } from '@/components'
 import { VerifiedOnly } from '@/features/account'
 import { Composer, ConversationHeader, MessageList } from '@/features/chat'
 import { Attachment } from '@/features/media'
+import { ReviewPrompt } from '@/features/reviews'
 import { useEndpoint } from '@/services/api'
 import { useChatClient } from '@/services/live'
 
@@ -25,6 +26,7 @@ function Conversation({ id }: { id: string }) {
       <OfflineBanner />
       <MessageList chat={chat} conversationId={conversation.id} Attachment={Attachment} />
       <div className="flex flex-col gap-2 border-t border-divider px-4 pb-[max(12px,env(safe-area-inset-bottom))] pt-3">
+        <ReviewPrompt conversation={conversation} />
         <Composer chat={chat} conversation={conversation} />
       </div>
     </main>

@@ -4,6 +4,7 @@ import { found } from '../../core/errors'
 import { accounts, listings, sellers } from '../../db/schema'
 import type { Context } from '../context'
 import { followerCount } from '../followers/queries'
+import { imageUrl } from '../media/links'
 
 export async function sellerRecord(ctx: Context, sellerId: string): Promise<Seller> {
   const [row] = await ctx.db
@@ -23,6 +24,6 @@ export async function sellerRecord(ctx: Context, sellerId: string): Promise<Sell
     authId: account.id,
     email: account.email,
     emailConfirmed: account.emailConfirmedAt !== null,
-    photoUrl: null,
+    photoUrl: imageUrl(ctx, seller.photoMediaId, { role: 'seller', id: sellerId }),
   }
 }

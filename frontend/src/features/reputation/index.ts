@@ -1,1 +1,3 @@
 export { MarkSoldSheet } from './MarkSoldSheet'
+export { RatingSummary } from './Rating'
+export { ReviewList } from './ReviewList'

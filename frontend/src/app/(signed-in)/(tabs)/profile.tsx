@@ -1,9 +1,1 @@
-import { EmptyState, Screen } from '@/components/ui'
-
-export default function Profile() {
-  return (
-    <Screen tab title="Profile">
-      <EmptyState icon="user" title="Your profile" />
-    </Screen>
-  )
-}
+export { ProfileScreen as default } from '@/screens/ProfileScreen'
