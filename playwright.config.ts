@@ -19,6 +19,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     actionTimeout: 20_000,
+    // `page.route` cannot see what passes through one. Tests of offline starts allow it again.
+    serviceWorkers: 'block',
     screenshot: 'only-on-failure',
     // Without one, Playwright uses the browser that `npx playwright install chromium` fetches.
     launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? onPath },

@@ -191,10 +191,6 @@ test('the inbox searches, filters, counts live and opens without the server', as
 })
 
 test('history pages upward without moving what is on screen', async ({ product, openApp }) => {
-  test.fixme(
-    true,
-    'On the web, a page that arrives while the list is at its very top shifts it by 39 px.',
-  )
   const { seller, investor, id, inApp } = await deal(product)
   const line = await chatLine(seller)
   const last = nextEvent(line.socket, 'message:ack', ({ message }) => message.seq === 122)

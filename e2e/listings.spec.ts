@@ -9,33 +9,24 @@ import {
 } from '../backend/test/support/listings'
 import { expect, PASSWORD, test } from './support'
 import { addPhoto, button, field, fillListing, shown } from './support/listings'
-
-// Requests that pass through a service worker cannot be made to fail.
-const DIRECT = { serviceWorkers: 'block' } as const
-const API = '**/api/**'
-
-/** The app's own files load again, as from a phone's disk, while the API stays out of reach. */
-async function reopenOffline(page) {
-  await page.route(API, (route) => route.abort())
-  await page.context().setOffline(false)
-  await page.reload()
-}
+import { offlineCopyKept, WITH_OFFLINE_COPY } from './support/offline'
 
 const listingsOf = async (seller) => (await seller.call(listListings)).items
 
 test('acceptance check 5: Offline draft', async ({ product, openApp }) => {
   const seller = await product.signUpSeller()
   const { id } = await draftListing(seller)
-  const page = await openApp(seller, `/listing/${id}/edit`, DIRECT)
+  const page = await openApp(seller, `/listing/${id}/edit`, WITH_OFFLINE_COPY)
+  await offlineCopyKept(page)
   await expect(field(page, 'Title')).toHaveValue('Brick ranch')
 
   await page.context().setOffline(true)
   await field(page, 'Title').fill('Typed in a basement')
-  await reopenOffline(page)
+  await page.reload()
   await expect(field(page, 'Title')).toHaveValue('Typed in a basement')
   expect((await readListing(seller, id)).title).toBe('Brick ranch')
 
-  await page.unroute(API)
+  await page.context().setOffline(false)
   await expect(shown(page, 'All changes saved')).toBeVisible()
   expect((await readListing(seller, id)).title).toBe('Typed in a basement')
 })
@@ -46,7 +37,8 @@ test('acceptance check 5: Offline draft, for a live listing changed on two devic
 }) => {
   const seller = await product.signUpSeller()
   const { id } = await publishedListing(seller)
-  const page = await openApp(seller, `/listing/${id}/edit`, DIRECT)
+  const page = await openApp(seller, `/listing/${id}/edit`, WITH_OFFLINE_COPY)
+  await offlineCopyKept(page)
   await field(page, 'Title').fill('Not saved yet')
   await page.reload()
   await expect(shown(page, 'Unsaved changes')).toBeVisible()
@@ -56,8 +48,9 @@ test('acceptance check 5: Offline draft, for a live listing changed on two devic
   expect((await readListing(seller, id)).title).toBe('Brick ranch')
   await button(page, 'Save').click()
   await editListing(seller, id, { askingPrice: 23_000_000, beds: 4 })
-  await reopenOffline(page)
-  await page.unroute(API)
+  await page.reload()
+  await expect(shown(page, '$240,000')).toBeVisible()
+  await page.context().setOffline(false)
 
   await button(page, 'Compare and choose').click()
   await expect(page.getByRole('radio', { name: 'Other device: $230,000' })).toBeVisible()
@@ -72,7 +65,6 @@ test('a listing is made offline, with its photo and pin', async ({ product, open
   const seller = await product.signUpSeller()
   const geolocation = { latitude: 36.15, longitude: -95.95 }
   const page = await openApp(seller, '/listings', {
-    ...DIRECT,
     geolocation,
     permissions: ['geolocation'],
   })
@@ -147,7 +139,7 @@ test("an expired sign-in keeps its draft, which the phone's next seller never se
   openApp,
 }) => {
   const [first, second] = [await product.signUpSeller(), await product.signUpSeller()]
-  const page = await openApp(first, '/listings', DIRECT)
+  const page = await openApp(first, '/listings')
   const signInAs = async ({ email }) => {
     await field(page, 'E-mail').fill(email)
     await page.getByLabel('Password', { exact: true }).fill(PASSWORD)

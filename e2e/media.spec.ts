@@ -27,7 +27,7 @@ async function openManager(product, openApp) {
   const params = { id: randomUUID() }
   await seller.call(saveListing, { params, body: { title: 'Brick ranch' } })
   // Requests that pass through a service worker cannot be made to fail.
-  const page = await openApp(seller, `/listing/${params.id}/media`, { serviceWorkers: 'block' })
+  const page = await openApp(seller, `/listing/${params.id}/media`)
   return { page, seller, params }
 }
 

@@ -2,6 +2,7 @@
 import { execFileSync } from 'node:child_process'
 import { createRequire } from 'node:module'
 import { fileURLToPath } from 'node:url'
+import { writeServiceWorker } from './service-worker.mjs'
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
@@ -25,3 +26,5 @@ execFileSync(process.execPath, [cli, 'export', ...TARGETS[target]], {
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
   stdio: 'inherit',
 })
+
+if (target === 'web') await writeServiceWorker(fileURLToPath(new URL('../dist', import.meta.url)))

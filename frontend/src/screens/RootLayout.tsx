@@ -9,11 +9,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { OverlayHost } from '@/components/ui'
 import { queryClient } from '@/services/api'
+import { keepOfflineCopy } from '@/services/offlineCopy'
 import { restoreSession, useSession } from '@/services/session'
 import { useColors, useScheme } from '@/theme'
 import { FONTS } from '@/theme/fonts'
 
 void SplashScreen.preventAutoHideAsync()
+keepOfflineCopy()
 
 function useNavigationTheme() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme

@@ -1,7 +1,5 @@
-import { PALETTES, type Scheme } from '@offmarket/shared/design/colors'
-import { useColorScheme } from 'react-native'
-
-export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light')
+import { PALETTES } from '@offmarket/shared/design/colors'
+import { useScheme } from './scheme'
 
 /** Colour values, for props that take no class name. */
 export const useColors = () => PALETTES[useScheme()]

@@ -2,6 +2,7 @@ import type { ChatRow } from '@offmarket/shared/chat/presentation/rows'
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { useHeldRow } from './useHeldRow'
 
 const AT_END_WITHIN = 120
 
@@ -17,6 +18,7 @@ const DISMISS_KEYBOARD = process.env.EXPO_OS === 'web' ? 'none' : 'on-drag'
 /** Opens at the first unread message, follows the end while there, and returns to it on sending. */
 export function useChatScroll(rows: ChatRow[]) {
   const ref = useRef<FlashListRef<ChatRow>>(null)
+  const heldRow = useHeldRow(ref, rows)
   const [atEnd, setAtEnd] = useState(true)
   const jumpToEnd = useCallback(() => ref.current?.scrollToEnd({ animated: false }), [])
 
@@ -31,11 +33,13 @@ export function useChatScroll(rows: ChatRow[]) {
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
     const { contentOffset, contentSize, layoutMeasurement } = nativeEvent
     setAtEnd(contentSize.height - layoutMeasurement.height - contentOffset.y < AT_END_WITHIN)
+    heldRow?.remember()
   }
 
   const behaviour: Partial<FlashListProps<ChatRow>> = {
     initialScrollIndex: newLine < 0 ? undefined : newLine,
     onScroll,
+    onCommitLayoutEffect: heldRow?.restore,
     maintainVisibleContentPosition: HOLD_POSITION,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: DISMISS_KEYBOARD,

@@ -1,0 +1,4 @@
+import type { Scheme } from '@offmarket/shared/design/colors'
+import { useColorScheme } from 'react-native'
+
+export const useScheme = (): Scheme => (useColorScheme() === 'dark' ? 'dark' : 'light')
