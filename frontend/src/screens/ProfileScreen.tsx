@@ -35,9 +35,17 @@ export function ProfileScreen() {
             <FigureStrip
               columns={3}
               figures={[
-                { label: 'Followers', value: seller.followerCount.toLocaleString() },
-                { label: 'Active listings', value: seller.activeListingCount.toLocaleString() },
-                { label: 'Deals closed', value: seller.dealsClosed.toLocaleString() },
+                {
+                  label: 'Followers',
+                  caption: 'verified',
+                  value: seller.followerCount.toLocaleString(),
+                },
+                {
+                  label: 'Listings',
+                  caption: 'active',
+                  value: seller.activeListingCount.toLocaleString(),
+                },
+                { label: 'Deals', caption: 'closed', value: seller.dealsClosed.toLocaleString() },
               ]}
             />
           </>

@@ -29,7 +29,7 @@ export function ReviewList({ sellerId }: { sellerId: string }) {
                     <Star
                       key={star}
                       size={16}
-                      className={star <= review.rating ? 'fill-current text-caution' : 'text-muted'}
+                      className={star <= review.rating ? 'fill-caution text-caution' : 'text-muted'}
                     />
                   ))}
                 </span>

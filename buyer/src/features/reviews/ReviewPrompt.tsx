@@ -46,7 +46,7 @@ export function ReviewPrompt({ conversation }: { conversation: InvestorConversat
                   <Star
                     size={30}
                     className={
-                      star <= rating.field.value ? 'fill-current text-caution' : 'text-muted'
+                      star <= rating.field.value ? 'fill-caution text-caution' : 'text-muted'
                     }
                   />
                 </label>
