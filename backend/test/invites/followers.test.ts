@@ -165,6 +165,16 @@ test('however someone leaves an excepted list, they stay excepted', async () => 
   ])
 })
 
+test('unfollowing and following again does not take someone off a list', async () => {
+  const { seller, link, followers } = await sellerFollowedBy('Returns')
+  const { id } = await listOf(seller, 'Lowballers', followers)
+  await followers[0].call(unfollow, { params: { id: seller.id } })
+  await join(followers[0], link)
+  const later = await publish(seller, 'followers')
+  await narrow(seller, later, { except: { investorIds: [], listIds: [id] } })
+  expect(await sees(followers[0], later)).toBe(false)
+})
+
 test('publishing mails the followers who may see it once, without the address, until they turn it off', async () => {
   const {
     seller,

@@ -69,8 +69,9 @@ export function updateInvestor(
   return ctx.transaction(async (tx) => {
     const investor = await lockInvestor(tx, investorId)
     const { displayName = investor.displayName } = changes
-    if (investor.verified && displayName !== investor.displayName) {
-      throw invalidField('displayName', 'You were verified under this name, so it stays.')
+    const nameIsFixed = investor.verified || investor.verification === 'pending'
+    if (nameIsFixed && displayName !== investor.displayName) {
+      throw invalidField('displayName', 'Your verification is under this name, so it stays.')
     }
     await tx.db
       .update(investors)

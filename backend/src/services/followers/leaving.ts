@@ -17,7 +17,6 @@ import { leaveLists } from './lists'
 import { requireFollower } from './queries'
 
 async function endFollows(tx: Context, sellerId: string, investorIds: string[]) {
-  await leaveLists(tx, eq(followerLists.sellerId, sellerId), investorIds)
   await tx.db
     .delete(follows)
     .where(and(eq(follows.sellerId, sellerId), isAmong(follows.investorId, investorIds)))
@@ -36,6 +35,8 @@ export async function dismissFollowers(tx: Context, sellerId: string, investorId
         .where(and(eq(follows.sellerId, sellerId), isAmong(follows.investorId, investorIds))),
     )
     .onConflictDoNothing()
+  // Only the seller empties a list: one who could leave it by unfollowing would slip past "except".
+  await leaveLists(tx, eq(followerLists.sellerId, sellerId), investorIds)
   await endFollows(tx, sellerId, investorIds)
 
   // Their hold on the links that make followers would keep the profile open to them.

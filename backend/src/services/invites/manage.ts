@@ -10,7 +10,7 @@ import { watchExpiry } from '../access/expiry'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { lockFollowing } from './changes'
-import { createListingLink, linksTo, newLink } from './links'
+import { createListingLink, hasPassed, linksTo, newLink } from './links'
 import { requireLink, requireOwnLink, selectLinks, toInvite, type Link } from './records'
 
 const MAX_LINKS = 100_000
@@ -93,7 +93,8 @@ export async function ownLinkTo(
     if (listingId) await createListingLink(tx, { id: listingId, sellerId })
     else await tx.db.insert(invites).values({ ...newLink(tx, sellerId, null), own: true })
     if (replaced) {
-      const { label, needsApproval, maxJoins, expiresAt } = replaced
+      const { label, needsApproval, maxJoins } = replaced
+      const expiresAt = hasPassed(tx, replaced.expiresAt) ? null : replaced.expiresAt
       await tx.db.update(invites).set({ label, needsApproval, maxJoins, expiresAt }).where(isOwn)
     }
     tx.events.changed([sellerId], ['invites'])

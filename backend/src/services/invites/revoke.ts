@@ -4,12 +4,13 @@ import { invitePath } from '@offmarket/shared/api/landing'
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
 import { follows, investors, inviteJoins, invites, listings } from '../../db/schema'
 import { changingAudience, previewAudienceChange } from '../access/changes'
+import { watchExpiry } from '../access/expiry'
 import { isAmong } from '../access/narrowing'
 import { isInConversation, mayDealWith, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { dismissFollowers } from '../followers/leaving'
 import { followingChanged } from './changes'
-import { newLink } from './links'
+import { hasPassed, newLink } from './links'
 import { lockTarget, ownLinkTo } from './manage'
 import { tellInvestor } from './notices'
 import { requireOwnLink, toInvite, type Link } from './records'
@@ -84,10 +85,10 @@ export async function whoLosesAccess(
   }
 }
 
-/** They are entered as having joined, so their access never lapses. */
+/** They are entered as having joined, so they keep what they had, until the same date. */
 async function givePersonalLink(tx: Context, link: Link, person: Person) {
-  const { sellerId, listingId } = link
-  const personal = { ...newLink(tx, sellerId, listingId), id: crypto.randomUUID() }
+  const { sellerId, listingId, expiresAt } = link
+  const personal = { ...newLink(tx, sellerId, listingId), expiresAt, id: crypto.randomUUID() }
   const { id: inviteId, createdAt } = personal
   await tx.db
     .insert(invites)
@@ -95,6 +96,7 @@ async function givePersonalLink(tx: Context, link: Link, person: Person) {
   await tx.db
     .insert(inviteJoins)
     .values({ inviteId, investorId: person.id, state: 'joined', createdAt, joinedAt: createdAt })
+  await watchExpiry(tx, inviteId, expiresAt)
   await tx.db
     .update(follows)
     .set({ inviteId })
@@ -125,7 +127,9 @@ async function endLink(tx: Context, link: Link, { removeFollowers, keepConversat
       .filter((person) => keepConversations && person.inConversation && person.shown)
       .map((person) => [person.id, person]),
   )
-  for (const person of kept.values()) await givePersonalLink(tx, link, person)
+  if (!link.revokedAt && !hasPassed(tx, link.expiresAt)) {
+    for (const person of kept.values()) await givePersonalLink(tx, link, person)
+  }
   await dismissFollowers(
     tx,
     link.sellerId,

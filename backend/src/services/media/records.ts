@@ -47,15 +47,21 @@ export const fileForSeller = async (ctx: Context, sellerId: string, mediaId: str
 const governsFile = sql`${listings.id} = coalesce(${media.listingId}, (select ${conversations.listingId}
   from ${conversations} where ${conversations.id} = ${media.conversationId}))`
 
+// A deleted listing's settings are gone, so the files of its conversations get the strictest.
+const lostItsListing = sql`exists (select from ${conversations}
+  where ${conversations.id} = ${media.conversationId}
+  and ${conversations.listingId} is null and ${conversations.listingKey} is not null)`
+
 // A file sent in a conversation about no listing could be about any of them.
 const nameGivesAddressAway = (investorId: string) =>
   sql`exists (select from ${listings} where not ${seesAddress(investorId)} and ${governsFile})
+    or ${lostItsListing}
     or (not exists (select from ${listings} where ${governsFile})
       and exists (select from ${listings}
         where ${listings.sellerId} = ${media.sellerId} and not ${seesAddress(investorId)}))`
 
-const isWatermarked = sql`${media.stampable}
-  and exists (select from ${listings} where ${governsFile} and ${listings.watermark})`
+const isWatermarked = sql`${media.stampable} and (${lostItsListing}
+  or exists (select from ${listings} where ${governsFile} and ${listings.watermark}))`
 
 function neutralName(row: MediaRow) {
   const stem = fileLabel(row).toLowerCase().replaceAll(' ', '-')

@@ -147,12 +147,6 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
             subtitle="Photos, videos and documents"
             onPress={manageMedia}
           />
-          <ListRow
-            icon="listChecks"
-            title="Add task"
-            subtitle="An inspection, a deadline, a call"
-            onPress={() => router.push(`/task/new?listingId=${id}`)}
-          />
           <ListRow icon="mapPin" title="Location" subtitle={describePin(listing)} />
           <ListRow
             icon="trash"
