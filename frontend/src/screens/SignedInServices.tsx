@@ -1,5 +1,5 @@
 import { useEffect } from 'react'
-import { useChatService } from '@/features/chat'
+import { useChatService, usePushedConversations } from '@/features/chat'
 import { useDraftSync } from '@/features/drafts'
 import { useRecentConversations } from '@/features/inbox'
 import { resumeUploads, useUploadQueue } from '@/features/media'
@@ -9,6 +9,7 @@ import { currentConnection } from '@/services/socket'
 export function SignedInServices() {
   useEffect(() => void currentConnection(), [])
   useChatService(useRecentConversations())
+  usePushedConversations()
   useUploadQueue()
   useDraftSync(resumeUploads)
 

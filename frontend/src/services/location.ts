@@ -13,6 +13,10 @@ async function locate(): Promise<Position> {
   return { pin: { lat: coords.latitude, lng: coords.longitude } }
 }
 
+/** Reads the permission without asking for it. */
+export const locationPermission = async () =>
+  (await Location.getForegroundPermissionsAsync()).status
+
 /** Asks for permission the first time. */
 export async function currentPosition(): Promise<Position> {
   let timer: ReturnType<typeof setTimeout> | undefined

@@ -1,1 +1,2 @@
+export { LocationPermissionRow } from './LocationPermissionRow'
 export { describePin, PinField } from './PinField'

@@ -1,0 +1,23 @@
+import { getMe, setNotifications } from '@offmarket/shared/api/accounts'
+import type { Seller } from '@offmarket/shared/api/people'
+import { SwitchRow } from '@/components/ui'
+import { setEndpointData, useEndpointMutation } from '@/services/api'
+
+export function UnreadMailRow({ seller }: { seller: Seller }) {
+  const save = useEndpointMutation(setNotifications, {
+    onSuccess: (saved) => setEndpointData(getMe, undefined, { ...seller, ...saved }),
+  })
+  return (
+    <SwitchRow
+      icon="mail"
+      title="Unread messages"
+      subtitle={
+        seller.emailConfirmed
+          ? 'An e-mail when a message stays unread.'
+          : 'E-mails start once your address is confirmed.'
+      }
+      value={(save.isPending ? save.variables.body : seller).mailUnreadMessages}
+      onChange={(mailUnreadMessages) => save.mutate({ body: { mailUnreadMessages } })}
+    />
+  )
+}

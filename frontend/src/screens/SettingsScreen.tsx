@@ -1,0 +1,43 @@
+import { getMe } from '@offmarket/shared/api/accounts'
+import { QueryView, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui'
+import {
+  DeleteAccountRow,
+  SignOutRow,
+  UnconfirmedAddressNotice,
+  UnreadMailRow,
+} from '@/features/accounts'
+import { LocationPermissionRow } from '@/features/location'
+import { DefaultVisibilitySetting } from '@/features/visibility'
+import { useEndpoint } from '@/services/api'
+
+export function SettingsScreen() {
+  const me = useEndpoint(getMe)
+  return (
+    <Screen title="Settings" backTo="/profile" offlineMessage="Connect to change settings.">
+      <UnconfirmedAddressNotice />
+      <QueryView query={me} skeleton={<SkeletonRows />}>
+        {(seller) => (
+          <>
+            <Section title="Notifications">
+              <RowGroup>
+                <UnreadMailRow seller={seller} />
+              </RowGroup>
+            </Section>
+            <Section title="Privacy">
+              <DefaultVisibilitySetting />
+              <RowGroup>
+                <LocationPermissionRow />
+              </RowGroup>
+            </Section>
+          </>
+        )}
+      </QueryView>
+      <Section title="Account" description={me.data?.email}>
+        <RowGroup>
+          <SignOutRow />
+          <DeleteAccountRow />
+        </RowGroup>
+      </Section>
+    </Screen>
+  )
+}
