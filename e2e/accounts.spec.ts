@@ -13,8 +13,14 @@ async function signInWith(page: Page, email: string, password: string) {
   await button(page, 'Sign in').click()
 }
 
-const failOnce = (page: Page, url: string) =>
-  page.route(url, (route) => route.fulfill({ status: 503 }), { times: 1 })
+async function failOnce(page: Page, method: string, url: string) {
+  let failed = false
+  await page.route(url, (route) => {
+    if (failed || route.request().method() !== method) return route.fallback()
+    failed = true
+    return route.fulfill({ status: 503 })
+  })
+}
 
 test('acceptance check 1: New account', async ({ page }) => {
   await page.goto('/')
@@ -49,7 +55,7 @@ test('signing in explains a wrong password, a lost network and a server fault', 
   await expect(button(page, 'Sign in')).toBeDisabled()
   await page.context().setOffline(false)
 
-  await failOnce(page, '**/auth/sign-in')
+  await failOnce(page, 'POST', '**/auth/sign-in')
   await signInWith(page, email, PASSWORD)
   await button(page, 'Retry').click()
   await expectListings(page)
@@ -117,7 +123,7 @@ test('settings are saved, and the seller signs out and deletes the account', asy
   await expect(page.getByText('Not asked yet')).toBeVisible()
 
   const unreadMail = page.getByRole('switch', { name: 'Unread messages' })
-  await failOnce(page, '**/me/notifications')
+  await failOnce(page, 'PATCH', '**/me')
   await unreadMail.click()
   await expect(button(page, 'Retry')).toBeVisible()
   await expect(unreadMail).toBeChecked()

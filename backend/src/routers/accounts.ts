@@ -1,7 +1,6 @@
 import * as api from '@offmarket/shared/api/accounts'
 import { changeEmail, resendConfirmation, setPassword } from '../services/accounts/credentials'
 import { deleteAccount } from '../services/accounts/deletion'
-import { setNotifications } from '../services/accounts/notifications'
 import { confirmSignInLink, requestSignInLink, signIn, signUp } from '../services/accounts/sellers'
 import { refreshSession, signOut } from '../services/accounts/sessions'
 import { sellerRecord } from '../services/accounts/seller-record'
@@ -27,9 +26,6 @@ export function accountRoutes(app: App) {
   route(app, api.changeEmail, ({ ctx, sessionId, body }) => changeEmail(ctx, sessionId, body))
   route(app, api.resendConfirmation, ({ ctx, sessionId }) => resendConfirmation(ctx, sessionId))
   route(app, api.getMe, ({ ctx, sellerId }) => sellerRecord(ctx, sellerId))
-  route(app, api.setNotifications, ({ ctx, sellerId, body }) =>
-    setNotifications(ctx, sellerId, body),
-  )
   route(app, api.deleteAccount, ({ ctx, sessionId, body }) =>
     deleteAccount(ctx, sessionId, body.password),
   )

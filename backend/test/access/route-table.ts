@@ -35,7 +35,6 @@ export function routeTable(their) {
     'PATCH /me': NAMES_NOTHING,
     'DELETE /me': NAMES_NOTHING,
     'PUT /me/default-visibility': NAMES_NOTHING,
-    'PUT /me/notifications': NAMES_NOTHING,
     'POST /me/photo': NAMES_NOTHING,
     'DELETE /me/photo': NAMES_NOTHING,
 

@@ -121,17 +121,6 @@ export const getMe = defineEndpoint({
   response: sellerSchema,
 })
 
-const notificationsSchema = sellerSchema.pick({ mailUnreadMessages: true })
-
-export const setNotifications = defineEndpoint({
-  ...asSeller,
-  method: 'PUT',
-  path: '/me/notifications',
-  summary: 'Whether unread messages are announced by e-mail.',
-  body: notificationsSchema,
-  response: notificationsSchema,
-})
-
 export const deleteAccount = defineEndpoint({
   ...asSeller,
   method: 'DELETE',

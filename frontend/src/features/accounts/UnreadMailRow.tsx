@@ -1,11 +1,12 @@
-import { getMe, setNotifications } from '@offmarket/shared/api/accounts'
+import { getMe } from '@offmarket/shared/api/accounts'
 import type { Seller } from '@offmarket/shared/api/people'
+import { updateMe } from '@offmarket/shared/api/profile'
 import { SwitchRow } from '@/components/ui'
 import { setEndpointData, useEndpointMutation } from '@/services/api'
 
 export function UnreadMailRow({ seller }: { seller: Seller }) {
-  const save = useEndpointMutation(setNotifications, {
-    onSuccess: (saved) => setEndpointData(getMe, undefined, { ...seller, ...saved }),
+  const save = useEndpointMutation(updateMe, {
+    onSuccess: (saved) => setEndpointData(getMe, undefined, saved),
   })
   return (
     <SwitchRow
@@ -16,7 +17,11 @@ export function UnreadMailRow({ seller }: { seller: Seller }) {
           ? 'An e-mail when a message stays unread.'
           : 'E-mails start once your address is confirmed.'
       }
-      value={(save.isPending ? save.variables.body : seller).mailUnreadMessages}
+      value={
+        save.isPending
+          ? save.variables.body?.mailUnreadMessages === true
+          : seller.mailUnreadMessages
+      }
       onChange={(mailUnreadMessages) => save.mutate({ body: { mailUnreadMessages } })}
     />
   )
