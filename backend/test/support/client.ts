@@ -16,7 +16,8 @@ export const nextEvent = (
   test: (payload: never) => boolean = () => true,
 ) =>
   new Promise<never>((resolve) => {
-    socket.on(event, function listener(payload: never) {
+    socket.on(event, function listener(received: unknown) {
+      const payload = received as never
       if (!test(payload)) return
       socket.off(event, listener)
       resolve(payload)
