@@ -1,17 +1,26 @@
 const path = require('node:path')
 
-const axiosFolder = path.dirname(require.resolve('axios/package.json'))
+const inPackage = (name, file) =>
+  path.join(path.dirname(require.resolve(`${name}/package.json`)), file)
 
 const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+  setupFiles: ['<rootDir>/test/support/native.ts'],
   moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/support/stylesheet.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@react-native-async-storage/async-storage$':
       '@react-native-async-storage/async-storage/jest/async-storage-mock',
     '^@react-native-community/netinfo$': '@react-native-community/netinfo/jest/netinfo-mock',
-    '^axios$': path.join(axiosFolder, 'dist/browser/axios.cjs'),
+    '^lucide-react-native/icons/(.*)$': path.join(
+      path.dirname(require.resolve('lucide-react-native')),
+      'icons/$1.js',
+    ),
+    // The presets have no network of their own, so requests and sockets go through Node's.
+    '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
+    '^ws$': require.resolve('ws', { paths: [require.resolve('engine.io-client')] }),
   },
 })
 
-module.exports = { projects: [onPhone('ios'), onPhone('android')] }
+module.exports = { projects: [onPhone('ios'), onPhone('android')], testTimeout: 300_000 }

@@ -1,4 +1,3 @@
-import 'react-native-gesture-handler/jestSetup'
 import { getConversation } from '@offmarket/shared/api/conversations'
 import { splitLinks } from '@offmarket/shared/chat/presentation/links'
 import { QueryClientProvider } from '@tanstack/react-query'
@@ -18,23 +17,7 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
 }))
 jest.mock('@/services/connectivity', () => ({ watchConnectivity: (report) => report(false) }))
-jest.mock('@/services/ids', () => ({ newId: () => require('node:crypto').randomUUID() }))
-jest.mock('expo-video', () => ({}))
 jest.mock('@/components/ui/icons', () => new Proxy({}, { get: () => () => null }))
-jest.mock('@react-native-community/datetimepicker', () => ({}))
-jest.mock('react-native-keyboard-controller', () =>
-  require('react-native-keyboard-controller/jest'),
-)
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(800),
-    measureFirstChildLayout: box(800),
-    measureItemLayout: box(60),
-  }
-})
 
 const NOW = new Date().toISOString()
 const METRICS = {

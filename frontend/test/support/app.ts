@@ -1,0 +1,62 @@
+/** The whole app, from its route files, against the real server on loopback. */
+import {
+  act,
+  cleanup,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native'
+import { File, Paths } from 'expo-file-system'
+import { launchImageLibraryAsync } from 'expo-image-picker'
+import { getMockContext } from 'expo-router/testing-library'
+import { ExpoRoot } from 'expo-router'
+import { store } from 'expo-router/build/global-state/router-store'
+import { createElement } from 'react'
+import { join } from 'node:path'
+import { onServer, startServer, stopServer } from './server'
+
+// The router's test kit swaps in a Reanimated that lacks what the photo grid calls.
+jest.dontMock('react-native-reanimated')
+configure({ asyncUtilTimeout: 20_000 })
+
+beforeAll(startServer)
+// A real server answers when it likes, so React is told not to expect every update inside act.
+beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
+afterEach(async () => {
+  cleanup()
+  await require('@/services/session').endSession('expired')
+  require('@/services/api').queryClient.clear()
+})
+afterAll(stopServer)
+
+/** As renderRouter, but on real timers: the socket client would keep its fake ones for good. */
+export function openApp(location = '/') {
+  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync'
+  const context = getMockContext(join(__dirname, '../../src/app'))
+  return render(createElement(ExpoRoot, { context, location }))
+}
+
+export const currentPath = () => store.getRouteInfo().pathname
+
+/** Waits until it can be pressed. */
+export async function press(name: string | RegExp, role = 'button') {
+  const target = await screen.findByRole(role, { name, disabled: false })
+  await act(async () => void fireEvent.press(target))
+}
+
+export async function fill(values: Record<string, string>) {
+  for (const [label, text] of Object.entries(values)) {
+    const input = await waitFor(() => screen.getByLabelText(label))
+    await act(async () => void fireEvent.changeText(input, text))
+  }
+}
+
+/** What the seller will choose when the photo library next opens. */
+export async function putPhotoInLibrary() {
+  const file = new File(Paths.cache, 'front.jpg')
+  file.write(await onServer('photo'))
+  const asset = { uri: file.uri, width: 640, height: 480 }
+  jest.mocked(launchImageLibraryAsync).mockResolvedValueOnce({ canceled: false, assets: [asset] })
+}

@@ -1,0 +1,36 @@
+/** The part of expo-file-system that the app uses, on a disk in memory. Uploads are really sent. */
+import axios from 'axios'
+
+const disk = new Map<string, Buffer>()
+
+class Entry {
+  uri: string
+  constructor(...parts) {
+    this.uri = parts.map((part) => part.uri ?? part).join('/')
+  }
+  create() {}
+  get exists() {
+    return disk.has(this.uri)
+  }
+  get size() {
+    return disk.get(this.uri)?.length ?? 0
+  }
+  write(bytes) {
+    disk.set(this.uri, Buffer.from(bytes))
+  }
+  async move(to) {
+    to.write(disk.get(this.uri))
+    this.delete()
+  }
+  delete() {
+    disk.delete(this.uri)
+  }
+  async upload(url, { httpMethod: method, headers }) {
+    const request = { url, method, headers, data: disk.get(this.uri) }
+    const { status, data } = await axios({ ...request, responseType: 'text', validateStatus: null })
+    return { status, body: data }
+  }
+}
+
+export { Entry as Directory, Entry as File }
+export const Paths = { cache: new Entry('file:///cache'), document: new Entry('file:///kept') }

@@ -1,0 +1,67 @@
+/** Stand-ins for native code, in every test. A test file may replace any of them with its own. */
+import 'react-native-gesture-handler/jestSetup'
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'))
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+)
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}))
+jest.mock('expo-video', () => ({}))
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }))
+jest.mock('expo-file-system', () => require('./fileSystem'))
+jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
+jest.mock('expo-image-manipulator', () => {
+  const smallImage = { width: 640, height: 480, release() {} }
+  const context = { renderAsync: async () => smallImage, release() {} }
+  return { ImageManipulator: { manipulate: () => context } }
+})
+jest.mock('expo-secure-store', () => {
+  const items = new Map()
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  }
+})
+jest.mock('expo-notifications', () => {
+  const listen = () => jest.fn(() => ({ remove() {} }))
+  const granted = async () => ({ granted: true, status: 'granted', canAskAgain: true })
+  return {
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    getPermissionsAsync: jest.fn(granted),
+    requestPermissionsAsync: jest.fn(granted),
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => null),
+    scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
+    getAllScheduledNotificationsAsync: jest.fn(async () => []),
+    cancelScheduledNotificationAsync: jest.fn(async () => {}),
+    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
+    dismissAllNotificationsAsync: jest.fn(async () => {}),
+    addNotificationResponseReceivedListener: listen(),
+    getLastNotificationResponse: jest.fn(() => null),
+    useLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+  }
+})
+jest.mock('@sentry/react-native', () => ({
+  init: jest.fn(),
+  addBreadcrumb: jest.fn(),
+  captureException: jest.fn(),
+  setUser: jest.fn(),
+  wrap: (component) => component,
+}))
+// Without sizes, a list would draw every row.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height) => () => ({ x: 0, y: 0, width: 390, height })
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(800),
+    measureFirstChildLayout: box(800),
+    measureItemLayout: box(60),
+  }
+})

@@ -1,0 +1,42 @@
+/** Runs in a process of its own: the real server, and what other people do on it. */
+import { listInvestorMessages, startConversation } from '@offmarket/shared/api/conversations'
+import { joinInvite } from '@offmarket/shared/api/landing'
+import { startTestServer } from '../../../backend/test/support'
+import { say } from '../../../backend/test/support/chat'
+import { plainImage } from '../../../backend/test/support/files'
+import { publishedListing } from '../../../backend/test/support/listings'
+
+const server = await startTestServer()
+const investorIn = new Map()
+
+const actions = {
+  photo: async () => [...(await plainImage().jpeg().toBuffer())],
+  async sellerWithListing() {
+    const seller = await server.signUpSeller()
+    const { id, email, password } = seller
+    return { id, email, password, listing: await publishedListing(seller) }
+  },
+  async lastMailTo(address) {
+    await server.runJobs()
+    return server.lastMailTo(address).text
+  },
+  /** A new verified investor opens the listing's link and writes. */
+  async investorWrites(sellerId, { id: listingId, shareSlug: slug }, text) {
+    const investor = await server.verifiedInvestor()
+    await investor.call(joinInvite, { params: { slug } })
+    const { id } = await investor.call(startConversation, { body: { sellerId, listingId } })
+    await say(investor, id, text)
+    investorIn.set(id, investor)
+    return id
+  },
+  async investorReads(id) {
+    const { items } = await investorIn.get(id).call(listInvestorMessages, { params: { id } })
+    return items.map(({ body }) => body)
+  },
+}
+
+export type ServerAction = keyof typeof actions
+
+process.on('message', async ({ action, args }) => process.send(await actions[action](...args)))
+process.on('disconnect', () => server.stop().then(() => process.exit()))
+process.send(server.url)

@@ -1,0 +1,2 @@
+// NativeWind compiles the stylesheet in Metro, which Jest does not run.
+export {}
