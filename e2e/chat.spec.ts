@@ -115,6 +115,10 @@ test('acceptance check 8: Block', async ({ product, openApp, openBuyerPage }) =>
   await app.getByRole('textbox', { name: 'What went wrong?' }).fill('Asks for a wire.')
   await button(app, 'Send report').click()
   await expect(app.getByText('Report sent')).toBeVisible()
+  const [reportId] = /^\S+/.exec(await product.cli('reports'))
+  expect(await product.cli('reports', 'show', reportId)).toContain('Wire the deposit')
+  await product.cli('reports', 'close', reportId, '--outcome', 'Warned the investor')
+  expect(await product.cli('reports')).toContain('No open reports.')
 
   await button(app, 'Unblock').click()
   await app.getByRole('dialog').getByRole('button', { name: 'Unblock' }).click()

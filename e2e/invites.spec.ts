@@ -179,7 +179,7 @@ test('a buyer list becomes personal links, one of them a follower with a note, a
   await expect(heading(ann, 'This listing is not available')).toBeVisible()
 })
 
-test("a private listing's link tells a stranger nothing, loads under 150 KB, and lets an investor ask", async ({
+test("a private listing's link tells a stranger nothing, loads under 150 KB, and leads by chat to a follower", async ({
   product,
   shareScreen,
   visit,
@@ -211,4 +211,29 @@ test("a private listing's link tells a stranger nothing, loads under 150 KB, and
   const ann = await visit(await product.verifiedInvestor(), url)
   await button(ann, 'Ask to see it').click()
   await expect(ann).toHaveURL(/\/buyer\/conversations\//)
+
+  const write = async (writer: Page, text: string) => {
+    await writer.getByRole('textbox', { name: 'Message' }).fill(text)
+    await button(writer, 'Send').click()
+  }
+  await write(ann, 'May I see it?')
+  await app.goto('/inbox')
+  await button(app, /^Ivy Investor/).click()
+  await write(app, 'Here you are.')
+  await expect(ann.getByText('Here you are.')).toBeVisible()
+  await ann.goto(url)
+  await expect(heading(ann, 'Corner duplex')).toBeVisible()
+
+  await button(ann, 'Ask to follow').click()
+  await app.goto('/requests')
+  await button(app, 'Approve Ivy Investor').click()
+  await expect(button(ann, 'Following')).toBeVisible()
+
+  await app.goto('/invites')
+  await button(app, /^Link: /).click()
+  const ending = await startEnding(app, 'Replace link')
+  await ending.getByRole('button', { name: 'Replace link' }).click()
+  await expect(app.getByText('Link replaced')).toBeVisible()
+  await ann.goto(url)
+  await expect(heading(ann, 'This link was turned off')).toBeVisible()
 })
