@@ -65,3 +65,17 @@ test('the personal link given on revoking ends when the old one would have', asy
   await investor.renew()
   expect(await status()).toBe(404)
 })
+
+test('replacing an expired link gives one that works', async () => {
+  const seller = await server.signUpSeller()
+  const { id: listingId } = await publishedListing(seller, { visibility: 'link_only' })
+  const [own] = (await seller.request('GET', `/invites?listingId=${listingId}`)).body.items
+  const changed = await seller.request('PATCH', `/invites/${own.id}`, { expiresAt: inAnHour() })
+  expect(changed.body.expiresAt).not.toBeNull()
+  server.clock.advance(3_600_001)
+  await seller.renew()
+  const ended = await seller.request('POST', `/invites/${own.id}/revoke`, { replace: true })
+  const fresh = ended.body.replacement
+  expect(fresh).toMatchObject({ expiresAt: null, revokedAt: null })
+  expect(fresh.slug).not.toBe(own.slug)
+})
