@@ -13,7 +13,7 @@ interface LinkFacts {
 
 export function stateOfLink(link: LinkFacts, now: Date): InviteState {
   if (link.revokedAt) return 'revoked'
-  if (link.expiresAt && new Date(link.expiresAt) <= now) return 'expired'
+  if (hasExpired(link, now)) return 'expired'
   if (link.listingStatus === 'sold') return 'sold'
   return link.maxJoins !== null && link.joinedCount >= link.maxJoins ? 'full' : 'live'
 }
@@ -86,4 +86,8 @@ export function nextJoinState(visitor: Visitor, action: 'open' | 'join'): JoinSt
     default:
       return null
   }
+}
+
+export function hasExpired({ expiresAt }: { expiresAt?: string | null }, now: Date): boolean {
+  return expiresAt != null && new Date(expiresAt) <= now
 }

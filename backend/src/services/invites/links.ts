@@ -49,6 +49,3 @@ export async function endListingLinks(tx: Context, listingId: string) {
 
 export const endSellerLinks = (tx: Context, sellerId: string) =>
   endLinks(tx, eq(invites.sellerId, sellerId))
-
-export const hasPassed = (ctx: Context, expiresAt: string | null) =>
-  expiresAt !== null && new Date(expiresAt) <= ctx.clock.now()

@@ -2,6 +2,7 @@
 import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
 import type { createInvite, updateInvite } from '@offmarket/shared/api/invites'
 import { isLive } from '@offmarket/shared/listings/states'
+import { hasExpired } from '@offmarket/shared/invites/standing'
 import { and, eq, isNull } from 'drizzle-orm'
 import { conflict, invalidField } from '../../core/errors'
 import { invites } from '../../db/schema'
@@ -10,7 +11,7 @@ import { watchExpiry } from '../access/expiry'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { lockFollowing } from './changes'
-import { createListingLink, hasPassed, linksTo, newLink } from './links'
+import { createListingLink, linksTo, newLink } from './links'
 import { requireLink, requireOwnLink, selectLinks, toInvite, type Link } from './records'
 
 const MAX_LINKS = 100_000
@@ -38,7 +39,7 @@ export async function requireRoomFor(tx: Context, sellerId: string, newLinks: nu
 type Options = ParsedRequest<typeof updateInvite>['body']
 
 function checked(ctx: Context, options: Options): Options {
-  if (options.expiresAt && new Date(options.expiresAt) <= ctx.clock.now()) {
+  if (hasExpired(options, ctx.clock.now())) {
     throw invalidField('expiresAt', 'Choose a time in the future.')
   }
   return options.label === '' ? { ...options, label: null } : options
@@ -94,7 +95,7 @@ export async function ownLinkTo(
     else await tx.db.insert(invites).values({ ...newLink(tx, sellerId, null), own: true })
     if (replaced) {
       const { label, needsApproval, maxJoins } = replaced
-      const expiresAt = hasPassed(tx, replaced.expiresAt) ? null : replaced.expiresAt
+      const expiresAt = hasExpired(replaced, tx.clock.now()) ? null : replaced.expiresAt
       await tx.db.update(invites).set({ label, needsApproval, maxJoins, expiresAt }).where(isOwn)
     }
     tx.events.changed([sellerId], ['invites'])

@@ -1,6 +1,7 @@
 import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
 import type { Revocation, revokeInvite } from '@offmarket/shared/api/invites'
 import { invitePath } from '@offmarket/shared/api/landing'
+import { hasExpired } from '@offmarket/shared/invites/standing'
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
 import { follows, investors, inviteJoins, invites, listings } from '../../db/schema'
 import { changingAudience, previewAudienceChange } from '../access/changes'
@@ -10,7 +11,7 @@ import { isInConversation, mayDealWith, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { dismissFollowers } from '../followers/leaving'
 import { followingChanged } from './changes'
-import { hasPassed, newLink } from './links'
+import { newLink } from './links'
 import { lockTarget, ownLinkTo } from './manage'
 import { tellInvestor } from './notices'
 import { requireOwnLink, toInvite, type Link } from './records'
@@ -127,7 +128,7 @@ async function endLink(tx: Context, link: Link, { removeFollowers, keepConversat
       .filter((person) => keepConversations && person.inConversation && person.shown)
       .map((person) => [person.id, person]),
   )
-  if (!link.revokedAt && !hasPassed(tx, link.expiresAt)) {
+  if (!link.revokedAt && !hasExpired(link, tx.clock.now())) {
     for (const person of kept.values()) await givePersonalLink(tx, link, person)
   }
   await dismissFollowers(
