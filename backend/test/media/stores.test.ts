@@ -1,5 +1,4 @@
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3'
-import { randomBytes, randomUUID } from 'node:crypto'
+import { randomBytes } from 'node:crypto'
 import { mkdtemp, rm } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
@@ -8,15 +7,14 @@ import { buffer } from 'node:stream/consumers'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { openFileStore } from '../../src/adapters/files'
 import { memoryFileStore } from '../../src/adapters/files/memory'
+import { createBucket } from '../support/bucket'
 
 const endpoint = process.env.TEST_S3_ENDPOINT
 const folder = await mkdtemp(join(tmpdir(), 'offmarket-store-'))
 afterAll(() => rm(folder, { recursive: true }))
 
 async function openBucket() {
-  const bucket = `test-${randomUUID()}`
-  const client = new S3Client({ endpoint, region: 'us-east-1', forcePathStyle: true })
-  await client.send(new CreateBucketCommand({ Bucket: bucket }))
+  const { S3_BUCKET: bucket } = await createBucket()
   return openFileStore(folder, { bucket, endpoint })
 }
 

@@ -6,13 +6,21 @@ import { join } from 'node:path'
 import { promisify } from 'node:util'
 import { clientsOf } from './client'
 
+type Inbox = {
+  lastMailTo(address: string): Promise<{ subject: string; text: string; link: string }>
+}
+
 export const FROM_SOURCE = ['--import', 'tsx', join(import.meta.dirname, '../../src/cli/main.ts')]
 
-/** `offmarket serve` as a child process. `command` is what follows `node` to start it. */
+/**
+ * `offmarket serve` as a child process. `command` is what follows `node` to start it.
+ * With SMTP_URL, `inbox` says what arrived.
+ */
 export async function startProduct(
   command: string[],
   dataDir: string,
   settings: Record<string, string> = {},
+  inbox?: Inbox,
 ) {
   const env = {
     ...process.env,
@@ -28,16 +36,16 @@ export async function startProduct(
     const child = spawn(process.execPath, [...command, 'serve'], { env })
     const exited = once(child, 'close')
     output = ''
-    const url = await new Promise<string>((resolve, reject) => {
+    await new Promise<void>((resolve, reject) => {
       for (const stream of [child.stdout, child.stderr]) {
         stream.on('data', (chunk) => {
           output += chunk
-          const url = /is running at (\S+)\n/.exec(chunk)?.[1]
-          if (url) resolve(url)
+          if (chunk.includes('is running at')) resolve()
         })
       }
       void exited.then(([code]) => reject(new Error(`The server exited with ${code}:\n${output}`)))
     })
+    const url = await readFile(join(dataDir, 'server-url'), 'utf8')
     env.PORT = new URL(url).port
     return { child, exited, url }
   }
@@ -71,13 +79,17 @@ export async function startProduct(
     return (await promisify(execFile)(process.execPath, [...command, ...args], options)).stdout
   }
 
-  const lastMailTo = async (address: string) => (await mailsTo(address)).at(-1)!
-  const operatorToken = (await readFile(join(dataDir, 'operator-token'), 'utf8')).trim()
+  const lastMailTo =
+    inbox?.lastMailTo ?? (async (address: string) => (await mailsTo(address)).at(-1)!)
+  const operatorToken =
+    settings.OPERATOR_TOKEN ?? (await readFile(join(dataDir, 'operator-token'), 'utf8')).trim()
 
   return {
     ...clientsOf({ url: running.url, operatorToken, lastMailTo }),
     url: running.url,
     dataDir,
+    env,
+    child: () => running.child,
     output: () => output,
     mailsTo,
     lastMailTo,
