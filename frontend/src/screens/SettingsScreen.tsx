@@ -7,6 +7,7 @@ import {
   UnreadMailRow,
 } from '@/features/accounts'
 import { LocationPermissionRow } from '@/features/location'
+import { ReminderPermissionNotice, ReminderSwitchRow } from '@/features/tasks'
 import { DefaultVisibilitySetting } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
 
@@ -20,8 +21,10 @@ export function SettingsScreen() {
           <>
             <Section title="Notifications">
               <RowGroup>
+                <ReminderSwitchRow />
                 <UnreadMailRow seller={seller} />
               </RowGroup>
+              <ReminderPermissionNotice />
             </Section>
             <Section title="Privacy">
               <DefaultVisibilitySetting />

@@ -3,6 +3,7 @@ import { useChatService, usePushedConversations } from '@/features/chat'
 import { useDraftSync } from '@/features/drafts'
 import { useRecentConversations } from '@/features/inbox'
 import { resumeUploads, useUploadQueue } from '@/features/media'
+import { useTaskReminders, useTaskSync } from '@/features/tasks'
 import { currentConnection } from '@/services/socket'
 
 /** Runs for as long as one account is signed in, whichever screen is open. */
@@ -12,6 +13,8 @@ export function SignedInServices() {
   usePushedConversations()
   useUploadQueue()
   useDraftSync(resumeUploads)
+  useTaskSync()
+  useTaskReminders()
 
   return null
 }

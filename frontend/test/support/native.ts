@@ -27,27 +27,7 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key) => void items.delete(key),
   }
 })
-jest.mock('expo-notifications', () => {
-  const listen = () => jest.fn(() => ({ remove() {} }))
-  const granted = async () => ({ granted: true, status: 'granted', canAskAgain: true })
-  return {
-    AndroidImportance: {},
-    SchedulableTriggerInputTypes: { DATE: 'date' },
-    getPermissionsAsync: jest.fn(granted),
-    requestPermissionsAsync: jest.fn(granted),
-    setNotificationHandler: jest.fn(),
-    setNotificationChannelAsync: jest.fn(async () => null),
-    scheduleNotificationAsync: jest.fn(async ({ identifier }) => identifier),
-    getAllScheduledNotificationsAsync: jest.fn(async () => []),
-    cancelScheduledNotificationAsync: jest.fn(async () => {}),
-    cancelAllScheduledNotificationsAsync: jest.fn(async () => {}),
-    dismissAllNotificationsAsync: jest.fn(async () => {}),
-    addNotificationResponseReceivedListener: listen(),
-    getLastNotificationResponse: jest.fn(() => null),
-    useLastNotificationResponse: jest.fn(() => null),
-    clearLastNotificationResponse: jest.fn(),
-  }
-})
+jest.mock('expo-notifications', () => require('./notifications'))
 jest.mock('@sentry/react-native', () => ({
   init: jest.fn(),
   addBreadcrumb: jest.fn(),

@@ -42,7 +42,7 @@ export const listTasks = defineEndpoint({
   ...task,
   method: 'GET',
   path: '/tasks',
-  summary: 'List tasks, the newest first',
+  summary: 'List tasks, the newest first; with `status=done`, the latest finished first',
   query: pageQuery.extend({ status: z.enum(TASK_STATUSES).optional(), listingId: id.optional() }),
   response: pageOf(taskSchema),
 })

@@ -461,4 +461,5 @@ CREATE INDEX "reviews_seller_id_created_at_id_index" ON "reviews" USING btree ("
 CREATE INDEX "reviews_listing_id_index" ON "reviews" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "tasks_seller_id_status_created_at_id_index" ON "tasks" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_seller_id_status_completed_at_id_index" ON "tasks" USING btree ("seller_id","status","completed_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_listing_id_index" ON "tasks" USING btree ("listing_id");

@@ -18,5 +18,9 @@ export const tasks = pgTable(
     completedAt: instant(),
     createdAt: instant().notNull(),
   },
-  (t) => [index().on(t.sellerId, t.status, t.createdAt, t.id), index().on(t.listingId)],
+  (t) => [
+    index().on(t.sellerId, t.status, t.createdAt, t.id),
+    index().on(t.sellerId, t.status, t.completedAt, t.id),
+    index().on(t.listingId),
+  ],
 )

@@ -21,7 +21,8 @@ export async function listTasks(
   sellerId: string,
   { status, listingId, ...query }: ParsedRequest<typeof api.listTasks>['query'],
 ) {
-  const paging = newestFirst(query, tasks.createdAt, tasks.id)
+  const time = status === 'done' ? 'completedAt' : 'createdAt'
+  const paging = newestFirst(query, tasks[time], tasks.id)
   const rows = await selectTasks(ctx)
     .where(
       and(
@@ -33,7 +34,7 @@ export async function listTasks(
     )
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
-  return paging.page(rows, (task) => [task.createdAt, task.id])
+  return paging.page(rows, (task) => [task[time] ?? task.createdAt, task.id])
 }
 
 export async function getTask(ctx: Context, sellerId: string, id: string) {

@@ -1,23 +1,8 @@
-import { listListings } from '@offmarket/shared/api/listings'
 import { useState } from 'react'
-import {
-  Badge,
-  FilterPills,
-  ListRow,
-  PagedList,
-  SearchField,
-  Sheet,
-  Text,
-  useDebounced,
-} from '@/components/ui'
-import { useEndpointPages } from '@/services/api'
+import { ListingSheet, type ListingChoice } from '@/components/ListingSheet'
+import { Badge, FilterPills, SearchField, useDebounced } from '@/components/ui'
 import { useUnreadCounts } from './unread'
 import type { InboxNarrowing } from './useConversations'
-
-interface ListingChoice {
-  id: string
-  title: string
-}
 
 interface Filter {
   search: string
@@ -41,37 +26,6 @@ export function useInboxFilter() {
     change: (change: Partial<Filter>) => setFilter({ ...filter, ...change }),
     clear: () => setFilter(EVERYTHING),
   }
-}
-
-function ListingSheet({
-  onChoose,
-  onClose,
-}: {
-  onChoose(listing: ListingChoice | null): void
-  onClose(): void
-}) {
-  const listings = useEndpointPages(listListings, { query: {} })
-  const counts = useUnreadCounts()
-  return (
-    <Sheet title="Show conversations about" scroll={false} onClose={onClose}>
-      <PagedList
-        query={listings}
-        separator="line"
-        keyOf={({ id }) => id}
-        header={<ListRow title="Any listing" icon="inbox" onPress={() => onChoose(null)} />}
-        empty={<Text tone="muted">You have no listings yet.</Text>}
-        renderItem={({ id, title, city }) => (
-          <ListRow
-            title={title || 'Untitled listing'}
-            subtitle={city}
-            icon="house"
-            trailing={<Badge count={counts?.byListing[id] ?? 0} />}
-            onPress={() => onChoose({ id, title: title || 'Untitled listing' })}
-          />
-        )}
-      />
-    </Sheet>
-  )
 }
 
 export function InboxFilters({
@@ -110,7 +64,15 @@ export function InboxFilters({
             : change({ unread: value === 'unread', listing: null })
         }
       />
-      {choosing && <ListingSheet onChoose={choose} onClose={() => setChoosing(false)} />}
+      {choosing && (
+        <ListingSheet
+          title="Show conversations about"
+          noneLabel="Any listing"
+          trailing={(id) => <Badge count={counts?.byListing[id] ?? 0} />}
+          onChoose={choose}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </>
   )
 }

@@ -34,6 +34,7 @@ import {
 import { describePin } from '@/features/location'
 import { ListingDocuments, ListingGallery, usePendingUploads } from '@/features/media'
 import { MarkSoldSheet } from '@/features/reputation'
+import { AddTaskRow } from '@/features/tasks'
 import { AddressRequests, AudienceSummary } from '@/features/visibility'
 import { toast } from '@/services/toast'
 import { PublishSheet } from './PublishSheet'
@@ -147,6 +148,7 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
             subtitle="Photos, videos and documents"
             onPress={manageMedia}
           />
+          <AddTaskRow listing={listing} />
           <ListRow icon="mapPin" title="Location" subtitle={describePin(listing)} />
           <ListRow
             icon="trash"
