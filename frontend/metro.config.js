@@ -1,6 +1,7 @@
 const path = require('node:path')
 const { getSentryExpoConfig } = require('@sentry/react-native/metro')
 const { withNativeWind } = require('nativewind/metro')
+const { withReleaseCheck } = require('./scripts/release-check')
 
 const config = getSentryExpoConfig(__dirname, { includeWebReplay: false })
 
@@ -12,7 +13,7 @@ config.cacheVersion = JSON.stringify(
   Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_')),
 )
 
-module.exports = withNativeWind(config, {
+module.exports = withNativeWind(withReleaseCheck(config), {
   input: path.join(__dirname, 'src/theme/global.css'),
   configPath: path.join(__dirname, 'tailwind.config.js'),
   inlineRem: 16,

@@ -21,6 +21,9 @@ const TARGETS = {
 const target = process.argv[2]
 const cli = createRequire(import.meta.url).resolve('expo/bin/cli')
 
+// These bundles only prove that the code builds, so they need no real server.
+if (target === 'phones') process.env.EXPO_PUBLIC_API_URL ??= 'https://offmarket.invalid'
+
 execFileSync(process.execPath, [cli, 'export', ...TARGETS[target]], {
   cwd: fileURLToPath(new URL('..', import.meta.url)),
   env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },

@@ -60,6 +60,23 @@ const environment = z.object({
   OPERATOR_EMAIL: z.email('must be an e-mail address').optional(),
   TRUST_PROXY: trustProxy.default(0),
   GEOCODER_URL: url(/^https?$/, 'https://nominatim.example.com').optional(),
+  APP_ID: z
+    .string()
+    .regex(/^[a-z][\w-]*(\.[a-z][\w-]*)+$/i, 'must be an app id like com.example.offmarket')
+    .optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .toUpperCase()
+    .regex(/^[A-Z\d]{10}$/, 'must be 10 letters and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .refine(
+      (list) => list.every((entry) => /^([A-F\d]{2}:){31}[A-F\d]{2}$/.test(entry)),
+      'must be fingerprints like AB:CD:…, separated by commas',
+    )
+    .optional(),
   RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
   LOG_LEVEL: z
     .enum(
@@ -85,6 +102,9 @@ export function readSettings(variables: Record<string, string | undefined>) {
   }
   const env = parsed.data
   if (env.S3_ENDPOINT && !env.S3_BUCKET) throw new SetupError('S3_ENDPOINT needs S3_BUCKET too.')
+  if ((env.APPLE_TEAM_ID || env.ANDROID_CERT_SHA256) && !env.APP_ID) {
+    throw new SetupError('APPLE_TEAM_ID and ANDROID_CERT_SHA256 need APP_ID too.')
+  }
   const publicUrl = env.PUBLIC_URL ?? originOf(env.HOST, env.PORT)
   return {
     host: env.HOST,
@@ -102,6 +122,11 @@ export function readSettings(variables: Record<string, string | undefined>) {
     operatorEmail: env.OPERATOR_EMAIL,
     trustProxy: env.TRUST_PROXY,
     geocoderUrl: env.GEOCODER_URL,
+    phoneApp: {
+      id: env.APP_ID,
+      appleTeamId: env.APPLE_TEAM_ID,
+      androidFingerprints: env.ANDROID_CERT_SHA256,
+    },
     rateLimitScale: env.RATE_LIMIT_SCALE,
     logLevel: env.LOG_LEVEL,
   }

@@ -2,6 +2,7 @@ import type { PartySocket, SocketServer } from '../adapters/events'
 import type { Context } from '../services/context'
 import { accessRoutes } from './access'
 import { accountRoutes } from './accounts'
+import { appLinkRoutes } from './app-links'
 import { chatEvents } from './chat-events'
 import { conversationRoutes } from './conversations'
 import { fileRoutes } from './files'
@@ -19,6 +20,7 @@ import { unsubscribeRoutes } from './unsubscribe'
 export const routers: ((app: App) => unknown)[] = [
   accessRoutes,
   accountRoutes,
+  appLinkRoutes,
   conversationRoutes,
   investorAccountRoutes,
   listingRoutes,
