@@ -37,25 +37,26 @@ function splitText(text: string): string[] {
  */
 export async function openBridge<Item>({ database, log, receive, onGap }: BridgeOptions<Item>) {
   const self = randomUUID()
-  const peers = new Map<string, { heardAt: number; batch: number; text: string }>()
+  const peers = new Map<string, { heardAt: number; losses: string; text: string }>()
   let client: pg.Client | undefined
   let waiting: Item[] = []
-  let batch = 0
+  let losses = 0
   let sending: Promise<void> | undefined
   let closed = false
 
   async function drain() {
     await new Promise(setImmediate)
     do {
-      const parts = splitText(JSON.stringify(waiting))
+      const items = waiting
       waiting = []
-      batch += 1
-      // A batch that fails is not repeated: the others see its number missing, and resynchronise.
-      const notices = parts.map((part, i) => `${self} ${batch} ${parts.length - 1 - i}\n${part}`)
+      const parts = splitText(JSON.stringify(items))
+      const notices = parts.map((part, i) => `${self} ${losses} ${parts.length - 1 - i}\n${part}`)
       const calls = notices.map((_, i) => `($${i + 1})`).join()
-      await client
+      const sent = await client
         ?.query(`select pg_notify('${CHANNEL}', n) from (values ${calls}) v(n)`, notices)
         .catch((err: unknown) => log.warn({ err }, 'Events did not reach the other processes'))
+      // A batch that fails is not repeated: the others see this count rise, and resynchronise.
+      if (!sent && items.length > 0) losses += 1
     } while (waiting.length > 0)
     sending = undefined
   }
@@ -64,20 +65,20 @@ export async function openBridge<Item>({ database, log, receive, onGap }: Bridge
 
   function onNotification({ payload = '' }: pg.Notification) {
     const headerEnd = payload.indexOf('\n')
-    const [from = '', number, partsLeft] = payload.slice(0, headerEnd).split(' ')
+    const [from = '', peerLosses = '', partsLeft] = payload.slice(0, headerEnd).split(' ')
     if (from === self) return
     let peer = peers.get(from)
     if (!peer) {
-      peers.set(from, (peer = { heardAt: 0, batch: Number(number) - 1, text: '' }))
+      peers.set(from, (peer = { heardAt: 0, losses: peerLosses, text: '' }))
       void flush()
     }
     peer.heardAt = Date.now()
     peer.text += payload.slice(headerEnd + 1)
     if (partsLeft !== '0') return
 
-    const { text, batch: previous } = peer
-    Object.assign(peer, { text: '', batch: Number(number) })
-    if (peer.batch !== previous + 1) onGap()
+    const { text } = peer
+    if (peer.losses !== peerLosses) onGap()
+    Object.assign(peer, { text: '', losses: peerLosses })
     for (const item of JSON.parse(text) as Item[]) receive(item)
   }
 

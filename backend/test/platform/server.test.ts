@@ -104,13 +104,17 @@ test.runIf(process.env.DATABASE_URL)(
     where datname = current_database() and pid <> pg_backend_pid()`)
     expect(await dropped).toBe('transport close')
 
-    const socket = await seller.connect(peer.url)
-    const heard = vi.fn()
-    socket.on('probe', heard)
-    await vi.waitFor(() => {
+    // The two links return at their own pace. Until both have, a socket that misses an event is
+    // dropped, and connects again as a client would. None may stay open and hear nothing.
+    let socket, outcome
+    do {
+      socket = await vi.waitFor(() => seller.connect(peer.url), 10_000)
+      const next = new Promise((resolve) => socket.on('probe', resolve).on('disconnect', resolve))
       server.ctx.events.emit([seller.id], 'probe', 'x'.repeat(20_000))
-      expect(heard).toHaveBeenCalled()
-    }, 10_000)
+      outcome = socket.connected ? await next : 'transport close'
+    } while (outcome === 'transport close')
+    expect(outcome).toBe('x'.repeat(20_000))
+
     const closed = nextEvent(socket, 'disconnect')
     await seller.request('POST', '/auth/sign-out')
     expect(await closed).toBe('io server disconnect')
