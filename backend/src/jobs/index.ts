@@ -6,6 +6,7 @@ import { tidyFilesJob } from '../services/media/removal'
 import { expireSignInsJob } from './expire-sign-ins'
 import { announceListingJob } from '../services/followers/announce'
 import { mailUnreadJob } from './mail-unread'
+import { sketchMessagesJob } from './sketch-messages'
 
 export const jobs: Job<object>[] = [
   linkExpiredJob,
@@ -14,5 +15,6 @@ export const jobs: Job<object>[] = [
   expireSignInsJob,
   eraseSellerJob,
   placePinJob,
+  sketchMessagesJob,
   tidyFilesJob,
 ]

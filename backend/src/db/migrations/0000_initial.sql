@@ -99,6 +99,7 @@ CREATE TABLE "conversations" (
 	"investor_unread" integer DEFAULT 0 NOT NULL,
 	"seller_mailed_seq" integer DEFAULT 0 NOT NULL,
 	"investor_mailed_seq" integer DEFAULT 0 NOT NULL,
+	"sketched_seq" integer DEFAULT 0 NOT NULL,
 	"asked_at" timestamp(3) with time zone,
 	"answered_at" timestamp(3) with time zone,
 	"declined_at" timestamp(3) with time zone,
@@ -106,6 +107,14 @@ CREATE TABLE "conversations" (
 	"active_minute" timestamp(3) with time zone GENERATED ALWAYS AS (date_bin('1 minute', last_message_at, timestamptz '2000-01-01Z')) STORED NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "conversations_sellerId_investorId_listingKey_unique" UNIQUE NULLS NOT DISTINCT("seller_id","investor_id","listing_key")
+);
+--> statement-breakpoint
+CREATE TABLE "message_sketches" (
+	"conversation_id" uuid NOT NULL,
+	"after_seq" integer NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"bits" "bytea" NOT NULL,
+	CONSTRAINT "message_sketches_conversation_id_after_seq_pk" PRIMARY KEY("conversation_id","after_seq")
 );
 --> statement-breakpoint
 CREATE TABLE "messages" (
@@ -390,6 +399,8 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_investor_id_investors_id_fk" FOREIGN
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "conversations" ADD CONSTRAINT "conversations_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_sketches" ADD CONSTRAINT "message_sketches_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_sketches" ADD CONSTRAINT "message_sketches_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "announcements" ADD CONSTRAINT "announcements_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -436,6 +447,7 @@ CREATE INDEX "conversations_investor_id_index" ON "conversations" USING btree ("
 CREATE INDEX "conversations_listing_id_index" ON "conversations" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "conversations_seller_id_active_minute_index" ON "conversations" USING btree ("seller_id","active_minute");--> statement-breakpoint
 CREATE INDEX "conversations_active_minute_index" ON "conversations" USING btree ("active_minute");--> statement-breakpoint
+CREATE INDEX "message_sketches_seller_id_index" ON "message_sketches" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "messages_media_id_index" ON "messages" USING btree ("media_id") WHERE "messages"."media_id" is not null;--> statement-breakpoint
 CREATE INDEX "reports_conversation_id_index" ON "reports" USING btree ("conversation_id");--> statement-breakpoint
 CREATE INDEX "reports_created_at_id_index" ON "reports" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,5 +1,14 @@
 import { isNotNull, sql } from 'drizzle-orm'
-import { index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import {
+  customType,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { counter, instant, primaryId, setNull } from './columns'
 import { listings } from './listings'
 import { investorRef, sellerRef } from './references'
@@ -21,6 +30,8 @@ export const conversations = pgTable(
     /** The unread message that the last mail was about. No other is sent until it has been read. */
     sellerMailedSeq: counter(),
     investorMailedSeq: counter(),
+    /** Messages up to this one are covered by `messageSketches`. */
+    sketchedSeq: counter(),
     /** When the investor first wrote. */
     askedAt: instant(),
     /** When the seller first answered. From then on the two are "in a conversation". */
@@ -64,6 +75,20 @@ export const messages = pgTable(
     createdAt: instant().notNull(),
   },
   (t) => [unique().on(t.conversationId, t.seq), index().on(t.mediaId).where(isNotNull(t.mediaId))],
+)
+
+const bytes = customType<{ data: Uint8Array }>({ dataType: () => 'bytea' })
+
+/** The search index: one row for each block of a conversation's messages. */
+export const messageSketches = pgTable(
+  'message_sketches',
+  {
+    conversationId: conversationRef(),
+    afterSeq: integer().notNull(),
+    sellerId: sellerRef(),
+    bits: bytes().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.conversationId, t.afterSeq] }), index().on(t.sellerId)],
 )
 
 /** Blocking is of the person, so it covers all of the pair's conversations. */

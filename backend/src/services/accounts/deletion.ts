@@ -10,6 +10,7 @@ import {
   tasks,
 } from '../../db/schema'
 import { changingAudience } from '../access/changes'
+import { eraseSketches } from '../chat/search'
 import { defineJob, type Context } from '../context'
 import { eraseInvitesAndFollowers } from '../invites/erase'
 import { endSellerLinks } from '../invites/links'
@@ -27,6 +28,7 @@ export const eraseSellerJob = defineJob<{ sellerId: string }>({
     ctx.transaction(async (tx) => {
       await removeSellerMedia(tx, sellerId)
       await eraseInvitesAndFollowers(tx, sellerId)
+      await eraseSketches(tx, sellerId)
       for (const table of [tasks, reviews, privateLimits, blocks, listings]) {
         await tx.db.delete(table).where(eq(table.sellerId, sellerId))
       }

@@ -15,6 +15,7 @@ import { contains } from '../../db/search'
 import { isBlocked, isInConversation, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { asInvestor, asSeller, isShownTo, SIDES, type Participant } from './parties'
+import { hasMatch, newestMatch } from './search'
 
 const PREVIEW_LENGTH = 160
 const LEAD_IN_LENGTH = 30
@@ -51,12 +52,11 @@ const positionOf = (row: { lastMessageAt: string; id: string }): [string, string
   row.id,
 ]
 
-const newestMatch = (search: string) =>
-  sql<string | null>`(select substr(${messages.body},
-      greatest(1, strpos(lower(${messages.body}), lower(${search})) - ${LEAD_IN_LENGTH}),
-      ${PREVIEW_LENGTH})
-    from ${messages} where ${messages.conversationId} = ${conversations.id}
-    and ${contains(messages.body, search)} order by ${messages.seq} desc limit 1)`
+// `offset 0` keeps the match from being looked up once for each mention.
+const excerptOfMatch = (search: string) =>
+  sql<string | null>`(select substr(best.body,
+      greatest(1, strpos(lower(best.body), lower(${search})) - ${LEAD_IN_LENGTH}), ${PREVIEW_LENGTH})
+    from (select ${newestMatch(search)} as body offset 0) best)`
 
 function selectForSeller(ctx: Context, sellerId: string, where?: SQL, search?: string) {
   return ctx.db
@@ -69,7 +69,7 @@ function selectForSeller(ctx: Context, sellerId: string, where?: SQL, search?: s
       investorVerified: investors.verified,
       investorVerifiedAt: investors.verifiedAt,
       inConversation: isInConversation(conversations.sellerId, conversations.investorId),
-      match: search ? newestMatch(search) : sql<null>`null`,
+      match: search ? excerptOfMatch(search) : sql<null>`null`,
     })
     .from(conversations)
     .innerJoin(investors, eq(investors.id, conversations.investorId))
@@ -92,7 +92,7 @@ export async function listForSeller(
       ? or(
           contains(investors.displayName, search),
           contains(listings.title, search),
-          sql`${newestMatch(search)} is not null`,
+          hasMatch(sellerId, search),
         )
       : undefined,
   )
