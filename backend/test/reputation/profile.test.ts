@@ -93,9 +93,9 @@ test('a review needs an answer, and neither a block nor a deletion changes that 
   expect((await investor.call(getReviewChance, { params })).state).toBe('written')
 })
 
-test('a reply is posted once, and investors read it without the listing', async () => {
+test('a reply is posted once, and investors get the title only of a listing they see', async () => {
   const [seller, investor] = await pair()
-  const listing = await publishedListing(seller)
+  const listing = await publishedListing(seller, { visibility: 'link_only' })
   await answeredConversation(seller, investor, listing.id)
   const { id } = (await review(investor, seller, { listingId: listing.id })).body
   const reply = (text) => seller.request('POST', `/reviews/${id}/reply`, { reply: text })
@@ -107,7 +107,9 @@ test('a reply is posted once, and investors read it without the listing', async 
 
   const [reader] = await reviewers(seller, 1)
   const { items } = await reader.call(listSellerReviews, { params: { id: seller.id } })
-  expect(items).toMatchObject([{ reply: 'Thanks.' }])
+  expect(items).toMatchObject([{ reply: 'Thanks.', aboutListing: true, listingTitle: null }])
+  const own = await investor.call(listSellerReviews, { params: { id: seller.id } })
+  expect(own.items[0].listingTitle).toBe(listing.title)
   const { text } = await reader.request('GET', `/investor/sellers/${seller.id}/reviews`)
   for (const secret of [listing.title, listing.id, investor.id]) expect(text).not.toContain(secret)
 })

@@ -5,6 +5,7 @@ import { LISTING_STATUSES, PROPERTY_TYPES } from '../vocabulary'
 import { defineEndpoint } from './endpoint'
 import { investorMediaSchema } from './media'
 import { pageOf, pageQuery } from './page'
+import { standingSchema } from './reputation'
 
 export const APPROVAL_STATES = ['asked', 'approved', 'declined'] as const
 export type ApprovalState = (typeof APPROVAL_STATES)[number]
@@ -17,6 +18,7 @@ const investorListingCardSchema = z.object({
   id,
   sellerId: id,
   sellerName: z.string(),
+  sellerStanding: standingSchema,
   title: z.string(),
   propertyType: z.enum(PROPERTY_TYPES),
   city: z.string(),

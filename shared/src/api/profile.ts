@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { id, idParams, requiredText, text, timestamp } from '../fields'
 import { defineEndpoint } from './endpoint'
 import { displayNameField, sellerSchema, sellerTypeField } from './people'
+import { reputationSchema } from './reputation'
 
 const MAX_MARKETS = 12
 
@@ -38,16 +39,9 @@ export const updateMe = defineEndpoint({
 
 /** A seller as investors see them. */
 const sellerProfileSchema = sellerSchema
-  .pick({
-    displayName: true,
-    photoUrl: true,
-    sellerType: true,
-    bio: true,
-    ratingAvg: true,
-    reviewCount: true,
-    dealsClosed: true,
-  })
+  .pick({ displayName: true, photoUrl: true, sellerType: true, bio: true })
   .extend({
+    ...reputationSchema.shape,
     id,
     /** Empty when the seller hides them. */
     markets: z.array(z.string()),
@@ -55,8 +49,6 @@ const sellerProfileSchema = sellerSchema
     followerCount: z.int().nullable(),
     /** Of the listings that this investor sees. */
     activeListingCount: z.int(),
-    /** How many investors the reviews come from. */
-    reviewerCount: z.int(),
     createdAt: timestamp,
   })
 export type SellerProfile = z.infer<typeof sellerProfileSchema>
@@ -68,5 +60,14 @@ export const getSellerProfile = defineEndpoint({
   path: '/investor/sellers/:id',
   summary: 'The profile of a seller whom the investor follows, chats with or holds a link from.',
   params: idParams,
+  response: sellerProfileSchema,
+})
+
+export const previewProfile = defineEndpoint({
+  caller: 'seller',
+  subject: 'reputation',
+  method: 'GET',
+  path: '/me/profile',
+  summary: "The seller's own profile as a new follower gets it.",
   response: sellerProfileSchema,
 })

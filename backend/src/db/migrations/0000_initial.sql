@@ -258,7 +258,9 @@ CREATE TABLE "listings" (
 	"address_audience" text DEFAULT 'audience' NOT NULL,
 	"narrowed" boolean DEFAULT false NOT NULL,
 	"watermark" boolean DEFAULT false NOT NULL,
+	"sold_at" timestamp(3) with time zone,
 	"buyer_id" uuid,
+	"mailed_buyer_ids" uuid[] DEFAULT '{}' NOT NULL,
 	"buyer_confirmed_at" timestamp(3) with time zone,
 	"buyer_only" boolean DEFAULT false NOT NULL,
 	"published_at" timestamp(3) with time zone,
@@ -320,7 +322,17 @@ CREATE TABLE "sellers" (
 	"markets" text[] NOT NULL,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"review_count" integer DEFAULT 0 NOT NULL,
+	"star_counts" integer[] DEFAULT '{0,0,0,0,0}' NOT NULL,
+	"reviewer_count" integer DEFAULT 0 NOT NULL,
+	"reviewer_stars" integer DEFAULT 0 NOT NULL,
+	"confirmed_review_count" integer DEFAULT 0 NOT NULL,
+	"unanswered_review_count" integer DEFAULT 0 NOT NULL,
 	"deals_closed" integer DEFAULT 0 NOT NULL,
+	"deals_confirmed" integer DEFAULT 0 NOT NULL,
+	"confirming_buyer_count" integer DEFAULT 0 NOT NULL,
+	"reviews_seen_at" timestamp(3) with time zone,
+	"followers_seen_at" timestamp(3) with time zone,
+	"last_active_at" timestamp(3) with time zone,
 	"push_token" text,
 	"show_markets" boolean DEFAULT true NOT NULL,
 	"show_follower_count" boolean DEFAULT true NOT NULL,
@@ -339,6 +351,30 @@ CREATE TABLE "verification_decisions" (
 	"decided_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "reputation_months" (
+	"seller_id" uuid NOT NULL,
+	"month" text NOT NULL,
+	"reviews" integer DEFAULT 0 NOT NULL,
+	"deals" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "reputation_months_seller_id_month_pk" PRIMARY KEY("seller_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "review_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"review_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"closed_at" timestamp(3) with time zone,
+	"outcome" text,
+	"removed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "review_requests" (
+	"conversation_id" uuid PRIMARY KEY NOT NULL,
+	"seller_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seller_id" uuid NOT NULL,
@@ -348,7 +384,9 @@ CREATE TABLE "reviews" (
 	"rating" integer NOT NULL,
 	"text" text NOT NULL,
 	"reply" text,
+	"confirmed_buyer" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"removed_at" timestamp(3) with time zone,
 	CONSTRAINT "reviews_sellerId_investorId_listingKey_unique" UNIQUE NULLS NOT DISTINCT("seller_id","investor_id","listing_key")
 );
 --> statement-breakpoint
@@ -430,6 +468,10 @@ ALTER TABLE "media" ADD CONSTRAINT "media_conversation_id_conversations_id_fk" F
 ALTER TABLE "investors" ADD CONSTRAINT "investors_auth_id_accounts_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."accounts"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sellers" ADD CONSTRAINT "sellers_auth_id_accounts_id_fk" FOREIGN KEY ("auth_id") REFERENCES "public"."accounts"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "verification_decisions" ADD CONSTRAINT "verification_decisions_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reputation_months" ADD CONSTRAINT "reputation_months_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_reports" ADD CONSTRAINT "review_reports_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_requests" ADD CONSTRAINT "review_requests_conversation_id_conversations_id_fk" FOREIGN KEY ("conversation_id") REFERENCES "public"."conversations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "review_requests" ADD CONSTRAINT "review_requests_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_seller_id_sellers_id_fk" FOREIGN KEY ("seller_id") REFERENCES "public"."sellers"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_investor_id_investors_id_fk" FOREIGN KEY ("investor_id") REFERENCES "public"."investors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_listing_id_listings_id_fk" FOREIGN KEY ("listing_id") REFERENCES "public"."listings"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -465,11 +507,20 @@ CREATE INDEX "invites_seller_id_email_index" ON "invites" USING btree ("seller_i
 CREATE UNIQUE INDEX "invites_own_profile_link" ON "invites" USING btree ("seller_id") WHERE own and listing_id is null and revoked_at is null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_index" ON "listings" USING btree ("seller_id","status");--> statement-breakpoint
+CREATE INDEX "listings_buyer_id_seller_id_index" ON "listings" USING btree ("buyer_id","seller_id");--> statement-breakpoint
 CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
 CREATE INDEX "media_seller_id_conversation_id_index" ON "media" USING btree ("seller_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "investors_created_at_id_index" ON "investors" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "verification_decisions_investor_id_index" ON "verification_decisions" USING btree ("investor_id");--> statement-breakpoint
+CREATE INDEX "review_reports_review_id_index" ON "review_reports" USING btree ("review_id");--> statement-breakpoint
+CREATE INDEX "review_reports_created_at_id_index" ON "review_reports" USING btree ("created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "review_reports_open" ON "review_reports" USING btree ("review_id") WHERE closed_at is null;--> statement-breakpoint
+CREATE INDEX "review_requests_seller_id_index" ON "review_requests" USING btree ("seller_id");--> statement-breakpoint
 CREATE INDEX "reviews_seller_id_created_at_id_index" ON "reviews" USING btree ("seller_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_seller_id_investor_id_created_at_id_index" ON "reviews" USING btree ("seller_id","investor_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_seller_id_rating_created_at_id_index" ON "reviews" USING btree ("seller_id","rating","created_at","id");--> statement-breakpoint
+CREATE INDEX "reviews_confirmed" ON "reviews" USING btree ("seller_id","created_at","id") WHERE confirmed_buyer;--> statement-breakpoint
+CREATE INDEX "reviews_unanswered" ON "reviews" USING btree ("seller_id","created_at","id") WHERE reply is null;--> statement-breakpoint
 CREATE INDEX "reviews_listing_id_index" ON "reviews" USING btree ("listing_id");--> statement-breakpoint
 CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "tasks_seller_id_status_created_at_id_index" ON "tasks" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint

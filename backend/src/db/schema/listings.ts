@@ -41,7 +41,10 @@ export const listings = pgTable(
     /** "Only these" is on. It is a flag of its own so that an emptied list admits nobody. */
     narrowed: boolean().notNull().default(false),
     watermark: boolean().notNull().default(false),
+    soldAt: instant(),
     buyerId: uuid().references(() => investors.id),
+    /** Who has been mailed as its buyer, so that naming them again sends nothing. */
+    mailedBuyerIds: uuid().array().notNull().default([]),
     /** When the named buyer confirmed the purchase. */
     buyerConfirmedAt: instant(),
     /** Once sold, only `buyerId` keeps seeing it. */
@@ -50,7 +53,11 @@ export const listings = pgTable(
     createdAt: instant().notNull(),
     updatedAt: instant().notNull(),
   },
-  (t) => [index().on(t.sellerId, t.createdAt, t.id), index().on(t.sellerId, t.status)],
+  (t) => [
+    index().on(t.sellerId, t.createdAt, t.id),
+    index().on(t.sellerId, t.status),
+    index().on(t.buyerId, t.sellerId),
+  ],
 )
 
 export type ListingRow = typeof listings.$inferSelect

@@ -18,7 +18,19 @@ export const sellers = pgTable('sellers', {
   markets: text().array().notNull(),
   ratingAvg: doublePrecision().notNull().default(0),
   reviewCount: counter(),
+  /** How many reviews gave 1 star, 2 stars, and so on. */
+  starCounts: integer().array().notNull().default([0, 0, 0, 0, 0]),
+  reviewerCount: counter(),
+  /** The sum of each reviewer's latest rating. */
+  reviewerStars: counter(),
+  confirmedReviewCount: counter(),
+  unansweredReviewCount: counter(),
   dealsClosed: counter(),
+  dealsConfirmed: counter(),
+  confirmingBuyerCount: counter(),
+  reviewsSeenAt: instant(),
+  followersSeenAt: instant(),
+  lastActiveAt: instant(),
   pushToken: text(),
   showMarkets: boolean().notNull().default(true),
   showFollowerCount: boolean().notNull().default(true),
@@ -27,6 +39,8 @@ export const sellers = pgTable('sellers', {
   createdAt: instant().notNull(),
   deletedAt: instant(),
 })
+
+export type SellerRow = typeof sellers.$inferSelect
 
 export const investors = pgTable(
   'investors',

@@ -7,6 +7,7 @@ import { listings, sellers } from '../../db/schema'
 import type { Context } from '../context'
 import { imageUrl } from '../media/links'
 import { mediaForInvestor } from '../media/records'
+import { standingColumns, standingOf, type Counters } from '../reputation/standing'
 import { recordAccess } from './log'
 import { approvalOf, seesAddress, seesListing, sellersKnownBy } from './policy'
 
@@ -14,6 +15,7 @@ const cardColumns = {
   id: listings.id,
   sellerId: listings.sellerId,
   sellerName: sellers.displayName,
+  sellerStanding: standingColumns,
   title: listings.title,
   propertyType: listings.propertyType,
   city: listings.city,
@@ -30,11 +32,15 @@ const cardColumns = {
   publishedAt: sql`${listings.publishedAt}`.mapWith((time) => new Date(time).toISOString()),
 }
 
-const withCover = <Row extends { coverMediaId: string | null }>(
+const toCard = <Row extends { coverMediaId: string | null; sellerStanding: Counters }>(
   ctx: Context,
   investorId: string,
-  row: Row,
-) => ({ ...row, coverUrl: imageUrl(ctx, row.coverMediaId, { role: 'investor', id: investorId }) })
+  { sellerStanding, ...row }: Row,
+) => ({
+  ...row,
+  sellerStanding: standingOf(sellerStanding),
+  coverUrl: imageUrl(ctx, row.coverMediaId, { role: 'investor', id: investorId }),
+})
 
 export async function listingsSeenBy(
   ctx: Context,
@@ -57,7 +63,7 @@ export async function listingsSeenBy(
     )
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
-  const cards = rows.map((row) => withCover(ctx, investorId, row))
+  const cards = rows.map((row) => toCard(ctx, investorId, row))
   return paging.page(cards, (card) => [card.publishedAt, card.id])
 }
 
@@ -87,7 +93,7 @@ export async function listingSeenBy(
   if (!row) return null
   const { addressShown, address, ...listing } = row
   return {
-    ...withCover(ctx, investorId, listing),
+    ...toCard(ctx, investorId, listing),
     ...(addressShown && address),
     addressWithheld: !addressShown,
     media: await mediaForInvestor(ctx, investorId, listingId),

@@ -5,6 +5,8 @@ import {
   conversations,
   listings,
   privateLimits,
+  reputationMonths,
+  reviewRequests,
   reviews,
   sellers,
   tasks,
@@ -15,6 +17,7 @@ import { defineJob, type Context } from '../context'
 import { eraseInvitesAndFollowers } from '../invites/erase'
 import { endSellerLinks } from '../invites/links'
 import { removeSellerMedia } from '../media/removal'
+import { NO_REPUTATION } from '../reputation/tally'
 import { signedInAccount } from './credentials'
 import { cancelSellerLinks } from './mail-links'
 import { requirePassword } from './passwords'
@@ -29,7 +32,15 @@ export const eraseSellerJob = defineJob<{ sellerId: string }>({
       await removeSellerMedia(tx, sellerId)
       await eraseInvitesAndFollowers(tx, sellerId)
       await eraseSketches(tx, sellerId)
-      for (const table of [tasks, reviews, privateLimits, blocks, listings]) {
+      for (const table of [
+        tasks,
+        reviews,
+        reviewRequests,
+        reputationMonths,
+        privateLimits,
+        blocks,
+        listings,
+      ]) {
         await tx.db.delete(table).where(eq(table.sellerId, sellerId))
       }
     }),
@@ -53,9 +64,8 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
         bio: null,
         markets: [],
         pushToken: null,
-        ratingAvg: 0,
-        reviewCount: 0,
-        dealsClosed: 0,
+        ...NO_REPUTATION,
+        lastActiveAt: null,
         mailUnreadMessages: false,
         deletedAt: tx.clock.now().toISOString(),
       })

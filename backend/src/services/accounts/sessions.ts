@@ -6,6 +6,7 @@ import { unauthorized } from '../../core/errors'
 import { hashToken, randomToken, sign } from '../../core/tokens'
 import { accessTokens, investors, sessions } from '../../db/schema'
 import type { Context } from '../context'
+import { noteActivity } from '../reputation/activity'
 
 const ACCESS_MINUTES = 15
 const IDLE_MINUTES = 90 * 24 * 60
@@ -37,6 +38,7 @@ export async function startSession(tx: Context, session: NewSession): Promise<To
   await tx.db
     .insert(sessions)
     .values({ ...session, id, refreshHash: hashToken(refreshToken), expiresAt })
+  if (session.role === 'seller') await noteActivity(tx, session.partyId)
   return grant(tx, id, refreshToken)
 }
 
@@ -57,8 +59,9 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
       .where(
         and(hasRefreshToken(refreshToken), gt(sessions.expiresAt, tx.clock.now().toISOString())),
       )
-      .returning({ id: sessions.id })
+      .returning({ id: sessions.id, role: sessions.role, partyId: sessions.partyId })
     if (!session) throw unauthorized('Your sign-in has ended. Sign in again.')
+    if (session.role === 'seller') await noteActivity(tx, session.partyId)
     return grant(tx, session.id, successor)
   })
 }

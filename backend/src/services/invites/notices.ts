@@ -11,6 +11,10 @@ const NEWS = {
     subject: `You now follow ${seller}`,
     line: 'See what they share with their followers:',
   }),
+  named_buyer: (seller: string) => ({
+    subject: `${seller} named you as the buyer of a property`,
+    line: 'Say whether that is right, and how it went:',
+  }),
   personal_link: (seller: string) => ({
     subject: `${seller} gave you a personal link`,
     line: 'It replaces the link you came by, and works only for you:',

@@ -1,12 +1,14 @@
 import type { ProfileChanges, SellerProfile } from '@offmarket/shared/api/profile'
-import { and, countDistinct, eq, isNull } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 import { found } from '../../core/errors'
-import { listings, reviews, sellers } from '../../db/schema'
-import { seesListing, seesProfile } from '../access/policy'
+import { follows, listings, sellers, type SellerRow } from '../../db/schema'
+import { seesProfile } from '../access/policy'
 import { sellerRecord } from '../accounts/seller-record'
 import type { Context } from '../context'
-import { followerCount } from '../followers/queries'
+import { isShownFollowerOf } from '../followers/queries'
 import { imageUrl } from '../media/links'
+import { reputationOf } from './figures'
+import type { Reader } from './readers'
 
 export async function changeProfile(ctx: Context, sellerId: string, changes: ProfileChanges) {
   if (Object.keys(changes).length > 0) {
@@ -29,36 +31,25 @@ export async function requireSeenSeller(ctx: Context, investorId: string, seller
 
 export async function profileFor(
   ctx: Context,
-  investorId: string,
-  sellerId: string,
+  reader: Reader,
+  seller: SellerRow,
 ): Promise<SellerProfile> {
-  const seller = await requireSeenSeller(ctx, investorId, sellerId)
-  const activeListingCount = await ctx.db.$count(
-    listings,
-    and(
-      eq(listings.sellerId, sellerId),
-      eq(listings.status, 'active'),
-      seesListing(investorId, ctx.clock.now()),
-    ),
-  )
-  const [counts] = await ctx.db
-    .select({ reviewers: countDistinct(reviews.investorId), followers: followerCount(sellerId) })
-    .from(reviews)
-    .where(eq(reviews.sellerId, sellerId))
-  const { reviewers, followers } = found(counts, 'seller')
+  const active = and(eq(listings.sellerId, seller.id), eq(listings.status, 'active'))
+  const [reputation, activeListingCount, followerCount] = await Promise.all([
+    reputationOf(ctx, seller),
+    ctx.db.$count(listings, and(active, reader.seesListing)),
+    seller.showFollowerCount ? ctx.db.$count(follows, isShownFollowerOf(seller.id)) : null,
+  ])
   return {
+    ...reputation,
     id: seller.id,
     displayName: seller.displayName,
-    photoUrl: imageUrl(ctx, seller.photoMediaId, { role: 'investor', id: investorId }),
+    photoUrl: imageUrl(ctx, seller.photoMediaId, reader.party),
     sellerType: seller.sellerType,
     bio: seller.bio,
     markets: seller.showMarkets ? seller.markets : [],
-    ratingAvg: seller.ratingAvg,
-    reviewCount: seller.reviewCount,
-    reviewerCount: reviewers,
-    followerCount: seller.showFollowerCount ? followers : null,
+    followerCount,
     activeListingCount,
-    dealsClosed: seller.dealsClosed,
     createdAt: seller.createdAt,
   }
 }
