@@ -1,3 +1,5 @@
+import { listConversations } from '@offmarket/shared/api/conversations'
+import { saveListing } from '@offmarket/shared/api/listings'
 import { answeredConversation } from '../backend/test/support/chat'
 import { publishedListing } from '../backend/test/support/listings'
 import { expect, test } from './support'
@@ -8,10 +10,17 @@ test('listings, inbox and recent messages open with no network', async ({ produc
   const [seller, investor] = await Promise.all([product.signUpSeller(), product.verifiedInvestor()])
   const listing = await publishedListing(seller)
   await answeredConversation(seller, investor, listing.id)
+  const [conversation] = (await seller.call(listConversations)).items
+  // With five listings there is a search field.
+  for (const title of ['Barn', 'Duplex', 'Lot', 'Loft']) {
+    await seller.call(saveListing, { params: { id: crypto.randomUUID() }, body: { title } })
+  }
   const page = await openApp(seller, '/listings', WITH_OFFLINE_COPY)
   await offlineCopyKept(page)
   await page.waitForFunction(() =>
-    ['askingPrice', 'Is it'].every((text) => JSON.stringify(localStorage).includes(text)),
+    ['askingPrice', 'listing-counts', 'Is it'].every((text) =>
+      JSON.stringify(localStorage).includes(text),
+    ),
   )
 
   // The browser's own cache must not stand in for the service worker's.
@@ -20,6 +29,9 @@ test('listings, inbox and recent messages open with no network', async ({ produc
   await page.context().setOffline(true)
   await product.restart(async () => {
     await page.goto('/')
+    await expect(button(page, /^Loft/)).toBeVisible()
+    await page.getByLabel('Search listings').fill('RANCH, brick')
+    await expect(button(page, /^Loft/)).toBeHidden()
     await expect(button(page, /^Brick ranch, \$250,000/)).toBeVisible()
     const fonts = await page.evaluate(() =>
       Promise.all([...document.fonts].map(async (font) => (await font.load()).status)),
@@ -27,7 +39,8 @@ test('listings, inbox and recent messages open with no network', async ({ produc
     expect(new Set(fonts)).toEqual(new Set(['loaded']))
 
     await page.goto('/inbox')
-    await button(page, /^Ivy Investor, verified/).click()
+    await expect(button(page, /^Ivy Investor, verified/)).toBeVisible()
+    await page.goto(`/conversation/${conversation.id}`)
     const messages = page.getByTestId('message')
     await expect(messages.filter({ hasText: 'Is it still available?' })).toBeVisible()
     await expect(messages.filter({ hasText: 'It is.' })).toBeVisible()
@@ -56,4 +69,28 @@ test('the service worker prefers the server, and answers only for the app', asyn
   await page.context().setOffline(true)
   await page.goto('/inbox')
   await expect(page.getByText('Old release')).toBeVisible()
+})
+
+test('a buyer who signs out offline leaves nothing behind, and the server hears later', async ({
+  product,
+  openBuyer,
+}) => {
+  const [seller, investor] = await Promise.all([product.signUpSeller(), product.verifiedInvestor()])
+  await answeredConversation(seller, investor, (await publishedListing(seller)).id)
+  const [conversation] = (await seller.call(listConversations)).items
+  const page = await openBuyer(investor, `/buyer/conversations/${conversation.id}`)
+  await expect(page.getByText('It is.')).toBeVisible()
+  await page.goto('/buyer/account')
+  await expect(button(page, 'Sign out')).toBeVisible()
+
+  await page.context().setOffline(true)
+  await button(page, 'Sign out').click()
+  const kept = () => page.evaluate(() => JSON.stringify(localStorage))
+  await expect.poll(kept).not.toContain(investor.refreshToken)
+  expect(await kept()).not.toContain('It is.')
+  const status = async () => (await investor.request('GET', '/investor/me')).status
+  expect(await status()).toBe(200)
+
+  await page.context().setOffline(false)
+  await expect.poll(status).toBe(401)
 })

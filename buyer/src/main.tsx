@@ -8,6 +8,9 @@ import { StrictMode } from 'react'
 import { createRoot } from 'react-dom/client'
 import { App } from './App'
 import { queryClient } from './services/api'
+import { deliverSignOuts } from './services/signOut'
+
+deliverSignOuts()
 
 createRoot(document.getElementById('root')!).render(
   <StrictMode>

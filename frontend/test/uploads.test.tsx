@@ -3,53 +3,23 @@ import { ApiError } from '@offmarket/shared/api/errors'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { TurboModuleRegistry } from 'react-native'
 import { Video } from 'react-native-compressor'
-import { queueUpload, retryUpload } from '@/features/media/uploads/actions'
+import { cancelUpload, queueUpload, retryUpload } from '@/features/media/uploads/actions'
 import { runUploads } from '@/features/media/uploads/runner'
 import { allUploads } from '@/features/media/uploads/store'
 import { api } from '@/services/api/client'
 import { canShrinkVideo, pickFiles } from '@/services/files'
 import { beginSession, endSession } from '@/services/session/session'
+import { disk, File } from './support/fileSystem'
 
 const MEGABYTE = 1024 * 1024
-/** Sizes by URI. */
-const mockDisk = new Map<string, number>()
+/** Only its length is ever read, so no test holds hundreds of megabytes. */
+const mockWrite = (uri: string, length: number) => disk.set(uri, { length } as Buffer)
 const mockUpload = jest.fn()
 const mockResize = jest.fn()
 
-jest.mock('expo-file-system', () => {
-  class Entry {
-    uri: string
-    constructor(...parts) {
-      this.uri = parts.map((part) => part.uri ?? part).join('/')
-    }
-    create() {}
-    get exists() {
-      return mockDisk.has(this.uri)
-    }
-    get size() {
-      return mockDisk.get(this.uri) ?? 0
-    }
-    async move(to) {
-      mockDisk.set(to.uri, this.size)
-      this.delete()
-    }
-    delete() {
-      mockDisk.delete(this.uri)
-    }
-    upload(url, options) {
-      return mockUpload({ url, sizeBytes: this.size, method: options.httpMethod })
-    }
-  }
-  return {
-    File: Entry,
-    Directory: Entry,
-    Paths: { cache: new Entry('file:///cache'), document: new Entry('file:///kept') },
-  }
-})
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }))
 jest.mock('expo-image-manipulator', () => {
   const saveAsync = async () => (
-    mockDisk.set('file:///cache/small.jpg', MEGABYTE),
+    mockWrite('file:///cache/small.jpg', MEGABYTE),
     { uri: 'file:///cache/small.jpg' }
   )
   const context = {
@@ -66,22 +36,22 @@ jest.mock('react-native-compressor', () => ({
   getVideoMetaData: async () => ({ width: 1920, height: 1080 }),
   Video: {
     compress: jest.fn(
-      async () => (mockDisk.set('file:///cache/720.mp4', 9 * MEGABYTE), 'file:///cache/720.mp4'),
+      async () => (mockWrite('file:///cache/720.mp4', 9 * MEGABYTE), 'file:///cache/720.mp4'),
     ),
   },
 }))
-jest.mock('@/services/ids', () => ({ newId: () => require('node:crypto').randomUUID() }))
 
 const LISTING = { type: 'listing', id: 'listing-1' } as const
 let declared,
   listingExists,
+  draftOnDevice,
   stop,
   accounts = 0,
   accountId
 
 const signIn = async (id: string) => {
   await beginSession({ accountId: id, accessToken: 'access', refreshToken: 'refresh' })
-  stop = runUploads()
+  stop = runUploads(() => draftOnDevice)
 }
 const signOut = async () => {
   stop()
@@ -96,7 +66,7 @@ function withCompressor(present: boolean) {
 }
 
 async function pick(kind: 'photo' | 'video', megabytes: number, asset = {}) {
-  mockDisk.set('file:///cache/picked', megabytes * MEGABYTE)
+  mockWrite('file:///cache/picked', megabytes * MEGABYTE)
   jest
     .mocked(launchImageLibraryAsync)
     .mockResolvedValue({ assets: [{ uri: 'file:///cache/picked', ...asset }] })
@@ -109,9 +79,13 @@ async function pick(kind: 'photo' | 'video', megabytes: number, asset = {}) {
 beforeEach(async () => {
   jest.useFakeTimers()
   jest.clearAllMocks()
-  mockDisk.clear()
+  disk.clear()
   mockUpload.mockResolvedValue({ status: 204, body: '' })
+  jest.spyOn(File.prototype, 'upload').mockImplementation(function (url, { httpMethod }) {
+    return mockUpload({ url, sizeBytes: this.size, method: httpMethod })
+  })
   declared = []
+  draftOnDevice = true
   listingExists = true
   jest.spyOn(api, 'call').mockImplementation(async ({ path }, { params, body }) => {
     if (path.endsWith('/confirm'))
@@ -145,7 +119,7 @@ test("a 1080p clip goes through the phone's compressor, and the smaller file is 
     { fileName: 'tour.mp4', mimeType: 'video/mp4', sizeBytes: 9 * MEGABYTE },
   ])
   expect(mockUpload.mock.calls).toMatchObject([[{ method: 'PUT', sizeBytes: 9 * MEGABYTE }]])
-  expect([allUploads(), mockDisk.size]).toEqual([[], 0])
+  expect([allUploads(), disk.size]).toEqual([[], 0])
 })
 
 test('without the compressor, as in Expo Go, the original goes', async () => {
@@ -201,4 +175,26 @@ test("a photo waits for its listing, through another seller's sign-in, without u
   await signIn(accountId)
   await pass(0)
   expect([allUploads(), declared.map((file) => file.id)]).toEqual([[], [id]])
+})
+
+test('a photo for a listing that was deleted on another device stops waiting, and says why', async () => {
+  listingExists = draftOnDevice = false
+  await pick('photo', 2)
+  expect(allUploads()[0].problem).toBeUndefined()
+  await pass(10)
+  expect(allUploads()[0].problem).toEqual({
+    type: 'refused',
+    message: 'This listing is not available.',
+  })
+})
+
+test('a photo that is cancelled while its smaller copy is put away leaves no file behind', async () => {
+  const { move } = File.prototype
+  const moving = jest.spyOn(File.prototype, 'move').mockImplementation(function (to) {
+    if (to.uri.includes('-small')) cancelUpload(allUploads()[0].id)
+    return move.call(this, to)
+  })
+  await pick('photo', 2)
+  moving.mockRestore()
+  expect([allUploads(), [...disk.keys()]]).toEqual([[], []])
 })

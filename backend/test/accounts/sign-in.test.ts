@@ -1,4 +1,5 @@
 import * as api from '@offmarket/shared/api/accounts'
+import { createSignOuts } from '@offmarket/shared/api/sign-outs'
 import { afterAll, beforeAll, describe, expect, test } from 'vitest'
 import { unsubscribeUrl } from '../../src/services/accounts/unsubscribe'
 import { nextEvent, PASSWORD, startTestServer, tokenIn, type TestServer } from '../support'
@@ -140,6 +141,20 @@ describe('sellers', () => {
     await expect(seller.connect()).rejects.toMatchObject({ data: { code: 'unauthorized' } })
     expect((await post('/auth/refresh', { refreshToken: seller.refreshToken })).status).toBe(401)
     expect(other.connected).toBe(true)
+  })
+
+  test('a sign-out made offline arrives after a restart, and leaves no token on the device', async () => {
+    const seller = await server.signUpSeller()
+    const disk = new Map()
+    const storage = { getItem: (key) => disk.get(key) ?? null, setItem: disk.set.bind(disk) }
+    await createSignOuts(server.anonymous, storage).add(seller.refreshToken)
+    const [kept] = disk.values()
+    expect((await post('/auth/refresh', { refreshToken: kept })).status).toBe(401)
+    expect((await seller.request('GET', '/me')).status).toBe(200)
+
+    await createSignOuts(server.anonymous, storage).deliver()
+    expect((await post('/auth/refresh', { refreshToken: seller.refreshToken })).status).toBe(401)
+    expect([...disk.values()]).toEqual([''])
   })
 })
 

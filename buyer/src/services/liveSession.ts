@@ -14,6 +14,7 @@ export function openLiveSession(investorId: string) {
     api,
     connection,
     storage: localStorage,
+    keepsRecent: false,
     newId,
     onInboxChange: () => void invalidateSubjects(queryClient, ['conversations']),
   })

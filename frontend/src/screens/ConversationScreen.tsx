@@ -14,6 +14,7 @@ import {
   UnseenListingNotice,
   useConversationMenu,
 } from '@/features/chat'
+import { useRecentConversations } from '@/features/inbox'
 import { AttachButton, ChatAttachment, PendingAttachment, useChatUpload } from '@/features/media'
 import { AddressRequests, FirstAnswerNotice } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
@@ -69,7 +70,9 @@ export function ConversationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()
   const query = useEndpoint(getConversation, { params: { id } })
   const hidden = query.error instanceof ApiError && query.error.status === 404
-  if (query.data && !hidden) return <OpenConversation key={id} conversation={query.data} />
+  const inInbox = useRecentConversations().find((row) => row.id === id)
+  const conversation = query.data ?? inInbox
+  if (conversation && !hidden) return <OpenConversation key={id} conversation={conversation} />
   return (
     <Screen title="Conversation" backTo="/inbox">
       {hidden ? (

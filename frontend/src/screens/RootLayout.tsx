@@ -11,6 +11,7 @@ import { OverlayHost } from '@/components/ui'
 import { queryClient } from '@/services/api'
 import { keepOfflineCopy } from '@/services/offlineCopy'
 import { restoreSession, useSession } from '@/services/session'
+import { deliverSignOuts } from '@/services/signOut'
 import { useColors, useScheme } from '@/theme'
 import { FONTS } from '@/theme/fonts'
 
@@ -31,6 +32,7 @@ export function RootLayout() {
   const sessionKnown = useSession((session) => session.status !== 'loading')
 
   useEffect(() => void restoreSession(), [])
+  useEffect(deliverSignOuts, [])
   useEffect(() => {
     if (canDraw && sessionKnown) SplashScreen.hide()
   }, [canDraw, sessionKnown])

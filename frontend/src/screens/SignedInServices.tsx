@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { useChatService, usePushedConversations } from '@/features/chat'
-import { useDraftSync } from '@/features/drafts'
+import { hasEdit, useDraftSync } from '@/features/drafts'
 import { useRecentConversations } from '@/features/inbox'
 import { resumeUploads, useUploadQueue } from '@/features/media'
 import { useTaskReminders, useTaskSync } from '@/features/tasks'
@@ -11,7 +11,7 @@ export function SignedInServices() {
   useEffect(() => void currentConnection(), [])
   useChatService(useRecentConversations())
   usePushedConversations()
-  useUploadQueue()
+  useUploadQueue(hasEdit)
   useDraftSync(resumeUploads)
   useTaskSync()
   useTaskReminders()

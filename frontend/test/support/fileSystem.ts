@@ -1,7 +1,7 @@
 /** The part of expo-file-system that the app uses, on a disk in memory. Uploads are really sent. */
 import axios from 'axios'
 
-const disk = new Map<string, Buffer>()
+export const disk = new Map<string, Buffer>()
 
 class Entry {
   uri: string
@@ -19,7 +19,7 @@ class Entry {
     disk.set(this.uri, Buffer.from(bytes))
   }
   async move(to) {
-    to.write(disk.get(this.uri))
+    disk.set(to.uri, disk.get(this.uri))
     this.delete()
   }
   delete() {

@@ -84,8 +84,12 @@ export const refreshSession = defineEndpoint({
 export const signOut = defineEndpoint({
   ...open,
   path: '/auth/sign-out',
-  summary: "End the seller's or investor's sign-in that the bearer or refresh token belongs to.",
-  body: z.object({ refreshToken: tokenField.optional() }),
+  summary:
+    "End the seller's or investor's sign-in that the bearer or refresh token belongs to. The token's SHA-256 in hex also does.",
+  body: z.object({
+    refreshToken: tokenField.optional(),
+    refreshTokenSha256: z.hash('sha256', { error: 'Give 64 hexadecimal digits.' }).optional(),
+  }),
 })
 
 export const setPassword = defineEndpoint({

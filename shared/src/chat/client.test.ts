@@ -203,6 +203,35 @@ describe('history', () => {
     expect([...disk.values()].join()).not.toContain('Message 1')
   })
 
+  it('keeps unsent work, and no messages, after a sign-out', async () => {
+    const { chat, disk } = await device({ stored: upTo(2), connected: false })
+    await chat.refresh(CHAT)
+    chat.send(CHAT, 'Still to send')
+    await chat.flush()
+    await chat.close({ signedOut: true })
+    expect((await device({ disk })).rows().map((row) => row.body)).toEqual(['Still to send'])
+  })
+
+  it.each([
+    ['far fewer messages', upTo(3)],
+    ['a few less', upTo(118)],
+    [
+      'others in their place',
+      upTo(121).map((message) => ({ ...message, id: `new${message.seq}` })),
+    ],
+  ])('follows a server that was restored from a backup and has %s', async (_, stored) => {
+    const before = await device({ stored: upTo(120) })
+    await before.chat.refresh(CHAT)
+    await before.chat.flush()
+    const { chat, rows, call } = await device({ disk: before.disk, stored })
+    // Without an end to the answers, a client that keeps asking would hang the test.
+    const answer = call.getMockImplementation()
+    call.mockImplementationOnce(answer).mockRejectedValue(new ApiError(400, 'asked_again', ''))
+    await chat.refresh(CHAT)
+    expect(call).toHaveBeenCalledOnce()
+    expect(rows().map((row) => row.id)).toEqual(stored.slice(-50).map(({ id }) => id))
+  })
+
   it('hands out the same rows while a draft is typed', async () => {
     const { chat, rows } = await device({ stored: upTo(2) })
     await chat.refresh(CHAT)

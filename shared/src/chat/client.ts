@@ -2,12 +2,13 @@ import { createStore } from 'zustand/vanilla'
 import type { ApiClient } from '../api/client'
 import { listInvestorMessages, listMessages } from '../api/conversations'
 import { ApiError } from '../api/errors'
+import type { DeviceStorage } from '../storage'
 import type { Timer } from './backoff'
 import type { ConversationUpdate, SendAck, ServerEvents } from './events'
 import { createHistory } from './history'
 import { messageProblem, type Attachment } from './message'
 import { createOutbox } from './outbox'
-import { persistChat, type ChatStorage } from './persistence'
+import { persistChat } from './persistence'
 import { createReceipts } from './receipts'
 import type { Connection } from './socket'
 import { threadOf, updateThread, type ChatState } from './state'
@@ -23,7 +24,9 @@ export interface ChatClientOptions {
   selfId: string
   api: Pick<ApiClient, 'call'>
   connection: Connection
-  storage: ChatStorage
+  storage: DeviceStorage
+  /** False keeps only unsent work on the device, for a client that cannot open offline anyway. */
+  keepsRecent?: boolean
   /** Makes a UUID. */
   newId(): string
   /** Conversation records or unread counts are out of date. Called at most every 300 ms. */
@@ -52,7 +55,7 @@ function throttled(action: () => void, intervalMs: number) {
 
 /** One account's messages, outbox and drafts, outside any UI framework. */
 export function createChatClient(options: ChatClientOptions) {
-  const { role, selfId, api, connection, resendAfterMs = 5000 } = options
+  const { role, selfId, api, connection, keepsRecent = true, resendAfterMs = 5000 } = options
   const { socket } = connection
   const store = createStore<ChatState>(() => ({
     ready: false,
@@ -64,11 +67,10 @@ export function createChatClient(options: ChatClientOptions) {
   const viewers = new Map<string, number>()
 
   const inbox = throttled(() => options.onInboxChange?.(), INBOX_REFRESH_MS)
-  const persistence = persistChat(store, options.storage, selfId)
+  const persistence = persistChat(store, options.storage, selfId, keepsRecent)
   const outbox = createOutbox({ store, connection, resendAfterMs, save: persistence.saveUnsent })
   const receipts = createReceipts(store, connection, inbox.request)
-  const history = createHistory(store, async (id, query) => {
-    await persistence.restored
+  const history = createHistory(store, persistence.restored, async (id, query) => {
     const endpoint = role === 'seller' ? listMessages : listInvestorMessages
     const page = await api.call(endpoint, { params: { id }, query })
     receipts.compare(id, page.readSeq)
@@ -169,15 +171,15 @@ export function createChatClient(options: ChatClientOptions) {
     /** Stores everything now, as before the app goes to the background. */
     flush: persistence.flush,
 
-    /** Unsent work stays on the device. The connection is its opener's to close. */
-    close(): Promise<void> {
+    /** Unsent work stays on the device, and after a sign-out nothing else. The connection is its opener's to close. */
+    close({ signedOut = false } = {}): Promise<void> {
       listen('off')
       clearInterval(recheck)
       outbox.stop()
       history.stop()
       receipts.stop()
       inbox.cancel()
-      return persistence.stop()
+      return persistence.stop(signedOut)
     },
   }
 }

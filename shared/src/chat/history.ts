@@ -15,8 +15,18 @@ export type FetchHistory = (
   query: { limit: number; afterSeq?: number; beforeSeq?: number },
 ) => Promise<History>
 
+/** Whether the newest page denies a message that was stored before it, as after a restore from backup. */
+function hasLost({ items }: History, { id, seq }: Message) {
+  if ((items.at(-1)?.seq ?? 0) < seq) return true
+  return items.some((message) => message.seq === seq && message.id !== id)
+}
+
 /** Keeps each thread an unbroken run of seq, whatever order pages and events arrive in. */
-export function createHistory(store: ChatStore, fetchHistory: FetchHistory) {
+export function createHistory(
+  store: ChatStore,
+  restored: Promise<void>,
+  fetchHistory: FetchHistory,
+) {
   const syncing = new Map<string, { again: boolean; done: Promise<void> }>()
   const retries = new Map<string, Timer>()
   /** Acknowledged or pushed messages that wait for a gap before them to be filled. */
@@ -64,7 +74,12 @@ export function createHistory(store: ChatStore, fetchHistory: FetchHistory) {
   }
 
   async function catchUp(conversationId: string) {
+    await restored
+    const lastKnown = thread(conversationId).messages.at(-1)
     const newest = await fetchHistory(conversationId, { limit: PAGE_SIZE })
+    if (lastKnown && hasLost(newest, lastKnown)) {
+      commit(conversationId, { messages: [], readSeq: 0, peerReadSeq: 0 }, [])
+    }
     const firstSeq = newest.items[0]?.seq ?? 1
     const missing = () => firstSeq - newestSeq(thread(conversationId)) - 1
     while (thread(conversationId).messages.length && missing() > 0 && missing() <= MAX_CATCH_UP) {

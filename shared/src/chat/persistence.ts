@@ -1,11 +1,6 @@
+import type { DeviceStorage } from '../storage'
 import type { Timer } from './backoff'
 import type { ChatState, ChatStore, Outgoing, Thread } from './state'
-
-/** `localStorage` and AsyncStorage both fit. */
-export interface ChatStorage {
-  getItem(key: string): string | null | Promise<string | null>
-  setItem(key: string, value: string): unknown
-}
 
 const FORMAT = 1
 const SAVE_DELAY_MS = 400
@@ -35,12 +30,18 @@ function recentThreads(threads: ChatState['threads']): CachedThreads {
 }
 
 /** Keeps one account's outbox, drafts and recent messages on the device. */
-export function persistChat(store: ChatStore, storage: ChatStorage, accountId: string) {
+export function persistChat(
+  store: ChatStore,
+  storage: DeviceStorage,
+  accountId: string,
+  keepsRecent: boolean,
+) {
   // Another browser tab may store under the same key, so only what this one touched is overwritten.
   const ownMessages = new Set<string>()
   const editedDrafts = new Set<string>()
   let unsentChanged = false
   let cacheChanged = false
+  let caching = keepsRecent
   let timer: Timer | undefined
 
   async function read<Data>(name: string): Promise<Data | undefined> {
@@ -90,7 +91,7 @@ export function persistChat(store: ChatStore, storage: ChatStorage, accountId: s
   async function writeCache() {
     if (!cacheChanged) return
     cacheChanged = false
-    await write('recent', recentThreads(store.getState().threads))
+    await write('recent', caching ? recentThreads(store.getState().threads) : {})
   }
 
   const restored = restore()
@@ -120,7 +121,7 @@ export function persistChat(store: ChatStore, storage: ChatStorage, accountId: s
       unsentChanged = true
       void saveUnsent()
     }
-    if (state.threads !== before.threads) {
+    if (caching && state.threads !== before.threads) {
       cacheChanged = true
       timer ??= setTimeout(flush, SAVE_DELAY_MS)
     }
@@ -136,8 +137,12 @@ export function persistChat(store: ChatStore, storage: ChatStorage, accountId: s
       unsentChanged = true
       timer ??= setTimeout(flush, SAVE_DELAY_MS)
     },
-    stop() {
+    stop(signedOut: boolean) {
       unsubscribe()
+      if (caching && signedOut) {
+        caching = false
+        cacheChanged = true
+      }
       return flush()
     },
   }

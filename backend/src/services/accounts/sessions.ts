@@ -42,8 +42,10 @@ export async function startSession(tx: Context, session: NewSession): Promise<To
   return grant(tx, id, refreshToken)
 }
 
-const hasRefreshToken = (token: string) =>
-  or(eq(sessions.refreshHash, hashToken(token)), eq(sessions.previousRefreshHash, hashToken(token)))
+const hasRefreshHash = (hash: string) =>
+  sql`(${or(eq(sessions.refreshHash, hash), eq(sessions.previousRefreshHash, hash))})`
+
+const hasRefreshToken = (token: string) => hasRefreshHash(hashToken(token))
 
 /** The successor is derived from the token, so a repeat after a lost reply gets the same pair. */
 export function refreshSession(ctx: Context, refreshToken: string): Promise<Tokens> {
@@ -112,4 +114,8 @@ export function endSessionsOf(ctx: Context, accountId: string, keptSessionId?: s
   )
 }
 
-export const signOut = (ctx: Context, tokens: HeldTokens) => endSessions(ctx, heldBy(ctx, tokens))
+/** A hash can end a sign-in, and proves nothing else: `heldBy` never takes one. */
+export function signOut(ctx: Context, held: HeldTokens & { refreshTokenSha256?: string }) {
+  const hash = Buffer.from(held.refreshTokenSha256 ?? '', 'hex').toString('base64url')
+  return endSessions(ctx, hash ? hasRefreshHash(hash) : heldBy(ctx, held))
+}

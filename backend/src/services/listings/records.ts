@@ -1,5 +1,6 @@
 import type { Listing, listListings } from '@offmarket/shared/api/listings'
 import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
+import { SEARCHED_FIELDS, searchWords } from '@offmarket/shared/listings/search'
 import { LISTING_STATUSES, type ListingStatus } from '@offmarket/shared/vocabulary'
 import { and, count, eq, or } from 'drizzle-orm'
 import { found } from '../../core/errors'
@@ -28,22 +29,12 @@ export async function readListing(ctx: Context, sellerId: string, listingId: str
   return found(record, 'listing')
 }
 
-const SEARCHED = [
-  listings.title,
-  listings.addressLine,
-  listings.city,
-  listings.region,
-  listings.postalCode,
-]
-
-/** Every word must be found, in any of the fields: "oak, tulsa" finds 12 Oak St in Tulsa. */
-const matching = (sellerId: string, search = '') =>
+const matching = (sellerId: string, search?: string) =>
   and(
     eq(listings.sellerId, sellerId),
-    ...search
-      .split(/[\s,]+/)
-      .filter(Boolean)
-      .map((word) => or(...SEARCHED.map((column) => contains(column, word)))),
+    ...searchWords(search).map((word) =>
+      or(...SEARCHED_FIELDS.map((field) => contains(listings[field], word))),
+    ),
   )
 
 export async function pageOfListings(

@@ -1,10 +1,9 @@
-import { signOut, updateInvestorMe, type InvestorAccount } from '@offmarket/shared/api/accounts'
-import { useMutation } from '@tanstack/react-query'
+import { updateInvestorMe, type InvestorAccount } from '@offmarket/shared/api/accounts'
 import { BadgeCheck, LogOut } from 'lucide-react'
 import { Avatar, Button, Card, Chip, Notice, Section, Switch } from '@/components'
-import { api, useEndpointMutation } from '@/services/api'
+import { useEndpointMutation } from '@/services/api'
 import { formatDate } from '@/services/dates'
-import { credentials } from '@/services/session'
+import { signOut } from '@/services/signOut'
 
 function MailSwitch({
   investor,
@@ -31,12 +30,6 @@ function MailSwitch({
 }
 
 export function AccountSettings({ investor }: { investor: InvestorAccount }) {
-  const leave = useMutation({
-    mutationFn: () =>
-      api.call(signOut, { body: { refreshToken: credentials.read()?.refreshToken } }),
-    // This browser forgets the sign-in even when the server cannot be told.
-    onSettled: credentials.expire,
-  })
   return (
     <>
       <Card>
@@ -71,13 +64,7 @@ export function AccountSettings({ investor }: { investor: InvestorAccount }) {
           />
         </Card>
       </Section>
-      <Button
-        kind="outline"
-        icon={LogOut}
-        busy={leave.isPending}
-        onClick={() => leave.mutate()}
-        className="mt-2"
-      >
+      <Button kind="outline" icon={LogOut} onClick={() => void signOut()} className="mt-2">
         Sign out
       </Button>
     </>

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { Button, FormField, ListRow, Notice, Sheet, Text, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
 import { useAccountId, forgetDeletedAccount } from '@/services/session'
+import { CURRENT_PASSWORD } from './passwordInputs'
 
 function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const accountId = useAccountId()
@@ -31,13 +32,7 @@ function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         erased within 30 days.
       </Text>
       <Text>Investors keep the messages you exchanged, from "Deleted seller".</Text>
-      <FormField
-        control={form.control}
-        name="password"
-        label="Password"
-        password
-        autoComplete="current-password"
-      />
+      <FormField control={form.control} name="password" {...CURRENT_PASSWORD} />
     </Sheet>
   )
 }

@@ -9,6 +9,7 @@ import { HOME, routeAfterSignIn } from '@/services/navigation'
 import { useOnline } from '@/services/network'
 import { currentAccountId, useAccountId } from '@/services/session'
 import { toast } from '@/services/toast'
+import { CURRENT_PASSWORD } from './passwordInputs'
 import { signInAs } from './signInAs'
 import { useMailedLink } from './useMailedLink'
 
@@ -20,8 +21,7 @@ async function spendLink(body: { token: string; password?: string }) {
 }
 
 /** A link is spent by a button, since mail scanners open every link that they see. */
-export function MailedLinkForm() {
-  const { token, purpose } = useMailedLink()
+function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
   const offline = !useOnline()
   const signedIn = useAccountId() !== ''
   const [password, setPassword] = useState('')
@@ -70,10 +70,8 @@ export function MailedLinkForm() {
       />
       {confirming && !signedIn && (
         <TextField
-          label="Password"
+          {...CURRENT_PASSWORD}
           hint="Leave it empty if you have forgotten it, and you will choose a new one."
-          password
-          autoComplete="current-password"
           value={password}
           onChangeText={setPassword}
           error={refusal?.details.password}
@@ -87,4 +85,10 @@ export function MailedLinkForm() {
       />
     </>
   )
+}
+
+/** A phone hands a second link to the screen that is open, which may still show the first's refusal. */
+export function MailedLinkForm() {
+  const link = useMailedLink()
+  return <LinkForm key={link.token} {...link} />
 }

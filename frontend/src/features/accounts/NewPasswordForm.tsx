@@ -1,10 +1,11 @@
-import { MIN_PASSWORD_LENGTH, setPassword } from '@offmarket/shared/api/accounts'
+import { setPassword } from '@offmarket/shared/api/accounts'
 import { router } from 'expo-router'
 import { useState } from 'react'
 import { Button, FormField, Text, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
 import { HOME } from '@/services/navigation'
 import { toast } from '@/services/toast'
+import { CURRENT_PASSWORD, NEW_PASSWORD } from './passwordInputs'
 
 export function NewPasswordForm() {
   const form = useZodForm(setPassword.body, { password: '' })
@@ -29,19 +30,11 @@ export function NewPasswordForm() {
         <FormField
           control={form.control}
           name="currentPassword"
+          {...CURRENT_PASSWORD}
           label="Current password"
-          password
-          autoComplete="current-password"
         />
       )}
-      <FormField
-        control={form.control}
-        name="password"
-        label="New password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        password
-        autoComplete="new-password"
-      />
+      <FormField control={form.control} name="password" {...NEW_PASSWORD} label="New password" />
       <Button
         label="Save password"
         loading={save.isPending}

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 import { Button, EMAIL_INPUT, FormField, Notice, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
 import { useOnline } from '@/services/network'
+import { CURRENT_PASSWORD } from './passwordInputs'
 import { signInAs } from './signInAs'
 
 export function SignInForm() {
@@ -45,9 +46,7 @@ export function SignInForm() {
         <FormField
           control={form.control}
           name="password"
-          label="Password"
-          password
-          autoComplete="current-password"
+          {...CURRENT_PASSWORD}
           enterKeyHint="go"
           onSubmitEditing={() => !offline && submit()}
         />

@@ -1,7 +1,6 @@
-import { signOut } from '@offmarket/shared/api/accounts'
 import { confirm, ListRow } from '@/components/ui'
-import { api } from '@/services/api'
-import { currentRefreshToken, endSession } from '@/services/session'
+import { endSession } from '@/services/session'
+import { revokingSignIn } from '@/services/signOut'
 import { listUnsentWork } from '@/services/unsentWork'
 
 async function signOutOfThisDevice() {
@@ -14,12 +13,7 @@ async function signOutOfThisDevice() {
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
     }))
-  if (!proceed) return
-
-  const refreshToken = currentRefreshToken()
-  await endSession('signedOut')
-  // The tokens have left the device either way, so a missing network does not hold the seller up.
-  await api.call(signOut, { body: { refreshToken } }).catch(() => {})
+  if (proceed) await revokingSignIn(() => endSession('signedOut'))
 }
 
 export const SignOutRow = () => (

@@ -1,8 +1,9 @@
-import { MIN_PASSWORD_LENGTH, signUp } from '@offmarket/shared/api/accounts'
+import { signUp } from '@offmarket/shared/api/accounts'
 import { SELLER_TYPE_LABELS } from '@offmarket/shared/vocabulary'
 import { Button, EMAIL_INPUT, FormChoice, FormField, optionsOf, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
 import { useOnline } from '@/services/network'
+import { NEW_PASSWORD } from './passwordInputs'
 import { signInAs } from './signInAs'
 
 export function SignUpForm() {
@@ -45,10 +46,7 @@ export function SignUpForm() {
       <FormField
         control={control}
         name="password"
-        label="Password"
-        hint={`At least ${MIN_PASSWORD_LENGTH} characters.`}
-        password
-        autoComplete="new-password"
+        {...NEW_PASSWORD}
         enterKeyHint="go"
         onSubmitEditing={() => !offline && submit()}
       />

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { Button, EMAIL_INPUT, FormField, Notice, Sheet, useZodForm } from '@/components/ui'
 import { useEndpoint, useEndpointMutation } from '@/services/api'
 import { toast } from '@/services/toast'
+import { CURRENT_PASSWORD } from './passwordInputs'
 
 function CorrectAddressSheet({ email, onClose }: { email: string; onClose: () => void }) {
   const form = useZodForm(changeEmail.body, { email, password: '' })
@@ -22,13 +23,7 @@ function CorrectAddressSheet({ email, onClose }: { email: string; onClose: () =>
       footer={<Button label="Save and send link" loading={change.isPending} onPress={submit} />}
     >
       <FormField control={form.control} name="email" label="E-mail" {...EMAIL_INPUT} />
-      <FormField
-        control={form.control}
-        name="password"
-        label="Password"
-        password
-        autoComplete="current-password"
-      />
+      <FormField control={form.control} name="password" {...CURRENT_PASSWORD} />
     </Sheet>
   )
 }

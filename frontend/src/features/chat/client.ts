@@ -6,9 +6,10 @@ import { api, refetchSubjects } from '@/services/api'
 import { newId } from '@/services/ids'
 import { useAccountId, useSession } from '@/services/session'
 import { currentConnection } from '@/services/socket'
-import { accountStorage } from '@/services/storage'
+import { accountStorage, onAccountErased } from '@/services/storage'
 
 let chat: ChatClient | null = null
+let closing: Promise<void> | undefined
 
 const chatOf = (selfId: string) =>
   (chat ??= createChatClient({
@@ -23,9 +24,12 @@ const chatOf = (selfId: string) =>
 
 useSession.subscribe(({ accountId }, previous) => {
   if (accountId === previous.accountId) return
-  void chat?.close()
+  if (chat) closing = chat.close({ signedOut: true })
   chat = null
 })
+
+// Its last save would otherwise put back what the erasure removes.
+onAccountErased(() => closing)
 
 /** The signed-in seller's chat client, opened on first use and closed when their sign-in ends. */
 export function useChat(): ChatClient {

@@ -14,6 +14,8 @@ export const useEdits = createAccountStore<Edits>(() => ({ edits: {} }), {
 
 export const readEdit = (id: string): Edit | undefined => useEdits.getState().edits[id]
 
+export const hasEdit = (id: string) => readEdit(id) !== undefined
+
 export const useEdit = (id: string): Edit | undefined => useEdits(({ edits }) => edits[id])
 
 export function discardEdit(id: string) {

@@ -1,4 +1,5 @@
 import { countListings, listListings } from '@offmarket/shared/api/listings'
+import { matchesSearch } from '@offmarket/shared/listings/search'
 import {
   LISTING_STATUS_LABELS,
   LISTING_STATUSES,
@@ -8,6 +9,7 @@ import { useState } from 'react'
 import { FilterPills, SearchField, useDebounced } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { WHOLE_LIST } from '@/services/listingCache'
+import { useOnline } from '@/services/network'
 
 /** Fewer listings than this fit a scroll or two, and a search field would only be in the way. */
 const SEARCH_FROM = 5
@@ -16,15 +18,19 @@ export function useListingFilter() {
   const [status, setStatus] = useState<ListingStatus>()
   const [search, setSearch] = useState('')
   const q = useDebounced(search).trim() || undefined
-  const options = { keepPrevious: true, persist: !q }
+  // Offline the saved list is narrowed, since an earlier answer would hold only its own matches.
+  const asked = useOnline() ? { status, q } : {}
+  const options = { keepPrevious: true, persist: !asked.q }
   const query = useEndpointPages(
     listListings,
-    { query: { ...WHOLE_LIST.query, status, q } },
+    { query: { ...WHOLE_LIST.query, ...asked } },
     options,
   )
-  const counts = useEndpoint(countListings, { query: { q } }, options).data
+  const counts = useEndpoint(countListings, { query: { q: asked.q } }, options).data
   // Until the new answer comes, and offline, the rows at hand are narrowed here.
-  const items = status ? query.items.filter((listing) => listing.status === status) : query.items
+  const items = query.items.filter(
+    (listing) => (!status || listing.status === status) && (asked.q || matchesSearch(listing, q)),
+  )
 
   function clear() {
     setStatus(undefined)
@@ -33,7 +39,7 @@ export function useListingFilter() {
   return {
     query,
     items,
-    counts,
+    counts: q === asked.q ? counts : undefined,
     status,
     setStatus,
     search,

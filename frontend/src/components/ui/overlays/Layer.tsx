@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { Modal, Platform, View } from 'react-native'
 
-interface LayerProps {
+export interface LayerProps {
   label: string
   onClose: () => void
   children: ReactNode
@@ -12,7 +12,8 @@ export const ModalLayer = ({ label, onClose, children }: LayerProps) => (
     transparent
     statusBarTranslucent
     navigationBarTranslucent
-    animationType={Platform.OS === 'web' ? 'none' : 'fade'}
+    // iOS presents nothing while a modal fades out, and one sheet often leads to the next.
+    animationType={Platform.OS === 'android' ? 'fade' : 'none'}
     aria-label={label}
     onRequestClose={onClose}
   >

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/theme'
 import { IconButton } from '../Button'
 import { Text } from '../Text'
+import { useFieldInView } from './useFieldInView'
 
 export const Scrim = ({ onPress }: { onPress: () => void }) => (
   <Pressable
@@ -35,6 +36,7 @@ export function Panel({
   children,
 }: PanelProps) {
   const insets = useSafeAreaInsets()
+  const { scroller, content } = useFieldInView()
   return (
     <View className="flex-1 justify-end" style={{ paddingTop: insets.top + 24 }}>
       <Scrim onPress={onClose} />
@@ -59,12 +61,10 @@ export function Panel({
           <IconButton label="Close" icon="x" tone="muted" onPress={onClose} />
         </View>
         {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            className="grow-0"
-            contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-          >
-            {children}
+          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" className="grow-0">
+            <View ref={content} collapsable={false} className="gap-4 px-4 pb-4 pt-1">
+              {children}
+            </View>
           </ScrollView>
         ) : (
           <View className="flex-1">{children}</View>

@@ -1,9 +1,7 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { ModalLayer } from './Layer'
-import { OverlayHost } from './OverlayHost'
 import { Panel, type PanelProps } from './Panel'
 import { confirmDiscard } from './prompts'
+import { SheetLayer } from './SheetLayer'
 
 interface SheetProps extends PanelProps {
   visible?: boolean
@@ -22,13 +20,10 @@ export function Sheet({ visible = true, dirty, onClose, ...panel }: SheetProps) 
   const close = () => void askToClose()
 
   return (
-    <ModalLayer label={panel.title} onClose={close}>
-      <GestureHandlerRootView style={FILL}>
-        <KeyboardAvoidingView behavior="padding" style={FILL}>
-          <Panel {...panel} onClose={close} />
-        </KeyboardAvoidingView>
-        <OverlayHost />
-      </GestureHandlerRootView>
-    </ModalLayer>
+    <SheetLayer label={panel.title} onClose={close}>
+      <KeyboardAvoidingView behavior="padding" style={FILL}>
+        <Panel {...panel} onClose={close} />
+      </KeyboardAvoidingView>
+    </SheetLayer>
   )
 }

@@ -1,14 +1,14 @@
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { useUnsentWork } from '@/services/unsentWork'
-import { runUploads } from './runner'
+import { runUploads, type IsOnDevice } from './runner'
 import { goesTo, useActivity, useUploadStore, type Destination, type Upload } from './store'
 
 export const isUnsent = (upload: Upload) => upload.problem?.type !== 'refused'
 
 /** Mounted once, for as long as an account is signed in. */
-export function useUploadQueue() {
-  useEffect(() => runUploads(), [])
+export function useUploadQueue(hasEdit: IsOnDevice) {
+  useEffect(() => runUploads(hasEdit), [hasEdit])
   useUnsentWork(
     'upload',
     useUploadStore(({ uploads }) => uploads.filter(isUnsent).length),

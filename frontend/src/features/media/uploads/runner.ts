@@ -19,6 +19,9 @@ import {
 } from './store'
 import { pause, transfer } from './transfer'
 
+/** Whether this device holds work on a listing, which may yet put it on the server. */
+export type IsOnDevice = (listingId: string) => boolean
+
 const FIRST_RETRY_MS = 1_500
 const LISTING_POLL_MS = { first: 2_000, longest: 60_000 }
 const REFUSALS_KEPT_MS = 7 * 24 * 60 * 60_000
@@ -30,6 +33,7 @@ const busyLanes = new Map<string, { id: string; stop: AbortController }>()
 /** Listings that exist only on this device so far, and when each is asked about again. */
 const absentListings = new Map<string, { waitMs: number; timer?: ReturnType<typeof setTimeout> }>()
 let running = false
+let isOnDevice: IsOnDevice
 
 /** Takes uploads off the queue, stops them and frees their bytes. */
 export function forgetUploads(which: (upload: Upload) => boolean) {
@@ -57,6 +61,9 @@ function awaitListing(listingId: string) {
   absentListings.set(listingId, { waitMs, timer })
 }
 
+/** One refusal may have crossed the draft's first save. A second means that it was deleted elsewhere. */
+const mayYetArrive = (listingId: string) => isOnDevice(listingId) || !absentListings.has(listingId)
+
 async function succeed(upload: Upload, media: Media) {
   rememberFile(media)
   // The preview stands in for the profile photo until the new one is known.
@@ -72,7 +79,7 @@ async function fail(upload: Upload, error: unknown) {
   // Being offline or signed out is no attempt: the upload waits for that to end.
   if (!refusal && !isOnline()) return
   if (refusal?.status === 401) return pause(FIRST_RETRY_MS)
-  if (refusal?.code === 'not_found' && to.type === 'listing') {
+  if (refusal?.code === 'not_found' && to.type === 'listing' && mayYetArrive(to.id)) {
     setActivity(id, { step: 'awaitingListing' })
     return awaitListing(to.id)
   }
@@ -126,7 +133,8 @@ export function resumeUploads() {
 }
 
 /** Returns the function that stops it. What is unsent then stays saved for the next start. */
-export function runUploads(): () => void {
+export function runUploads(hasEdit: IsOnDevice): () => void {
+  isOnDevice = hasEdit
   const longAgo = Date.now() - REFUSALS_KEPT_MS
   forgetUploads(({ problem, addedAt }) => problem?.type === 'refused' && addedAt < longAgo)
   allUploads().forEach((upload) => void showPreview(upload).catch(() => {}))

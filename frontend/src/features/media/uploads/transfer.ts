@@ -53,8 +53,8 @@ async function prepare(upload: Upload, signal: AbortSignal): Promise<Upload> {
   const stash = currentStash()
   const job = begin(upload.id, 'shrinking', signal)
   const smaller = await smallerCopy(upload, await openStashed(upload), job)
-  begin(upload.id, 'sending', signal)
   if (!smaller) {
+    begin(upload.id, 'sending', signal)
     changeUpload(upload.id, { prepared: true })
     return upload
   }
@@ -62,6 +62,9 @@ async function prepare(upload: Upload, signal: AbortSignal): Promise<Upload> {
   const { mimeType } = smaller
   const stashed = nameForType(`${upload.id}-small`, mimeType)
   await stash.keep(stashed, smaller)
+  // Its entry may be gone, or another account's may be open, and then nothing would own the copy.
+  if (signal.aborted) await stash.drop(stashed)
+  begin(upload.id, 'sending', signal)
   const change = {
     prepared: true,
     stashed,
