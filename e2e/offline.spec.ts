@@ -73,12 +73,12 @@ test('the service worker prefers the server, and answers only for the app', asyn
 
 test('a buyer who signs out offline leaves nothing behind, and the server hears later', async ({
   product,
-  openBuyer,
+  openBuyerPage,
 }) => {
   const [seller, investor] = await Promise.all([product.signUpSeller(), product.verifiedInvestor()])
   await answeredConversation(seller, investor, (await publishedListing(seller)).id)
   const [conversation] = (await seller.call(listConversations)).items
-  const page = await openBuyer(investor, `/buyer/conversations/${conversation.id}`)
+  const page = await openBuyerPage(investor, `/buyer/conversations/${conversation.id}`)
   await expect(page.getByText('It is.')).toBeVisible()
   await page.goto('/buyer/account')
   await expect(button(page, 'Sign out')).toBeVisible()
@@ -86,7 +86,7 @@ test('a buyer who signs out offline leaves nothing behind, and the server hears 
   await page.context().setOffline(true)
   await button(page, 'Sign out').click()
   const kept = () => page.evaluate(() => JSON.stringify(localStorage))
-  await expect.poll(kept).not.toContain(investor.refreshToken)
+  await expect.poll(kept).not.toContain(investor.tokens().refreshToken)
   expect(await kept()).not.toContain('It is.')
   const status = async () => (await investor.request('GET', '/investor/me')).status
   expect(await status()).toBe(200)
