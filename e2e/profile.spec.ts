@@ -3,9 +3,9 @@ import type { Page } from '@playwright/test'
 import { answeredConversation } from '../backend/test/support/chat'
 import { plainImage } from '../backend/test/support/files'
 import { expect, test } from './support'
+import { field, shown } from './support/listings'
 
 const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click()
-const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 
 test('acceptance check 11: Review average', async ({ product, openApp, openBuyerPage }) => {
   const seller = await product.signUpSeller()
@@ -43,9 +43,9 @@ test('acceptance check 11: Review average', async ({ product, openApp, openBuyer
   await field(buyer, 'Your review').fill('Quick to answer.')
   await press(buyer, 'Post review')
   await expect(app.getByText('4.5', { exact: true })).toBeVisible()
-  await expect(app.getByText('2 reviews')).toBeVisible()
+  await expect(app.getByText('2 reviews from 2 investors')).toBeVisible()
 
-  await press(app, 'Reviews')
+  await press(app, 'Reviews, 2 new')
   await press(app, 'Reply to Sol Second')
   await field(app, 'Your reply').fill('Thank you.')
   await press(app, 'Preview reply')
@@ -58,4 +58,10 @@ test('acceptance check 11: Review average', async ({ product, openApp, openBuyer
   }
   await expect(buyer.locator('img[src*="/files/"]')).toBeVisible()
   await expect(buyer.getByText('Followers', { exact: true })).toBeHidden()
+
+  await press(app, 'Back')
+  await press(app, 'See my profile as investors do')
+  await expect(shown(app, 'Shared with them')).toBeVisible()
+  await expect(shown(app, 'Thank you.')).toBeVisible()
+  await expect(shown(app, 'Followers')).toBeHidden()
 })

@@ -16,6 +16,7 @@ import {
 } from '@/features/chat'
 import { useRecentConversations } from '@/features/inbox'
 import { AttachButton, ChatAttachment, PendingAttachment, useChatUpload } from '@/features/media'
+import { useReviewRequest } from '@/features/reputation'
 import { AddressRequests, FirstAnswerNotice } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
 
@@ -48,12 +49,15 @@ function OpenConversation({ conversation }: { conversation: Conversation }) {
   const { id, blocked } = conversation
   const [reporting, setReporting] = useState(false)
   const openMenu = useConversationMenu(conversation, () => setReporting(true))
+  const askForReview = useReviewRequest(conversation)
   return (
     <Screen
       scroll={false}
       backTo="/inbox"
       titleContent={<ConversationTitle conversation={conversation} />}
-      actions={<IconButton label="More" icon="ellipsisVertical" onPress={() => openMenu()} />}
+      actions={
+        <IconButton label="More" icon="ellipsisVertical" onPress={() => openMenu([askForReview])} />
+      }
       offlineMessage="You're offline. Messages are sent when you're back."
       footer={
         blocked ? <BlockedBar conversation={conversation} /> : <Reply conversation={conversation} />

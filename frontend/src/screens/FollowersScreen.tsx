@@ -1,4 +1,8 @@
 import { FollowerDirectory } from '@/features/followers'
 import { RequestsBanner } from '@/features/invites'
+import { useMarkSeen } from '@/features/reputation'
 
-export const FollowersScreen = () => <FollowerDirectory banner={<RequestsBanner />} />
+export function FollowersScreen() {
+  useMarkSeen('followers')
+  return <FollowerDirectory banner={<RequestsBanner />} />
+}

@@ -1,14 +1,49 @@
 import { getMe } from '@offmarket/shared/api/accounts'
+import type { Seller } from '@offmarket/shared/api/people'
+import { getReputation, type Reputation } from '@offmarket/shared/api/reputation'
+import { LEVEL_LABELS, nextLevel } from '@offmarket/shared/reputation/levels'
 import { router, useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
-import { Button, FigureStrip, ListRow, QueryView, RowGroup, Screen } from '@/components/ui'
+import {
+  Badge,
+  Button,
+  FigureStrip,
+  ListRow,
+  QueryView,
+  RowGroup,
+  Screen,
+  type Figure,
+} from '@/components/ui'
 import { RequestsBanner } from '@/features/invites'
-import { ProfileHeading } from '@/features/profile'
-import { RatingSummary } from '@/features/reputation'
+import { NextSteps, ProfileHeading, ProfileSkeleton } from '@/features/profile'
+import { LevelChip, RatingSummary, useNews } from '@/features/reputation'
 import { refetchSubjects, useEndpoint } from '@/services/api'
+
+const countsOf = (seller: Seller): Figure[] =>
+  [
+    { label: 'Followers', caption: 'verified', count: seller.followerCount },
+    { label: 'Listings', caption: 'active', count: seller.activeListingCount },
+    { label: 'Deals', caption: 'closed', count: seller.dealsClosed },
+  ].map(({ count, ...words }) => ({ ...words, value: count.toLocaleString('en-US') }))
+
+function describeNextLevel(reputation: Reputation) {
+  const next = nextLevel(reputation)
+  if (!next) return 'You have the highest level'
+  const met = next.requirements.filter(({ missing }) => !missing)
+  return `${met.length} of ${next.requirements.length} steps to ${LEVEL_LABELS[next.level]}`
+}
+
+const withNews = (title: string, count = 0) => ({
+  title,
+  label: count > 0 ? `${title}, ${count} new` : title,
+  trailing: <Badge count={count} label="new" />,
+})
 
 export function ProfileScreen() {
   const me = useEndpoint(getMe)
+  const { data: reputation } = useEndpoint(getReputation)
+  const news = useNews()
+  const unanswered = reputation?.unansweredReviewCount
   // The tab stays mounted while its counts change on other screens.
   useFocusEffect(useCallback(() => void refetchSubjects('account'), []))
 
@@ -16,6 +51,7 @@ export function ProfileScreen() {
     <Screen
       tab
       title="Profile"
+      className="gap-3"
       actions={
         <Button
           kind="outline"
@@ -27,37 +63,50 @@ export function ProfileScreen() {
         />
       }
     >
-      <QueryView query={me}>
+      <QueryView query={me} skeleton={<ProfileSkeleton />}>
         {(seller) => (
           <>
-            <ProfileHeading seller={seller} />
-            <RatingSummary seller={seller} />
-            <FigureStrip
-              columns={3}
-              figures={[
-                {
-                  label: 'Followers',
-                  caption: 'verified',
-                  value: seller.followerCount.toLocaleString(),
-                },
-                {
-                  label: 'Listings',
-                  caption: 'active',
-                  value: seller.activeListingCount.toLocaleString(),
-                },
-                { label: 'Deals', caption: 'closed', value: seller.dealsClosed.toLocaleString() },
-              ]}
+            <ProfileHeading
+              seller={seller}
+              badge={reputation && <LevelChip level={reputation.level} />}
             />
+            <RatingSummary seller={seller} reputation={reputation} />
+            <FigureStrip columns={3} figures={countsOf(seller)} />
           </>
         )}
       </QueryView>
       <Button icon="share2" label="Share profile" onPress={() => router.push('/share')} />
       <RequestsBanner />
       <RowGroup>
-        <ListRow icon="star" title="Reviews" onPress={() => router.push('/reviews')} />
-        <ListRow icon="users" title="Followers" onPress={() => router.push('/followers')} />
+        <ListRow
+          icon="star"
+          {...withNews('Reviews', news?.reviews)}
+          value={
+            unanswered && !news?.reviews
+              ? `${unanswered.toLocaleString('en-US')} unanswered`
+              : undefined
+          }
+          onPress={() => router.push('/reviews')}
+        />
+        <ListRow
+          icon="users"
+          {...withNews('Followers', news?.followers)}
+          onPress={() => router.push('/followers')}
+        />
+        <ListRow
+          icon="award"
+          title="Reputation"
+          subtitle={reputation && describeNextLevel(reputation)}
+          onPress={() => router.push('/reputation')}
+        />
+        <ListRow
+          icon="eye"
+          title="See my profile as investors do"
+          onPress={() => router.push('/profile-preview')}
+        />
         <ListRow icon="settings" title="Settings" onPress={() => router.push('/settings')} />
       </RowGroup>
+      {me.data && <NextSteps seller={me.data} />}
     </Screen>
   )
 }

@@ -1,1 +1,1 @@
-export { ReviewsScreen as default } from '@/screens/ReviewsScreen'
+export { ReviewsScreen as default } from '@/screens/ReputationScreens'

@@ -1,31 +1,54 @@
 import type { Seller } from '@offmarket/shared/api/people'
 import { SELLER_TYPE_LABELS } from '@offmarket/shared/vocabulary'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Avatar, Chip, Text } from '@/components/ui'
+import { Avatar, Card, Icon, Skeleton, Text } from '@/components/ui'
 import { formatMonth } from '@/services/format'
 
-export const ProfileHeading = ({ seller }: { seller: Seller }) => (
-  <View className="gap-3">
+const LONG_NAME = 28
+
+interface ProfileHeadingProps {
+  seller: Pick<Seller, 'displayName' | 'photoUrl' | 'sellerType' | 'bio' | 'markets' | 'createdAt'>
+  /** Under the name, such as the level. */
+  badge?: ReactNode
+}
+
+export const ProfileHeading = ({ seller, badge }: ProfileHeadingProps) => (
+  <Card className="gap-3">
     <View className="flex-row items-center gap-4">
       <Avatar name={seller.displayName} photoUrl={seller.photoUrl} size={72} />
-      <View className="flex-1 gap-0.5">
-        <Text variant="title" heading={2}>
+      <View className="flex-1 gap-1">
+        <Text variant={seller.displayName.length > LONG_NAME ? 'section' : 'title'} heading={2}>
           {seller.displayName}
         </Text>
-        <Text variant="small" tone="muted">
+        <Text variant="caption">
           {SELLER_TYPE_LABELS[seller.sellerType]} · Since {formatMonth(seller.createdAt)}
         </Text>
+        {badge}
       </View>
     </View>
-    <Text tone={seller.bio ? 'body' : 'muted'}>
-      {seller.bio ?? 'Add a short bio, so that investors know what you sell and how you work.'}
-    </Text>
+    {seller.bio ? <Text selectable>{seller.bio}</Text> : null}
     {seller.markets.length > 0 && (
-      <View className="flex-row flex-wrap gap-2">
-        {seller.markets.map((market) => (
-          <Chip key={market} label={market} icon="mapPin" tone="muted" />
-        ))}
+      <View
+        accessible
+        aria-label={`Markets: ${seller.markets.join('; ')}`}
+        className="flex-row gap-1.5"
+      >
+        <View className="pt-[3px]">
+          <Icon name="mapPin" size={16} />
+        </View>
+        <Text variant="small" tone="muted" className="flex-1">
+          {seller.markets.join('  ·  ')}
+        </Text>
       </View>
     )}
-  </View>
+  </Card>
+)
+
+export const ProfileSkeleton = () => (
+  <>
+    <Skeleton className="h-40 rounded-card" />
+    <Skeleton className="h-24 rounded-card" />
+    <Skeleton className="h-24 rounded-card" />
+  </>
 )

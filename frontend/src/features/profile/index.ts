@@ -1,2 +1,3 @@
+export { NextSteps } from './NextSteps'
 export { ProfileForm } from './ProfileForm'
-export { ProfileHeading } from './ProfileHeading'
+export { ProfileHeading, ProfileSkeleton } from './ProfileHeading'

@@ -3,6 +3,8 @@ import type { InvestorMedia } from '@offmarket/shared/api/media'
 import { areaOf } from '@offmarket/shared/listings/area'
 import { factsOf, figuresOf } from '@offmarket/shared/listings/figures'
 import { fileFacts, fileLabel } from '@offmarket/shared/media/labels'
+import { LEVEL_LABELS } from '@offmarket/shared/reputation/levels'
+import { describeDeals, describeReviews } from '@offmarket/shared/reputation/wording'
 import { PROPERTY_TYPE_LABELS } from '@offmarket/shared/vocabulary'
 import { Image } from 'expo-image'
 import { useState } from 'react'
@@ -66,7 +68,7 @@ const WITHHELD = {
 
 /** Draws the record that the investor's own request returns, and nothing else. */
 export function InvestorsListing({ listing }: { listing: InvestorListing }) {
-  const { addressLine, approval, media } = listing
+  const { addressLine, approval, media, sellerStanding } = listing
   const area = areaOf(listing)
   const files = media.filter((file) => file.kind !== 'photo')
   return (
@@ -95,6 +97,20 @@ export function InvestorsListing({ listing }: { listing: InvestorListing }) {
         ) : (
           <ListRow icon="mapPin" title={addressLine ?? ''} subtitle={area} />
         )}
+        <ListRow
+          icon="user"
+          title={listing.sellerName}
+          subtitle={[
+            LEVEL_LABELS[sellerStanding.level],
+            describeReviews(sellerStanding),
+            describeDeals(sellerStanding),
+          ].join(' · ')}
+          value={
+            sellerStanding.reviewCount > 0
+              ? `${sellerStanding.ratingAvg.toFixed(1)} of 5`
+              : undefined
+          }
+        />
       </RowGroup>
       <FigureStrip figures={figuresOf(listing)} />
       {listing.description ? <Text>{listing.description}</Text> : null}

@@ -33,7 +33,7 @@ import {
 } from '@/features/listings'
 import { describePin } from '@/features/location'
 import { ListingDocuments, ListingGallery, usePendingUploads } from '@/features/media'
-import { MarkSoldSheet } from '@/features/reputation'
+import { MarkSoldSheet, SaleStatus } from '@/features/reputation'
 import { AddTaskRow } from '@/features/tasks'
 import { AddressRequests, AudienceSummary } from '@/features/visibility'
 import { toast } from '@/services/toast'
@@ -129,6 +129,7 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
           {status !== 'withdrawn' && <ProgressRail status={status} />}
           <Text variant="small">{STATUS_MEANINGS[status]}</Text>
         </Card>
+        {status === 'sold' && <SaleStatus listingId={id} />}
         <AudienceSummary listingId={id} />
       </Section>
 

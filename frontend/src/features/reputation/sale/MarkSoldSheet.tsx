@@ -1,8 +1,9 @@
 import { changeListingStatus, type Listing } from '@offmarket/shared/api/listings'
-import { Button, Sheet, Text } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
+import { haptics } from '@/services/haptics'
 import { rememberListing } from '@/services/listingCache'
 import { toast } from '@/services/toast'
+import { BuyerSheet } from './BuyerSheet'
 
 export function MarkSoldSheet({ listing, onClose }: { listing: Listing; onClose(): void }) {
   const sale = useEndpointMutation(changeListingStatus, {
@@ -10,21 +11,22 @@ export function MarkSoldSheet({ listing, onClose }: { listing: Listing; onClose(
     onSuccess(sold) {
       rememberListing(sold)
       onClose()
+      void haptics.success()
       toast.success('Marked as sold')
     },
   })
-  const sell = () => sale.mutate({ params: { id: listing.id }, body: { status: 'sold' } })
-
   return (
-    <Sheet
+    <BuyerSheet
+      listingId={listing.id}
       title="Mark as sold?"
+      description="Sold is final. The listing can no longer be edited or deleted, and it counts as a closed deal on your profile."
+      submitLabel="Confirm sale"
+      initial={{ buyer: null, buyerOnly: false }}
+      saving={sale.isPending}
+      onSubmit={(choice) =>
+        sale.mutate({ params: { id: listing.id }, body: { status: 'sold', ...choice } })
+      }
       onClose={onClose}
-      footer={<Button label="Confirm sale" loading={sale.isPending} onPress={sell} />}
-    >
-      <Text>
-        Sold is final. The listing can no longer be edited or deleted, and it counts as a closed
-        deal on your profile.
-      </Text>
-    </Sheet>
+    />
   )
 }
