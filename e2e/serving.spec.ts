@@ -1,12 +1,19 @@
 import { expect, test } from './support'
 
-test('serves both clients compressed, cached by fingerprint and unindexed', async ({ request }) => {
+test('serves both clients compressed, cached by fingerprint and unindexed', async ({
+  product,
+  request,
+}) => {
   for (const path of ['/', '/listing/any', '/buyer', '/buyer/listings/any']) {
     const page = await request.get(path)
     expect(page.headers()).toMatchObject({
       'cache-control': 'no-cache',
       'x-robots-tag': 'noindex, nofollow',
     })
+    expect(page.headers()['content-security-policy']).toContain(
+      `connect-src 'self' blob: data: ${product.url};`,
+    )
+    expect(await page.text()).not.toContain('sentry-dsn')
     const source = /<script[^>]* src="([^"]+)"/.exec(await page.text())![1]!
     expect(source.startsWith('/buyer/')).toBe(path.startsWith('/buyer'))
     const { 'content-encoding': encoding, 'cache-control': caching } = (

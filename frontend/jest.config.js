@@ -17,6 +17,11 @@ const onPhone = (platform) => ({
       path.dirname(require.resolve('lucide-react-native')),
       'icons/$1.js',
     ),
+    // As in Metro: only the source has gestures that Babel can turn into worklets.
+    'gesture-handler/ReanimatedSwipeable$': inPackage(
+      'react-native-gesture-handler',
+      'src/components/ReanimatedSwipeable',
+    ),
     // The presets have no network of their own, so requests and sockets go through Node's.
     '^axios$': inPackage('axios', 'dist/node/axios.cjs'),
     '^ws$': require.resolve('ws', { paths: [require.resolve('engine.io-client')] }),

@@ -41,13 +41,14 @@ const signedInAt =
     return page
   }
 
-export const test = base.extend<Fixtures, { product: Product }>({
+export const test = base.extend<Fixtures, { product: Product; settings: Record<string, string> }>({
+  settings: [{}, { scope: 'worker' }],
   product: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
+    async ({ settings }, use) => {
       const dataDir = await mkdtemp(join(tmpdir(), 'offmarket-e2e-'))
       const product = await startProduct([BIN], dataDir, {
         DATABASE_URL: process.env.E2E_DATABASE_URL ?? '',
+        ...settings,
       })
       await use(product)
       product.closeSockets()

@@ -18,7 +18,8 @@ export async function writeServiceWorker(folder) {
     globDirectory: folder,
     globPatterns: ['{index.html,*.ico}', '{_expo,assets}/**/*'],
     // The default leaves out libraries' files, and the fonts are among them.
-    globIgnores: ['**/*.map'],
+    // Sentry's script is of no use offline.
+    globIgnores: ['**/*.map', '**/sentry-*.js'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     inlineWorkboxRuntime: true,

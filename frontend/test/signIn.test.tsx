@@ -4,13 +4,8 @@ import NetInfo from '@react-native-community/netinfo'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import axios from 'axios'
 import { router } from 'expo-router'
-import { currentPath, fill, openApp, press } from './support/app'
+import { currentPath, fill, openApp, press, signIn } from './support/app'
 import { onServer } from './support/server'
-
-async function signIn({ email, password }) {
-  await fill({ 'E-mail': email, Password: password })
-  await press('Sign in')
-}
 
 test('a wrong password is refused in the form, which keeps the address', async () => {
   const seller = await onServer('sellerWithListing')

@@ -34,6 +34,8 @@ const trustProxy = z.union(
   'must be the number of proxies in front of the server, or their addresses separated by commas',
 )
 
+const NOT_A_DSN = 'must be a DSN like https://key@sentry.example.com/1'
+
 const environment = z.object({
   HOST: z
     .union([z.ipv6(), z.hostname()], 'must be a host name or an IP address')
@@ -76,6 +78,10 @@ const environment = z.object({
       (list) => list.every((entry) => /^([A-F\d]{2}:){31}[A-F\d]{2}$/.test(entry)),
       'must be fingerprints like AB:CD:…, separated by commas',
     )
+    .optional(),
+  SENTRY_DSN: z
+    .url({ protocol: /^https?$/, error: NOT_A_DSN })
+    .regex(/^\w+:\/\/\w+@[\w.-]+(:\d+)?(\/[\w.-]+)*\/\d+$/, NOT_A_DSN)
     .optional(),
   RATE_LIMIT_SCALE: z.coerce.number('must be a number').positive('must be above 0').default(1),
   LOG_LEVEL: z
@@ -127,6 +133,7 @@ export function readSettings(variables: Record<string, string | undefined>) {
       appleTeamId: env.APPLE_TEAM_ID,
       androidFingerprints: env.ANDROID_CERT_SHA256,
     },
+    sentryDsn: env.SENTRY_DSN,
     rateLimitScale: env.RATE_LIMIT_SCALE,
     logLevel: env.LOG_LEVEL,
   }

@@ -22,7 +22,7 @@ const bearer = { type: 'http', scheme: 'bearer' } as const
 const local = ["'self'", 'blob:', 'data:']
 
 async function protect(app: App) {
-  const { publicUrl, rateLimitScale } = app.ctx.settings
+  const { publicUrl, rateLimitScale, sentryDsn } = app.ctx.settings
   const secure = publicUrl.startsWith('https:')
   // Signed links name the public address, which may not be the one that the page was opened by.
   const sources = [...local, () => app.ctx.settings.publicUrl]
@@ -31,7 +31,7 @@ async function protect(app: App) {
       directives: {
         imgSrc: sources,
         mediaSrc: sources,
-        connectSrc: [...sources, 'https://*.sentry.io'],
+        connectSrc: sentryDsn ? [...sources, new URL(sentryDsn).origin] : sources,
         workerSrc: ["'self'", 'blob:'],
         fontSrc: local,
         styleSrc: ["'self'", "'unsafe-inline'"],

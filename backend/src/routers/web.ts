@@ -38,6 +38,12 @@ export async function sendBuyerPage(
   )
 }
 
+/** One build serves every operator, so the page is told here where crash reports go. */
+async function sellerPage(sentryDsn: string | undefined) {
+  const tag = sentryDsn ? `<meta name="sentry-dsn" content="${escapeHtml(sentryDsn)}">` : ''
+  return (await pageIn(paths.sellerApp)).replace('</head>', () => `${tag}</head>`)
+}
+
 /** The seller app at `/` and the buyer page at `/buyer`. Each routes its own addresses. */
 export async function serveClients(app: App) {
   const mounts = { '/': paths.sellerApp, '/buyer/': paths.buyerPage }
@@ -55,11 +61,15 @@ export async function serveClients(app: App) {
     })
   }
 
+  const { sentryDsn } = app.ctx.settings
+  app.get('/', { schema: { hide: true } }, async (_, reply) =>
+    sendHtml(reply, await sellerPage(sentryDsn)),
+  )
   app.setNotFoundHandler(async ({ method, url }, reply) => {
     const path = url.replace(/\?.*/s, '')
     const isPage = ['GET', 'HEAD'].includes(method) && !/^\/api(\/|$)/.test(path) && !extname(path)
     if (!isPage) throw refusalWith(404)
     const isBuyers = /^\/(buyer|i)(\/|$)/.test(path)
-    return sendHtml(reply, await pageIn(isBuyers ? paths.buyerPage : paths.sellerApp))
+    return sendHtml(reply, await (isBuyers ? pageIn(paths.buyerPage) : sellerPage(sentryDsn)))
   })
 }

@@ -1,6 +1,14 @@
-import { deleteTask, getTask, listTasks, putTask } from '@offmarket/shared/api/tasks'
+import { deleteListing } from '@offmarket/shared/api/listings'
+import {
+  deleteTask,
+  getTask,
+  listTasks,
+  MAX_OPEN_TASKS,
+  putTask,
+} from '@offmarket/shared/api/tasks'
 import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, expect, test } from 'vitest'
+import { tasks } from '../../src/db/schema'
 import { startTestServer } from '../support'
 import { draftListing } from '../support/listings'
 
@@ -40,4 +48,36 @@ test('another seller cannot overwrite a task', async () => {
     status: 404,
   })
   expect((await owner.call(getTask, { params })).title).toBe('Mine')
+})
+
+test('finished tasks page from the latest finished, and outlive their listing', async () => {
+  const seller = await server.signUpSeller()
+  const { id: listingId } = await draftListing(seller)
+  const ids = [randomUUID(), randomUUID(), randomUUID()]
+  async function save(id, status) {
+    server.clock.advance(1000)
+    await seller.call(putTask, { params: { id }, body: { title: 'Call', listingId, status } })
+  }
+  for (const id of ids) await save(id, 'open')
+  for (const at of [1, 2, 0]) await save(ids[at], 'done')
+  await seller.call(deleteListing, { params: { id: listingId } })
+
+  const query = { status: 'done', limit: 2 }
+  const first = await seller.call(listTasks, { query })
+  const second = await seller.call(listTasks, { query: { ...query, cursor: first.nextCursor } })
+  expect([...first.items, ...second.items]).toMatchObject(
+    [0, 2, 1].map((at) => ({ id: ids[at], listingId: null })),
+  )
+})
+
+test('simultaneous saves never pass the limit of open tasks', async () => {
+  const seller = await server.signUpSeller()
+  const filler = { sellerId: seller.id, title: 'Filler', createdAt: new Date().toISOString() }
+  await server.ctx.db
+    .insert(tasks)
+    .values(Array.from({ length: MAX_OPEN_TASKS - 1 }, () => ({ ...filler, id: randomUUID() })))
+  const answers = await Promise.all(
+    [1, 2, 3].map(() => seller.request('PUT', `/tasks/${randomUUID()}`, { title: 'One more' })),
+  )
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, 409, 409])
 })

@@ -1,8 +1,11 @@
 import type { ErrorBoundaryProps } from 'expo-router'
+import { useEffect } from 'react'
 import { View } from 'react-native'
 import { EmptyState } from '@/components/ui'
+import { reportCrash } from '@/services/crashReports'
 
-export function CrashScreen({ retry }: ErrorBoundaryProps) {
+export function CrashScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportCrash(error), [error])
   return (
     <View className="flex-1 bg-screen">
       <EmptyState

@@ -9,12 +9,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { OverlayHost } from '@/components/ui'
 import { queryClient } from '@/services/api'
+import { startCrashReports } from '@/services/crashReports'
 import { keepOfflineCopy } from '@/services/offlineCopy'
 import { restoreSession, useSession } from '@/services/session'
 import { deliverSignOuts } from '@/services/signOut'
 import { useColors, useScheme } from '@/theme'
 import { FONTS } from '@/theme/fonts'
 
+startCrashReports()
 void SplashScreen.preventAutoHideAsync()
 keepOfflineCopy()
 

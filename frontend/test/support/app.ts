@@ -53,6 +53,11 @@ export async function fill(values: Record<string, string>) {
   }
 }
 
+export async function signIn({ email, password }) {
+  await fill({ 'E-mail': email, Password: password })
+  await press('Sign in')
+}
+
 /** What the seller will choose when the photo library next opens. */
 export async function putPhotoInLibrary() {
   const file = new File(Paths.cache, 'front.jpg')

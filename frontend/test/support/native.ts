@@ -28,13 +28,8 @@ jest.mock('expo-secure-store', () => {
   }
 })
 jest.mock('expo-notifications', () => require('./notifications'))
-jest.mock('@sentry/react-native', () => ({
-  init: jest.fn(),
-  addBreadcrumb: jest.fn(),
-  captureException: jest.fn(),
-  setUser: jest.fn(),
-  wrap: (component) => component,
-}))
+// Slow to load, and idle without a DSN.
+jest.mock('@sentry/react-native', () => ({ captureException: jest.fn() }))
 // Without sizes, a list would draw every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = (height) => () => ({ x: 0, y: 0, width: 390, height })

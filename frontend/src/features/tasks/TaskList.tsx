@@ -86,7 +86,13 @@ export function TaskList({ list: { query, listing }, onOpen, onAdd }: TaskListPr
       }
       renderItem={(row) =>
         row.task ? (
-          <TaskRow task={row.task} group={row.group} onOpen={onOpen} />
+          // The list reuses rows, and no row may inherit another's swipe.
+          <TaskRow
+            key={`${row.task.id} ${row.task.status}`}
+            task={row.task}
+            group={row.group}
+            onOpen={onOpen}
+          />
         ) : (
           <Text
             variant="label"

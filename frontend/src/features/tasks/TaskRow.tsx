@@ -1,5 +1,5 @@
 import type { Task } from '@offmarket/shared/api/tasks'
-import { memo } from 'react'
+import { memo, useState } from 'react'
 import { Pressable, View } from 'react-native'
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { FieldError, Icon, Text, type IconName } from '@/components/ui'
@@ -56,13 +56,15 @@ export const TaskRow = memo(function TaskRow({ task, group, onOpen }: TaskRowPro
   const { id, title, dueAt, remindAt, listingTitle, completedAt } = task
   const done = group === 'Done'
   const due = dueAt && !done && formatDateTime(dueAt)
+  // A browser follows a swipe that was given up with a click on whatever is under the pointer.
+  const [swiping, setSwiping] = useState(false)
   const card = (
     <View className="flex-row rounded-card border border-outline bg-card">
       <Pressable
         role="checkbox"
         aria-label={`Done: ${title}`}
         aria-checked={done}
-        onPress={() => toggleDone(task)}
+        onPress={() => !swiping && toggleDone(task)}
         className="w-[52px] items-center pt-3.5 active:opacity-60"
       >
         <Icon name={done ? 'circleCheck' : 'circle'} tone={done ? 'good' : 'muted'} size={24} />
@@ -71,7 +73,7 @@ export const TaskRow = memo(function TaskRow({ task, group, onOpen }: TaskRowPro
         role="button"
         aria-label={title}
         accessibilityHint={[group, due, listingTitle].filter(Boolean).join('. ')}
-        onPress={() => onOpen(task)}
+        onPress={() => !swiping && onOpen(task)}
         className="min-h-[52px] flex-1 justify-center gap-1 py-3.5 pr-4 active:opacity-60"
       >
         <Text
@@ -93,8 +95,8 @@ export const TaskRow = memo(function TaskRow({ task, group, onOpen }: TaskRowPro
   if (done) return card
   return (
     <Swipeable
-      // The list reuses rows, and another task must not inherit a half-finished swipe.
-      key={id}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       leftThreshold={SWIPE_TO_COMPLETE_PX}
       rightThreshold={SWIPE_TO_COMPLETE_PX}
       renderLeftActions={UNDER_LEFT}

@@ -31,8 +31,9 @@ function reminderOf({ id, title, status, remindAt, dueAt, listingTitle }: Task):
 }
 
 // Not an effect's clean-up: Android also unmounts the app when it is merely closed.
-useSession.subscribe(({ accountId }, previous) => {
-  if (previous.accountId && previous.accountId !== accountId) void reminders.set([])
+useSession.subscribe(({ status }, previous) => {
+  const hasLeft = previous.status === 'signedIn' || status === 'signedOut'
+  if (status !== previous.status && hasLeft) void reminders.set([])
 })
 
 /** Keeps the device's reminders equal to the open tasks', whichever device changed them. */

@@ -1,6 +1,7 @@
 import { createApiClient } from '@offmarket/shared/api/client'
 import { REQUEST_TIMEOUT_MS } from '@offmarket/shared/api/transport'
 import axios from 'axios'
+import { noteFailedRequest } from '../crashReports'
 import { SERVER_ORIGIN } from '../server'
 import { credentialStore } from '../session/session'
 
@@ -14,6 +15,7 @@ const http = axios.create({
 export const api = createApiClient({
   credentials: credentialStore,
   refreshPath: '/auth/refresh',
+  onFailure: noteFailedRequest,
   async transport({ body, headers, ...request }) {
     // Without `false`, axios declares a form on a POST that has no body.
     const { status, data } = await http.request<string>({

@@ -1,0 +1,2 @@
+export { noteFailedRequest } from './failedRequests'
+export { reportCrash, startCrashReports } from './reporter'
