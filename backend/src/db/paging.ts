@@ -32,3 +32,6 @@ export function newestFirst(query: PageQuery, time: SQLWrapper, tieBreak: SQLWra
     },
   }
 }
+
+/** As a sorted subquery's limit, it makes a costly filter outside wait, and stop with the page. */
+export const SORT_FIRST = Number.MAX_SAFE_INTEGER

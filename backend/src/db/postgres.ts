@@ -26,7 +26,13 @@ async function migrateAlone(pool: pg.Pool) {
   }
 }
 
-function openPool(url: string, poolSize: number, log: Logger) {
+/**
+ * A request reads one seller's rows, from memory or flash. At the defaults, which assume a spinning
+ * disk, the planner scans everyone's instead, and starts workers that cost more than the query.
+ */
+const REQUEST_PLANNING = '-c random_page_cost=1.1 -c max_parallel_workers_per_gather=0'
+
+function openPool(url: string, poolSize: number, log: Logger, planning = '') {
   const pool = new pg.Pool({
     connectionString: url,
     max: poolSize,
@@ -35,7 +41,7 @@ function openPool(url: string, poolSize: number, log: Logger) {
     keepAlive: true,
     application_name: 'offmarket',
     // The access policy's many small subplans look costly to the planner, which would compile them.
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    options: `-c TimeZone=UTC -c DateStyle=ISO -c jit=off ${planning}`,
   })
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'))
   // A connection that is lost while in use fails its query; unheard, it would also end the process.
@@ -49,7 +55,7 @@ export async function openPostgres(
   log: Logger,
   { queryLogger }: DriverOptions = {},
 ): Promise<Database> {
-  const pool = openPool(url, poolSize, log)
+  const pool = openPool(url, poolSize, log, REQUEST_PLANNING)
   // Chat has connections of its own, so that slow requests never hold it up.
   const preparedPool = openPool(url, 2, log)
   await migrateAlone(pool)

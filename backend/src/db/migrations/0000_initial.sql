@@ -507,10 +507,12 @@ CREATE INDEX "invites_seller_id_email_index" ON "invites" USING btree ("seller_i
 CREATE UNIQUE INDEX "invites_own_profile_link" ON "invites" USING btree ("seller_id") WHERE own and listing_id is null and revoked_at is null;--> statement-breakpoint
 CREATE INDEX "listings_seller_id_created_at_id_index" ON "listings" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "listings_seller_id_status_index" ON "listings" USING btree ("seller_id","status");--> statement-breakpoint
+CREATE INDEX "listings_seller_id_published_at_id_index" ON "listings" USING btree ("seller_id","published_at","id");--> statement-breakpoint
 CREATE INDEX "listings_buyer_id_seller_id_index" ON "listings" USING btree ("buyer_id","seller_id");--> statement-breakpoint
 CREATE INDEX "media_listing_id_position_index" ON "media" USING btree ("listing_id","position");--> statement-breakpoint
 CREATE INDEX "media_seller_id_conversation_id_index" ON "media" USING btree ("seller_id","conversation_id");--> statement-breakpoint
 CREATE INDEX "investors_created_at_id_index" ON "investors" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "investors_unverified" ON "investors" USING btree ("id") WHERE not verified;--> statement-breakpoint
 CREATE INDEX "verification_decisions_investor_id_index" ON "verification_decisions" USING btree ("investor_id");--> statement-breakpoint
 CREATE INDEX "review_reports_review_id_index" ON "review_reports" USING btree ("review_id");--> statement-breakpoint
 CREATE INDEX "review_reports_created_at_id_index" ON "review_reports" USING btree ("created_at","id");--> statement-breakpoint
@@ -525,4 +527,5 @@ CREATE INDEX "reviews_listing_id_index" ON "reviews" USING btree ("listing_id");
 CREATE INDEX "throttles_resets_at_index" ON "throttles" USING btree ("resets_at");--> statement-breakpoint
 CREATE INDEX "tasks_seller_id_status_created_at_id_index" ON "tasks" USING btree ("seller_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_seller_id_status_completed_at_id_index" ON "tasks" USING btree ("seller_id","status","completed_at","id");--> statement-breakpoint
+CREATE INDEX "tasks_seller_id_created_at_id_index" ON "tasks" USING btree ("seller_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_listing_id_index" ON "tasks" USING btree ("listing_id");

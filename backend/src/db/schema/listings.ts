@@ -56,6 +56,7 @@ export const listings = pgTable(
   (t) => [
     index().on(t.sellerId, t.createdAt, t.id),
     index().on(t.sellerId, t.status),
+    index().on(t.sellerId, t.publishedAt, t.id),
     index().on(t.buyerId, t.sellerId),
   ],
 )

@@ -1,6 +1,7 @@
 import { VERIFICATION_STATES } from '@offmarket/shared/api/accounts'
 import { VERIFICATION_DECISIONS } from '@offmarket/shared/api/operator'
 import { SELLER_TYPES, VISIBILITIES } from '@offmarket/shared/vocabulary'
+import { sql } from 'drizzle-orm'
 import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
 import { accounts } from './accounts'
 import { counter, instant, primaryId, setNull } from './columns'
@@ -64,7 +65,12 @@ export const investors = pgTable(
     mailNewListings: boolean().notNull().default(true),
     createdAt: instant().notNull(),
   },
-  (t) => [index().on(t.createdAt, t.id)],
+  (t) => [
+    index().on(t.createdAt, t.id),
+    index('investors_unverified')
+      .on(t.id)
+      .where(sql`not verified`),
+  ],
 )
 
 /** The operator's record. Rows are only ever added. */

@@ -21,6 +21,7 @@ export const tasks = pgTable(
   (t) => [
     index().on(t.sellerId, t.status, t.createdAt, t.id),
     index().on(t.sellerId, t.status, t.completedAt, t.id),
+    index().on(t.sellerId, t.createdAt, t.id),
     index().on(t.listingId),
   ],
 )

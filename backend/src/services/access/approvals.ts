@@ -1,7 +1,7 @@
 import type { AddressRequestQuery } from '@offmarket/shared/api/audience'
-import { and, eq, ne, not, or } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
-import { newestFirst } from '../../db/paging'
+import { newestFirst, SORT_FIRST } from '../../db/paging'
 import { approvals, investors, listings } from '../../db/schema'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
@@ -31,19 +31,35 @@ export async function addressRequestsOf(
   { listingId, investorId, state, ...query }: AddressRequestQuery,
 ) {
   const paging = newestFirst(query, approvals.updatedAt, approvals.id)
-  const rows = await selectRequests(ctx)
+  // Under the table's own name, so that conditions on `approvals` read it.
+  const sorted = ctx.db
+    .select(getTableColumns(approvals))
+    .from(approvals)
+    .innerJoin(listings, eq(listings.id, approvals.listingId))
     .where(
       and(
         eq(listings.sellerId, sellerId),
         listingId ? eq(listings.id, listingId) : undefined,
-        investorId ? eq(investors.id, investorId) : undefined,
+        investorId ? eq(approvals.investorId, investorId) : undefined,
         state && eq(approvals.state, state),
-        seesListing(investors.id, ctx.clock.now()),
-        // Showing the address to everyone has answered the request.
-        or(ne(approvals.state, 'asked'), not(seesAddress(investors.id))),
         paging.where,
       ),
     )
+    .orderBy(...paging.orderBy)
+    .limit(SORT_FIRST)
+    .as('approvals')
+  // Showing the address to everyone has answered the request.
+  const stands = sql`(select ${seesListing(approvals.investorId, ctx.clock.now())}
+    and (${approvals.state} <> 'asked' or not ${seesAddress(approvals.investorId)})
+    from ${listings} where ${listings.id} = ${approvals.listingId})`
+  const onThePage = ctx.db
+    .select({ id: sorted.id })
+    .from(sorted)
+    .where(stands)
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit)
+  const rows = await selectRequests(ctx)
+    .where(inArray(approvals.id, onThePage))
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
   return paging.page(rows, (row) => [row.updatedAt, row.id])

@@ -1,19 +1,21 @@
 import type { HiddenReason, PeopleQuery, ViewAs } from '@offmarket/shared/api/audience'
 import { and, eq, inArray, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
+import { SORT_FIRST } from '../../db/paging'
 import { investors, listings, type ListingRow } from '../../db/schema'
 import { contains } from '../../db/search'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
+import { audienceSize, candidatesOf } from './audiences'
 import { listingSeenBy } from './investor-listings'
 import { byName, personColumns, requireContact } from './people'
 import {
   approvalOf,
-  audienceOf,
   audienceReason,
   contactsOf,
   hiddenReason,
   seesAddress,
+  seesListing,
 } from './policy'
 
 export const isUnpublished = ({ status }: ListingRow) =>
@@ -33,32 +35,39 @@ export async function audienceOfListing(
 ) {
   const listing = await requireOwnListing(ctx, sellerId, listingId)
   const paging = byName(query)
-  const audience = audienceOf(ctx.clock.now(), query.ifPublished ? supposingPublished(listing) : [])
-  // One pass of the policy serves both the total and the page.
-  const viewers = ctx.db.$with('viewers').as(
-    ctx.db
-      .select({ id: sql<string>`viewer.id`.as('viewer_id') })
-      .from(listings)
-      .crossJoinLateral(sql`${audience} viewer`)
-      .where(eq(listings.id, listingId)),
-  )
-  const rows = await ctx.db
-    .with(viewers)
-    .select({
-      ...personColumns,
-      reason: audienceReason(investors.id),
-      seesAddress: seesAddress(investors.id),
-      approval: approvalOf(investors.id),
-      total: sql`(select count(*) from ${viewers})`.mapWith(Number),
-    })
-    .from(viewers)
-    .innerJoin(investors, eq(investors.id, viewers.id))
-    .innerJoin(listings, eq(listings.id, listingId))
-    .where(and(matches(query.search), paging.where))
+  const now = ctx.clock.now()
+  const supposing = query.ifPublished ? supposingPublished(listing) : []
+  const thisListing = eq(listings.id, listingId)
+  const sorted = ctx.db
+    .select({ ...personColumns, sortName: paging.sortName.as('sort_name') })
+    .from(listings)
+    .crossJoinLateral(sql`${candidatesOf(supposing)} candidate`)
+    .innerJoin(investors, sql`${investors.id} = candidate.id`)
+    .where(and(thisListing, matches(query.search), paging.where))
     .orderBy(...paging.orderBy)
-    .limit(paging.limit)
-  const total = rows[0]?.total ?? (await ctx.db.with(viewers).select().from(viewers)).length
-  return { ...paging.page(rows), total }
+    .limit(SORT_FIRST)
+    .as('sorted')
+  const { investorId, displayName, sortName } = sorted
+  const [rows, [counted]] = await Promise.all([
+    ctx.db
+      .select({
+        investorId,
+        displayName,
+        reason: audienceReason(investorId),
+        seesAddress: seesAddress(investorId),
+        approval: approvalOf(investorId),
+      })
+      .from(sorted)
+      .innerJoin(listings, thisListing)
+      .where(seesListing(investorId, now, supposing))
+      .orderBy(sql`${sortName}`, investorId)
+      .limit(paging.limit),
+    ctx.db
+      .select({ total: audienceSize(sellerId, now, supposing) })
+      .from(listings)
+      .where(thisListing),
+  ])
+  return { ...paging.page(rows), ...found(counted, 'listing') }
 }
 
 export async function contactsForListing(

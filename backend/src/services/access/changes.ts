@@ -2,8 +2,9 @@ import type { Subject } from '@offmarket/shared/api/endpoint'
 import { and, eq, inArray, sql } from 'drizzle-orm'
 import { listings } from '../../db/schema'
 import type { Context } from '../context'
+import { audienceOf } from './audiences'
 import { appendToLog, type AccessEntry } from './log'
-import { audienceOf, audienceReason, hiddenReason, seesListing, sellersKnownBy } from './policy'
+import { audienceReason, hiddenReason, seesListing, sellersKnownBy } from './policy'
 import { rehearse } from './rehearse'
 
 const AFFECTED: Subject[] = ['listings', 'media', 'access', 'conversations']

@@ -66,7 +66,16 @@ export async function visitorsOf(
   await requireOwnListing(ctx, sellerId, listingId)
   const { kind, createdAt, fileName } = accessEvents
   const lastSeenAt = sql`max(${createdAt})`.mapWith(createdAt)
-  const paging = newestFirst(query, lastSeenAt, investors.id)
+  const paging = newestFirst(query, lastSeenAt, accessEvents.investorId)
+  const visits = and(eq(accessEvents.listingId, listingId), inArray(kind, VISIT_KINDS))
+  const onThePage = ctx.db
+    .select({ id: accessEvents.investorId })
+    .from(accessEvents)
+    .where(visits)
+    .groupBy(accessEvents.investorId)
+    .having(paging.where)
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit)
   const rows = await ctx.db
     .select({
       ...personColumns,
@@ -82,10 +91,8 @@ export async function visitorsOf(
     .from(accessEvents)
     .innerJoin(investors, eq(investors.id, accessEvents.investorId))
     .innerJoin(listings, eq(listings.id, accessEvents.listingId))
-    .where(and(eq(listings.id, listingId), inArray(kind, VISIT_KINDS)))
-    .groupBy(investors.id, listings.id)
-    .having(paging.where)
+    .where(and(visits, inArray(accessEvents.investorId, onThePage)))
+    .groupBy(investors.id, accessEvents.investorId, listings.id)
     .orderBy(...paging.orderBy)
-    .limit(paging.limit)
   return paging.page(rows, (row) => [row.lastSeenAt, row.investorId])
 }

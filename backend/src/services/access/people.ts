@@ -37,6 +37,7 @@ function decodeCursor(cursor: string) {
 /** Keyset paging over the `investors` rows of a query, from A to Z. */
 export const byName = (query: PageQuery) => ({
   where: query.cursor ? decodeCursor(query.cursor) : undefined,
+  sortName,
   orderBy: [sortName, investors.id],
   limit: query.limit + 1,
   page<Row extends { investorId: string; displayName: string }>(rows: Row[]): Page<Row> {

@@ -14,8 +14,23 @@ export type Party = string | SQLWrapper
 // Drizzle drops table names from the top level of a selected expression; nesting keeps them.
 const condition = (inner: SQL) => sql<boolean>`(${inner})`
 
+/**
+ * Keeps a rule a look-up for each row that reaches it. Left free, the planner turns its tests into
+ * joins or hashes that read every investor, follow or conversation on the server.
+ */
+export const perRow = <Value>(rule: SQL<Value>) => sql<Value>`(${sql`select ${rule}`})`
+
 export const isVerified = (investor: Party) =>
   condition(sql`exists (select from investors p_i where p_i.id = ${investor} and p_i.verified)`)
+
+/**
+ * The same answer for a foreign key, which always names an investor. Counts of thousands use it:
+ * it reads the short index of the unverified in place of each investor's row.
+ */
+export const refersToVerified = (investor: SQLWrapper) =>
+  condition(
+    sql`not exists (select from investors p_i where p_i.id = ${investor} and not p_i.verified)`,
+  )
 
 export const isBlocked = (seller: Party, investor: Party) =>
   condition(sql`exists (select from blocks p_b
@@ -95,22 +110,23 @@ const listingTests = (investor: Party, now: Date): Record<HiddenReason, SQL> => 
     or ${isNamedByList(investor, 'only')})`,
 })
 
+const testsBut = (waived: HiddenReason[], investor: Party, now: Date) =>
+  Object.entries(listingTests(investor, now)).filter(
+    ([reason]) => !waived.includes(reason as HiddenReason),
+  )
+
 /** `supposing` waives tests, to answer "what would they see if ...". Never waive one for a read. */
 export function seesListing(investor: Party, now: Date, supposing: HiddenReason[] = []) {
-  const tests = Object.entries(listingTests(investor, now))
-    .filter(([reason]) => !supposing.includes(reason as HiddenReason))
-    .map(([, test]) => test)
-  // `is true` keeps each test a look-up per row. Free to turn them into joins, the planner guesses
-  // that few rows pass, and then compares every follower with every investor.
-  return condition(sql`(${sql.join(tests, sql` and `)}) is true`)
+  const tests = testsBut(supposing, investor, now).map(([, test]) => test)
+  return perRow(condition(sql.join(tests, sql` and `)))
 }
 
 /** The first test that fails, or null when they see the listing. For the seller's eyes. */
-export function hiddenReason(investor: Party, now: Date) {
-  const cases = Object.entries(listingTests(investor, now)).map(
+export function hiddenReason(investor: Party, now: Date, supposing: HiddenReason[] = []) {
+  const cases = testsBut(supposing, investor, now).map(
     ([reason, test]) => sql`when not (${test}) then ${reason}`,
   )
-  return sql<HiddenReason | null>`case ${sql.join(cases, sql` `)} end`
+  return perRow(sql<HiddenReason | null>`case ${sql.join(cases, sql` `)} end`)
 }
 
 /** Why those who see a listing see it. */
@@ -193,26 +209,3 @@ export const sellersKnownBy = (investor: Party) =>
     union select p_c.seller_id from conversations p_c where p_c.investor_id = ${investor}
     union select p_v.seller_id from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
       where p_j.investor_id = ${investor})`
-
-/**
- * The audience of the `listings` row, as a subquery with one column, `id`. It starts from the few
- * people whom the visibility could admit, which only saves work: `seesListing` decides.
- */
-export const audienceOf = (now: Date, supposing: HiddenReason[] = []) =>
-  sql`(select p_w.id from (
-      select p_f.investor_id as id from follows p_f
-        where ${listings.visibility} = 'followers' and p_f.seller_id = ${listings.sellerId}
-      union all select distinct p_c.investor_id from conversations p_c
-        where ${listings.visibility} = 'private' and p_c.seller_id = ${listings.sellerId}
-      union all select distinct p_j.investor_id
-        from invite_joins p_j join invites p_v on p_v.id = p_j.invite_id
-        where ${listings.visibility} = 'link_only' and p_v.listing_id = ${listings.id}
-    ) p_w where ${seesListing(sql`p_w.id`, now, supposing)})`
-
-/** Equal for listings that must have one audience, so that thousands are counted only once. */
-export const audienceKey = sql<string>`(${sql`case
-  when ${listings.visibility} = 'followers' and ${inArray(listings.status, LIVE_STATUSES)}
-    and not ${listings.narrowed}
-    and not exists (select from narrowed_people p_n where p_n.listing_id = ${listings.id})
-    and not exists (select from narrowed_lists p_l where p_l.listing_id = ${listings.id})
-  then 'followers of ' || ${listings.sellerId} else ${listings.id}::text end`})`

@@ -15,13 +15,14 @@ import {
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { startingAudience, updateDocument } from '../media/documents'
+import { audienceOf } from './audiences'
 import { isUnpublished, supposingPublished } from './audience'
 import { changingAudience, without } from './changes'
 import { audienceCounts } from './counts'
 import { appendToLog } from './log'
 import { replaceSelection } from './narrowing'
 import { crowdOf } from './people'
-import { audienceOf, isKnownTo, seesAddress } from './policy'
+import { isKnownTo, seesAddress } from './policy'
 import { rehearse } from './rehearse'
 
 const NOT_A_CONTACT = 'Someone outside your contacts'
@@ -62,7 +63,7 @@ export async function readAccess(
 ): Promise<ListingAccess> {
   const listing = await requireOwnListing(ctx, sellerId, listingId)
   const { title, status, version, visibility, addressAudience, watermark } = listing
-  const counts = await audienceCounts(ctx, [listingId])
+  const counts = await audienceCounts(ctx, sellerId, [listingId])
   return {
     ...{ listingId, title, status, version, visibility, address: addressAudience, watermark },
     ...(await narrowingOf(ctx, listing)),

@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { conversations } from '../../db/schema'
-import { isVerified } from '../access/policy'
+import { refersToVerified } from '../access/policy'
 import type { Context } from '../context'
 
 export interface Participant {
@@ -30,7 +30,7 @@ export const SIDES = {
 
 /** The one condition behind lists, counts and history: theirs, with an investor who is verified. */
 export const isShownTo = ({ role, id }: Participant) =>
-  and(eq(conversations[SIDES[role].party], id), isVerified(conversations.investorId))
+  and(eq(conversations[SIDES[role].party], id), refersToVerified(conversations.investorId))
 
 export async function requireConversation(
   ctx: Context,

@@ -7,12 +7,12 @@ import {
   type UnreadCounts,
 } from '@offmarket/shared/api/conversations'
 import type { Page, PageQuery } from '@offmarket/shared/api/page'
-import { and, desc, eq, gt, or, sql, type SQL } from 'drizzle-orm'
+import { and, desc, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { found } from '../../core/errors'
-import { newestFirst } from '../../db/paging'
+import { newestFirst, SORT_FIRST } from '../../db/paging'
 import { conversations, investors, listings, messages, sellers } from '../../db/schema'
 import { contains } from '../../db/search'
-import { isBlocked, isInConversation, seesListing } from '../access/policy'
+import { isBlocked, isInConversation, perRow, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { asInvestor, asSeller, isShownTo, SIDES, type Participant } from './parties'
 import { hasMatch, newestMatch } from './search'
@@ -68,13 +68,45 @@ function selectForSeller(ctx: Context, sellerId: string, where?: SQL, search?: s
       investorName: investors.displayName,
       investorVerified: investors.verified,
       investorVerifiedAt: investors.verifiedAt,
-      inConversation: isInConversation(conversations.sellerId, conversations.investorId),
+      inConversation: perRow(isInConversation(conversations.sellerId, conversations.investorId)),
       match: search ? excerptOfMatch(search) : sql<null>`null`,
     })
     .from(conversations)
     .innerJoin(investors, eq(investors.id, conversations.investorId))
     .leftJoin(listings, eq(listings.id, conversations.listingId))
     .where(and(isShownTo(asSeller(sellerId)), where))
+}
+
+/** Tries conversations from the newest on, so that a common word costs no more than its page. */
+function pageOfHits(
+  ctx: Context,
+  sellerId: string,
+  search: string,
+  where: SQL | undefined,
+  paging: ReturnType<typeof byLastMessage>,
+) {
+  const { id, investorId, listingId, lastSeq, sketchedSeq, activeMinute, lastMessageAt } =
+    conversations
+  // Under the table's own name, so that conditions on `conversations` read it.
+  const sorted = ctx.db
+    .select({ id, investorId, listingId, lastSeq, sketchedSeq, activeMinute, lastMessageAt })
+    .from(conversations)
+    .where(and(isShownTo(asSeller(sellerId)), where))
+    .orderBy(...paging.orderBy)
+    .limit(SORT_FIRST)
+    .as('conversations')
+  const titled = ctx.db
+    .select({ id: listings.id })
+    .from(listings)
+    .where(and(eq(listings.sellerId, sellerId), contains(listings.title, search)))
+  const named = sql`(select ${contains(investors.displayName, search)} from ${investors}
+    where ${investors.id} = ${investorId})`
+  return ctx.db
+    .select({ id: sorted.id })
+    .from(sorted)
+    .where(or(inArray(listingId, titled), named, hasMatch(sellerId, search)))
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit)
 }
 
 export async function listForSeller(
@@ -88,15 +120,11 @@ export async function listForSeller(
     unread ? gt(conversations.sellerUnread, 0) : undefined,
     listingId ? eq(conversations.listingId, listingId) : undefined,
     investorId ? eq(conversations.investorId, investorId) : undefined,
-    search
-      ? or(
-          contains(investors.displayName, search),
-          contains(listings.title, search),
-          hasMatch(sellerId, search),
-        )
-      : undefined,
   )
-  const rows = await selectForSeller(ctx, sellerId, where, search)
+  const shown = search
+    ? inArray(conversations.id, pageOfHits(ctx, sellerId, search, where, paging))
+    : where
+  const rows = await selectForSeller(ctx, sellerId, shown, search)
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
   return paging.page(rows, positionOf)

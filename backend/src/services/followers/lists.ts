@@ -1,5 +1,5 @@
 import { MAX_FOLLOWER_LISTS, type FollowerList } from '@offmarket/shared/api/followers'
-import { and, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm'
+import { and, count, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm'
 import { conflict, found, invalidField } from '../../core/errors'
 import { followerListMembers, followerLists, followerNotes, follows } from '../../db/schema'
 import { isAmong, keepExceptedByName } from '../access/narrowing'
@@ -7,15 +7,21 @@ import type { Context } from '../context'
 import { changingFollowing, lockFollowing } from '../invites/changes'
 import { isShownFollowerOf, requireFollower } from './queries'
 
-const memberCount = sql<number>`(${sql`select count(*)::int from ${followerListMembers}
-  join ${follows} on ${follows.investorId} = ${followerListMembers.investorId}
-  where ${followerListMembers.listId} = ${followerLists.id} and ${isShownFollowerOf(followerLists.sellerId)}`})`
-
 export function listsOf(ctx: Context, sellerId: string, only?: SQL): Promise<FollowerList[]> {
   const { id, name, createdAt } = followerLists
+  const { listId } = followerListMembers
+  const members = ctx.db
+    .select({ listId, total: count().as('total') })
+    .from(followerListMembers)
+    .innerJoin(followerLists, eq(id, listId))
+    .innerJoin(follows, eq(follows.investorId, followerListMembers.investorId))
+    .where(and(eq(followerLists.sellerId, sellerId), only, isShownFollowerOf(sellerId)))
+    .groupBy(listId)
+    .as('members')
   return ctx.db
-    .select({ id, name, createdAt, memberCount })
+    .select({ id, name, createdAt, memberCount: sql<number>`coalesce(${members.total}, 0)` })
     .from(followerLists)
+    .leftJoin(members, eq(members.listId, id))
     .where(and(eq(followerLists.sellerId, sellerId), only))
     .orderBy(sql`lower(${name})`)
 }

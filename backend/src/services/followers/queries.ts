@@ -16,12 +16,12 @@ import {
   listings,
 } from '../../db/schema'
 import { contains } from '../../db/search'
-import { isBlocked, isVerified, type Party } from '../access/policy'
+import { isBlocked, refersToVerified, type Party } from '../access/policy'
 import type { Context } from '../context'
 
 /** Reads the `follows` row of the query. The unverified and the blocked keep their row, unseen. */
 export const isShownFollowerOf = (seller: Party) =>
-  sql`(${follows.sellerId} = ${seller} and ${isVerified(follows.investorId)}
+  sql`(${follows.sellerId} = ${seller} and ${refersToVerified(follows.investorId)}
     and ${not(isBlocked(follows.sellerId, follows.investorId))})`
 
 export const followerCount = (seller: Party) =>
@@ -101,7 +101,8 @@ export async function listFollowersOf(
     ctx.db
       .select({ total: count() })
       .from(follows)
-      .innerJoin(investors, eq(investors.id, follows.investorId))
+      // As left joins, these are dropped from the plan unless the search reads them.
+      .leftJoin(investors, eq(investors.id, follows.investorId))
       .leftJoin(followerNotes, noteOnFollower)
       .where(matching(sellerId, query)),
   ])

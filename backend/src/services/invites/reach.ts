@@ -1,16 +1,11 @@
 import type { Reach } from '@offmarket/shared/api/invites'
 import { LIVE_STATUSES, type Visibility } from '@offmarket/shared/vocabulary'
-import { and, desc, eq, inArray, or } from 'drizzle-orm'
-import { found } from '../../core/errors'
+import { and, count, eq, inArray, ne, sql } from 'drizzle-orm'
 import { listings } from '../../db/schema'
 import type { Context } from '../context'
+import { requireOwnListing } from '../listings/own'
 
 const NAMES_SHOWN = 3
-
-const firstNames = (names: string[]) => ({
-  count: names.length,
-  first: names.slice(0, NAMES_SHOWN),
-})
 
 /** What a link opens to a stranger, whom no "only these" names. */
 export async function reachOf(
@@ -18,32 +13,29 @@ export async function reachOf(
   sellerId: string,
   listingId: string | null,
 ): Promise<Reach> {
-  const rows = await ctx.db
-    .select()
+  const listing = listingId ? await requireOwnListing(ctx, sellerId, listingId) : null
+  const groups = await ctx.db
+    .select({
+      visibility: listings.visibility,
+      count: count(),
+      first: sql<
+        string[]
+      >`(array_agg(${listings.title} order by ${listings.createdAt} desc))[1:${NAMES_SHOWN}]`,
+    })
     .from(listings)
     .where(
       and(
         eq(listings.sellerId, sellerId),
-        or(
-          inArray(listings.status, LIVE_STATUSES),
-          listingId ? eq(listings.id, listingId) : undefined,
-        ),
+        inArray(listings.status, LIVE_STATUSES),
+        eq(listings.narrowed, false),
+        listingId ? ne(listings.id, listingId) : undefined,
       ),
     )
-    .orderBy(desc(listings.createdAt))
-
-  const listing = listingId
-    ? found(
-        rows.find((row) => row.id === listingId),
-        'listing',
-      )
-    : null
-  const others = (wanted: Visibility) =>
-    firstNames(
-      rows
-        .filter((row) => row !== listing && row.visibility === wanted && !row.narrowed)
-        .map((row) => row.title),
-    )
+    .groupBy(listings.visibility)
+  const others = (wanted: Visibility) => {
+    const group = groups.find(({ visibility }) => visibility === wanted)
+    return { count: group?.count ?? 0, first: group?.first ?? [] }
+  }
   return {
     listing: listing && { ...listing, addressWithheld: listing.addressAudience === 'approved' },
     forFollowers: others('followers'),

@@ -12,9 +12,10 @@ import type { Context } from '../context'
 import { imageUrl } from '../media/links'
 import { requireOwnListing } from './own'
 
-async function recordsOf(ctx: Context, rows: ListingRow[]): Promise<Listing[]> {
+async function recordsOf(ctx: Context, sellerId: string, rows: ListingRow[]): Promise<Listing[]> {
+  if (rows.length === 0) return []
   const ids = rows.map((row) => row.id)
-  const counts = await audienceCounts(ctx, ids)
+  const counts = await audienceCounts(ctx, sellerId, ids)
   return rows.map((row) => ({
     ...row,
     audienceCount: 0,
@@ -25,7 +26,9 @@ async function recordsOf(ctx: Context, rows: ListingRow[]): Promise<Listing[]> {
 }
 
 export async function readListing(ctx: Context, sellerId: string, listingId: string) {
-  const [record] = await recordsOf(ctx, [await requireOwnListing(ctx, sellerId, listingId)])
+  const [record] = await recordsOf(ctx, sellerId, [
+    await requireOwnListing(ctx, sellerId, listingId),
+  ])
   return found(record, 'listing')
 }
 
@@ -56,7 +59,7 @@ export async function pageOfListings(
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
   const { items, nextCursor } = paging.page(rows, (row) => [row.createdAt, row.id])
-  return { items: await recordsOf(ctx, items), nextCursor }
+  return { items: await recordsOf(ctx, sellerId, items), nextCursor }
 }
 
 export async function countByStatus(ctx: Context, sellerId: string, search?: string) {
