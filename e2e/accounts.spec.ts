@@ -145,6 +145,7 @@ test('settings are saved, and the seller signs out and deletes the account', asy
   await expectListings(page)
 
   await page.goto('/settings')
+  expect(await product.mailsTo(seller.email)).not.toEqual([])
   await button(page, 'Delete account').click()
   await field(page, 'Password').fill('not the password')
   await button(page, 'Delete my account').click()
@@ -152,6 +153,7 @@ test('settings are saved, and the seller signs out and deletes the account', asy
   await field(page, 'Password').fill(PASSWORD)
   await button(page, 'Delete my account').click()
   await expect(page.getByText('Your account has been deleted.')).toBeVisible()
+  await expect.poll(() => product.mailsTo(seller.email)).toEqual([])
   await signInWith(page, seller.email, PASSWORD)
   await expect(page.getByText('The e-mail address or password is wrong.')).toBeVisible()
 })

@@ -133,4 +133,18 @@ test('a 1080p clip is stored at 720p, and plays with seeking', async ({ product,
       }),
   )
   expect(reached).toBeCloseTo(1.5, 1)
+
+  await test.step('a link that has run out is renewed', async () => {
+    await page.clock.setSystemTime(Date.now() + 16 * 60_000)
+    const renewed = page.waitForResponse(/\/media\/[^/]+\/link$/)
+    await video.evaluate((element) => element.dispatchEvent(new Event('error')))
+    await renewed
+    await expect.poll(() => video.evaluate((element) => element.ended)).toBe(true)
+  })
+
+  await test.step('without an encoder, the screen says so', async () => {
+    await page.addInitScript('delete window.VideoEncoder')
+    await page.reload()
+    await expect(page.getByText('Videos cannot be reduced to 720p here')).toBeVisible()
+  })
 })

@@ -52,6 +52,8 @@ const config: ExpoConfig = {
     },
     // Drafts, messages and addresses are kept unencrypted, and must not be copied to a cloud.
     allowBackup: false,
+    // Without it, Android may deliver a reminder up to an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     // The template and libraries ask for these. The system's pickers need no access to storage.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
@@ -62,6 +64,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-video',
+    // It uploads source maps, and fails a release build that has no Sentry project.
+    ...(process.env.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
     // Its backup rules also cover a move to a new phone, for which Android 12 ignores `allowBackup`.
     ['expo-secure-store', { faceIDPermission: false }],
     [

@@ -46,7 +46,7 @@ export interface Context {
   jobs: {
     enqueue<Data extends object>(job: Job<Data>, data: Data, when?: EnqueueOptions): Promise<void>
   }
-  mail: { send(mail: Mail): Promise<void> }
+  mail: { send(mail: Mail): Promise<void>; forget(address: string): Promise<void> }
   /**
    * Runs `work` on a context bound to one transaction, or joins the one under way. `work` must use
    * only the context it is given: the embedded database has one connection, and would wait forever.

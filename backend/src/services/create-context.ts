@@ -66,6 +66,7 @@ export async function createContext(
           if (mailer.remote) await enqueue(MAIL_QUEUE.name, mail)
           else await afterCommit(() => mailer.deliver(mail))
         },
+        forget: async (address) => mailer.forget?.(address),
       },
       async transaction(work) {
         if (deferred) return work(ctx)

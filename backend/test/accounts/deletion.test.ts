@@ -1,10 +1,11 @@
+import { addConversationMedia, addProfilePhoto } from '@offmarket/shared/api/media'
 import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { reviews, tasks } from '../../src/db/schema'
 import { nextEvent, PASSWORD, startTestServer, type TestServer } from '../support'
 import { answeredConversation } from '../support/chat'
 import { publishedListing, soldListing } from '../support/listings'
-import { uploadDocument } from '../support/media'
+import { uploadDocument, uploadPhoto } from '../support/media'
 
 let server: TestServer
 beforeAll(async () => void (server = await startTestServer()))
@@ -13,7 +14,7 @@ afterAll(() => server.stop())
 async function tablesHolding(text: string) {
   const { executeSql } = server.database
   const { rows } = await executeSql(`select format('%I.%I', schemaname, tablename) as name
-    from pg_tables where schemaname in ('public', 'pgboss') and tablename <> 'socket_io_attachments'
+    from pg_tables where schemaname in ('public', 'pgboss')
     order by 1`)
   const holding = []
   for (const { name } of rows) {
@@ -41,7 +42,10 @@ test('deleting an account leaves nothing of it in any table or file but the conv
   await soldListing(seller, { description: mark })
   await uploadDocument(seller, listing.id, { fileName: `${mark}.pdf` })
   await seller.request('POST', '/invites', { target: 'profile', label: mark })
-  await answeredConversation(seller, investor)
+  const conversation = await answeredConversation(seller, investor)
+  await uploadPhoto(seller, null, { endpoint: addProfilePhoto, fileName: `${mark}.jpg` })
+  await uploadPhoto(seller, conversation.id, { endpoint: addConversationMedia })
+  await seller.request('POST', '/follower-lists', { name: mark })
   const own = { sellerId: seller.id, createdAt: new Date().toISOString() }
   await server.ctx.db.insert(tasks).values({ ...own, id: randomUUID(), title: mark })
   await server.ctx.db
@@ -72,8 +76,8 @@ test('deleting an account leaves nothing of it in any table or file but the conv
   expect(await storedFiles()).toEqual([])
 
   await investor.renew()
-  const [conversation] = (await investor.request('GET', '/investor/conversations')).body.items
-  expect(conversation.sellerName).toBe('Deleted seller')
+  const [kept] = (await investor.request('GET', '/investor/conversations')).body.items
+  expect(kept.sellerName).toBe('Deleted seller')
   const history = await investor.request(
     'GET',
     `/investor/conversations/${conversation.id}/messages`,

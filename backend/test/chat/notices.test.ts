@@ -27,6 +27,13 @@ it('mails once after 10 minutes, without the text, and again only after a read',
   expect(await unreadMailsAfter(0, investor)).toEqual([])
 })
 
+it('sends none to a seller who switched it off in Settings', async () => {
+  const { seller, id, investorLine } = await scene()
+  await seller.request('PATCH', '/me', { mailUnreadMessages: false })
+  await investorLine.send(id, 'Hello')
+  expect(await unreadMailsAfter(10, seller)).toEqual([])
+})
+
 it('stops after the unsubscribe link is used', async () => {
   const { investor, id, sellerLine, investorLine } = await scene()
   await sellerLine.send(id, 'Hello')

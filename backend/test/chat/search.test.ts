@@ -81,7 +81,7 @@ describe('searching messages', () => {
     await sketchLater()
     await write(chat, 'Not yet')
     expect(await sketchesOf(chat.seller)).toBe(1)
-    await eraseSellerJob.run(server.ctx, { sellerId: chat.seller.id })
+    await eraseSellerJob.run(server.ctx, { sellerId: chat.seller.id, email: chat.seller.email })
     await sketchLater()
     expect(await sketchesOf(chat.seller)).toBe(0)
   })

@@ -284,6 +284,26 @@ describe('repeats and removal', () => {
     expect([await scenes.keysOf(old), await scenes.keysOf(current)]).toEqual([[], []])
   })
 
+  test('a deleted listing leaves no bytes, of ready files or of unfinished ones', async () => {
+    const { seller, listingId, params } = await scenes.draft()
+    const { media, uploadUrl } = await seller.call(api.addListingMedia, {
+      params,
+      body: photoOf(4),
+    })
+    await putBytes(uploadUrl, 'abcd')
+    const files = [
+      media,
+      await uploadPhoto(seller, listingId),
+      await uploadDocument(seller, listingId),
+    ]
+    const stored = async () => (await Promise.all(files.map(scenes.keysOf))).flat()
+    expect(await stored()).toHaveLength(4)
+
+    expect((await seller.request('DELETE', `/listings/${listingId}`)).status).toBe(204)
+    await scenes.wait()
+    expect(await stored()).toEqual([])
+  })
+
   test('an upload abandoned for a day leaves neither record nor bytes', async () => {
     const { seller, listingId, params } = await scenes.draft()
     const kept = await uploadPhoto(seller, listingId)

@@ -24,11 +24,12 @@ import { requirePassword } from './passwords'
 import { endSessionsOf } from './sessions'
 
 /** Leaves only the emptied seller's row and the conversations, which investors keep. */
-export const eraseSellerJob = defineJob<{ sellerId: string }>({
+export const eraseSellerJob = defineJob<{ sellerId: string; email: string }>({
   name: 'erase-seller',
   retryLimit: 16,
-  run: (ctx, { sellerId }) =>
+  run: (ctx, { sellerId, email }) =>
     ctx.transaction(async (tx) => {
+      await tx.mail.forget(email)
       await removeSellerMedia(tx, sellerId)
       await eraseInvitesAndFollowers(tx, sellerId)
       await eraseSketches(tx, sellerId)
@@ -70,7 +71,7 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
         deletedAt: tx.clock.now().toISOString(),
       })
       .where(eq(sellers.id, sellerId))
-    await tx.jobs.enqueue(eraseSellerJob, { sellerId })
+    await tx.jobs.enqueue(eraseSellerJob, { sellerId, email: account.email })
     const partners = await tx.db
       .selectDistinct({ id: conversations.investorId })
       .from(conversations)
