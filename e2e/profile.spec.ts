@@ -61,7 +61,7 @@ test('acceptance check 11: Review average', async ({ product, openApp, openBuyer
 
   await press(app, 'Back')
   await press(app, 'See my profile as investors do')
-  await expect(shown(app, 'Shared with them')).toBeVisible()
+  await expect(shown(app, 'Active listings')).toBeVisible()
   await expect(shown(app, 'Thank you.')).toBeVisible()
-  await expect(shown(app, 'Followers')).toBeHidden()
+  await expect(shown(app, /^Followers?$/)).toBeHidden()
 })

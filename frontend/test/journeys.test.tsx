@@ -8,7 +8,7 @@ const NO_PHOTO = 'Add at least one photo to publish.'
 
 const savedListings = async () => (await require('@/services/api').api.call(listListings)).items
 
-test('a new seller publishes a listing and answers an investor', async () => {
+test('a new seller publishes a listing, answers an investor, sells and is reviewed', async () => {
   openApp()
   await press('Create an account')
   await fill({
@@ -60,4 +60,22 @@ test('a new seller publishes a listing and answers an investor', async () => {
   await waitFor(async () =>
     expect(await onServer('investorReads', conversationId)).toContain('Of course.'),
   )
+
+  await press('Back')
+  await press('Change status')
+  await press('Mark under contract')
+  await press('Mark sold')
+  await press('Ivy Investor', 'radio')
+  await press('Confirm sale')
+  await screen.findByText('Sold to Ivy Investor')
+  await onServer('investorBuysAndReviews', conversationId, listing, 'A smooth closing.')
+  await screen.findByText(/^Buyer-confirmed/)
+  await press('Back')
+  await press('Profile, 1 new', 'tab')
+  await press('Reviews, 1 new')
+  await screen.findByText('A smooth closing.')
+  await press('Back')
+  await screen.findByRole('tab', { name: 'Profile' })
+  await press('Reputation')
+  await screen.findByText('A review from 2 more investors')
 })

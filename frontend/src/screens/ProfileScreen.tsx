@@ -1,30 +1,13 @@
 import { getMe } from '@offmarket/shared/api/accounts'
-import type { Seller } from '@offmarket/shared/api/people'
 import { getReputation, type Reputation } from '@offmarket/shared/api/reputation'
 import { LEVEL_LABELS, nextLevel } from '@offmarket/shared/reputation/levels'
 import { router, useFocusEffect } from 'expo-router'
 import { useCallback } from 'react'
-import {
-  Badge,
-  Button,
-  FigureStrip,
-  ListRow,
-  QueryView,
-  RowGroup,
-  Screen,
-  type Figure,
-} from '@/components/ui'
+import { Badge, Button, ListRow, QueryView, RowGroup, Screen } from '@/components/ui'
 import { RequestsBanner } from '@/features/invites'
-import { NextSteps, ProfileHeading, ProfileSkeleton } from '@/features/profile'
+import { Counts, Gaps, ProfileHeading, ProfileSkeleton } from '@/features/profile'
 import { LevelChip, RatingSummary, useNews } from '@/features/reputation'
 import { refetchSubjects, useEndpoint } from '@/services/api'
-
-const countsOf = (seller: Seller): Figure[] =>
-  [
-    { label: 'Followers', caption: 'verified', count: seller.followerCount },
-    { label: 'Listings', caption: 'active', count: seller.activeListingCount },
-    { label: 'Deals', caption: 'closed', count: seller.dealsClosed },
-  ].map(({ count, ...words }) => ({ ...words, value: count.toLocaleString('en-US') }))
 
 function describeNextLevel(reputation: Reputation) {
   const next = nextLevel(reputation)
@@ -69,9 +52,11 @@ export function ProfileScreen() {
             <ProfileHeading
               seller={seller}
               badge={reputation && <LevelChip level={reputation.level} />}
-            />
+            >
+              <Gaps seller={seller} />
+            </ProfileHeading>
             <RatingSummary seller={seller} reputation={reputation} />
-            <FigureStrip columns={3} figures={countsOf(seller)} />
+            <Counts seller={seller} />
           </>
         )}
       </QueryView>
@@ -91,6 +76,7 @@ export function ProfileScreen() {
         <ListRow
           icon="users"
           {...withNews('Followers', news?.followers)}
+          subtitle={me.data?.followerCount === 0 ? 'Invite the buyers you already know' : undefined}
           onPress={() => router.push('/followers')}
         />
         <ListRow
@@ -106,7 +92,6 @@ export function ProfileScreen() {
         />
         <ListRow icon="settings" title="Settings" onPress={() => router.push('/settings')} />
       </RowGroup>
-      {me.data && <NextSteps seller={me.data} />}
     </Screen>
   )
 }

@@ -1,7 +1,7 @@
 import { previewProfile, type SellerProfile } from '@offmarket/shared/api/profile'
 import { router } from 'expo-router'
-import { FigureStrip, Notice, QueryView, Screen, Section } from '@/components/ui'
-import { ProfileHeading, ProfileSkeleton } from '@/features/profile'
+import { Notice, QueryView, Screen, Section } from '@/components/ui'
+import { Counts, ProfileHeading, ProfileSkeleton } from '@/features/profile'
 import {
   LevelChip,
   PublicReviews,
@@ -21,25 +21,15 @@ export const ReputationScreen = () => (
 
 /** Draws the record that an investor's own request returns, and nothing else. */
 function InvestorsView({ profile }: { profile: SellerProfile }) {
-  const { activeListingCount, followerCount } = profile
-  const listings = {
-    label: 'Listings',
-    value: activeListingCount.toLocaleString('en-US'),
-    caption: 'Shared with them',
-  }
-  const followers =
-    followerCount === null
-      ? []
-      : [{ label: 'Followers', value: followerCount.toLocaleString('en-US'), caption: 'Verified' }]
   return (
     <>
       <Notice
         icon="eye"
-        message="This is what a new follower gets. Only verified investors who follow you, write to you or hold one of your links can open it."
+        message="This is what a new follower gets. Each investor’s count of listings holds only those shared with them."
         actions={[{ label: 'Change what shows', onPress: () => router.push('/edit-profile') }]}
       />
       <ProfileHeading seller={profile} badge={<LevelChip level={profile.level} />} />
-      <FigureStrip figures={[listings, ...followers]} />
+      <Counts seller={profile} />
       <TrackRecord reputation={profile} />
       {profile.reviewCount > 0 && <Section title="Reviews" />}
     </>

@@ -1,6 +1,8 @@
 /** Runs in a process of its own: the real server, and what other people do on it. */
 import { listInvestorMessages, startConversation } from '@offmarket/shared/api/conversations'
 import { joinInvite } from '@offmarket/shared/api/landing'
+import { writeReview } from '@offmarket/shared/api/reviews'
+import { confirmPurchase } from '@offmarket/shared/api/sales'
 import { startTestServer } from '../../../backend/test/support'
 import { say } from '../../../backend/test/support/chat'
 import { plainImage } from '../../../backend/test/support/files'
@@ -28,6 +30,11 @@ const actions = {
     await say(investor, id, text)
     investorIn.set(id, investor)
     return id
+  },
+  async investorBuysAndReviews(conversationId, { id, sellerId }, text) {
+    const investor = investorIn.get(conversationId)
+    await investor.call(confirmPurchase, { params: { id } })
+    return investor.call(writeReview, { body: { sellerId, listingId: id, rating: 5, text } })
   },
   async investorReads(id) {
     const { items } = await investorIn.get(id).call(listInvestorMessages, { params: { id } })

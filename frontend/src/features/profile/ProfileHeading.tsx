@@ -11,9 +11,10 @@ interface ProfileHeadingProps {
   seller: Pick<Seller, 'displayName' | 'photoUrl' | 'sellerType' | 'bio' | 'markets' | 'createdAt'>
   /** Under the name, such as the level. */
   badge?: ReactNode
+  children?: ReactNode
 }
 
-export const ProfileHeading = ({ seller, badge }: ProfileHeadingProps) => (
+export const ProfileHeading = ({ seller, badge, children }: ProfileHeadingProps) => (
   <Card className="gap-3">
     <View className="flex-row items-center gap-4">
       <Avatar name={seller.displayName} photoUrl={seller.photoUrl} size={72} />
@@ -21,27 +22,29 @@ export const ProfileHeading = ({ seller, badge }: ProfileHeadingProps) => (
         <Text variant={seller.displayName.length > LONG_NAME ? 'section' : 'title'} heading={2}>
           {seller.displayName}
         </Text>
-        <Text variant="caption">
-          {SELLER_TYPE_LABELS[seller.sellerType]} · Since {formatMonth(seller.createdAt)}
-        </Text>
+        <View className="flex-row flex-wrap gap-x-2">
+          <Text variant="caption" tone="body" strong>
+            {SELLER_TYPE_LABELS[seller.sellerType]}
+          </Text>
+          <Text variant="caption">Since {formatMonth(seller.createdAt)}</Text>
+        </View>
         {badge}
       </View>
     </View>
     {seller.bio ? <Text selectable>{seller.bio}</Text> : null}
     {seller.markets.length > 0 && (
-      <View
-        accessible
-        aria-label={`Markets: ${seller.markets.join('; ')}`}
-        className="flex-row gap-1.5"
-      >
-        <View className="pt-[3px]">
-          <Icon name="mapPin" size={16} />
-        </View>
-        <Text variant="small" tone="muted" className="flex-1">
-          {seller.markets.join('  ·  ')}
-        </Text>
+      <View className="flex-row flex-wrap gap-x-3 gap-y-1">
+        {seller.markets.map((market) => (
+          <View key={market} className="max-w-full flex-row items-center gap-1">
+            <Icon name="mapPin" size={14} />
+            <Text variant="small" tone="muted" className="shrink">
+              {market}
+            </Text>
+          </View>
+        ))}
       </View>
     )}
+    {children}
   </Card>
 )
 

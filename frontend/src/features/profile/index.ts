@@ -1,3 +1,4 @@
-export { NextSteps } from './NextSteps'
+export { Counts } from './Counts'
+export { Gaps } from './Gaps'
 export { ProfileForm } from './ProfileForm'
 export { ProfileHeading, ProfileSkeleton } from './ProfileHeading'

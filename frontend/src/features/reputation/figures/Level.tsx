@@ -34,10 +34,9 @@ export const LevelChip = ({ level }: { level: Level }) => (
 )
 
 function RequirementRow({ merit, label, have, need, missing }: Requirement) {
-  const figures =
-    merit === 'reviewerRating'
-      ? `${have === 0 ? '–' : have.toFixed(1)}/${need.toFixed(1)}`
-      : `${have.toLocaleString('en-US')}/${need}`
+  const write = (figure: number) =>
+    merit === 'reviewerRating' ? figure.toFixed(1) : figure.toLocaleString('en-US')
+  const figures = missing ? `${write(have)}/${write(need)}` : write(have)
   return (
     <View className="gap-1.5">
       <View className="flex-row items-start gap-2">

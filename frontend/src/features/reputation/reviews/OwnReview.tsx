@@ -1,8 +1,7 @@
 import type { Review } from '@offmarket/shared/api/reviews'
 import { router } from 'expo-router'
 import { View } from 'react-native'
-import { Button, Icon, Text } from '@/components/ui'
-import { cn } from '@/theme'
+import { Button, Icon, IconButton, Text } from '@/components/ui'
 import { ReviewCard } from './ReviewCard'
 
 const REPORT_STATES = {
@@ -24,6 +23,17 @@ export function OwnReview({ review, isNew, onReply, onReport }: OwnReviewProps) 
     <ReviewCard
       review={review}
       isNew={isNew}
+      action={
+        !report && (
+          <IconButton
+            icon="flag"
+            tone="muted"
+            label={`Report the review by ${investorName}`}
+            className="-mr-2 -mt-1 self-start"
+            onPress={onReport}
+          />
+        )
+      }
       replyTitle="Your reply"
       untitled={listingRemoved ? 'Listing removed' : 'Untitled listing'}
       onOpenListing={
@@ -38,29 +48,16 @@ export function OwnReview({ review, isNew, onReply, onReport }: OwnReviewProps) 
           </Text>
         </View>
       )}
-      {(!reply || !report) && (
-        <View className={cn('flex-row items-center', reply && '-my-2')}>
-          {!reply && (
-            <Button
-              kind="outline"
-              size="small"
-              icon="reply"
-              label={`Reply to ${investorName}`}
-              text="Reply"
-              onPress={onReply}
-            />
-          )}
-          {!report && (
-            <Button
-              kind="ghost"
-              size="small"
-              label={`Report the review by ${investorName}`}
-              text="Report"
-              className="-mr-2 ml-auto px-2"
-              onPress={onReport}
-            />
-          )}
-        </View>
+      {!reply && (
+        <Button
+          kind="outline"
+          size="small"
+          icon="reply"
+          label={`Reply to ${investorName}`}
+          text="Reply"
+          className="self-start"
+          onPress={onReply}
+        />
       )}
     </ReviewCard>
   )

@@ -37,6 +37,8 @@ interface ReviewCardProps {
   untitled?: string
   isNew?: boolean
   onOpenListing?: () => void
+  /** In the top right corner. */
+  action?: ReactNode
   children?: ReactNode
 }
 
@@ -46,6 +48,7 @@ export function ReviewCard({
   untitled = 'About a listing',
   isNew,
   onOpenListing,
+  action,
   children,
 }: ReviewCardProps) {
   return (
@@ -61,9 +64,14 @@ export function ReviewCard({
             <Text variant="caption">{formatDate(review.createdAt)}</Text>
           </View>
         </View>
-        {isNew && <Chip label="New" tone="accent" className="self-start" />}
+        {action}
       </View>
-      {review.confirmedBuyer && <Chip label="Confirmed buyer" icon="handshake" tone="good" />}
+      {(isNew || review.confirmedBuyer) && (
+        <View className="flex-row flex-wrap gap-2">
+          {isNew && <Chip label="New" tone="accent" />}
+          {review.confirmedBuyer && <Chip label="Confirmed buyer" icon="handshake" tone="good" />}
+        </View>
+      )}
       <Text selectable>{review.text}</Text>
       {review.aboutListing && (
         <Subject text={review.listingTitle || untitled} onPress={onOpenListing} />

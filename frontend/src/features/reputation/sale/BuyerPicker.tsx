@@ -31,7 +31,10 @@ export function BuyerPicker({ onChoose }: { onChoose(buyer: Buyer): void }) {
     { query: { search } },
     { keepPrevious: true, persist: !search },
   )
-  const people = new Map(conversations.items.map((item) => [item.investorId, item]))
+  const newestByPerson = new Map<string, Conversation>()
+  for (const item of conversations.items) {
+    if (!newestByPerson.has(item.investorId)) newestByPerson.set(item.investorId, item)
+  }
   return (
     <>
       <View className="px-4">
@@ -39,7 +42,7 @@ export function BuyerPicker({ onChoose }: { onChoose(buyer: Buyer): void }) {
       </View>
       <PagedList
         query={conversations}
-        items={[...people.values()]}
+        items={[...newestByPerson.values()]}
         separator="line"
         keyOf={({ investorId }) => investorId}
         renderItem={(conversation) => (

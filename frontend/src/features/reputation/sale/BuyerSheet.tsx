@@ -1,7 +1,7 @@
 import { listConversations } from '@offmarket/shared/api/conversations'
 import { useState } from 'react'
 import { Button, Choice, Sheet, SwitchRow, Text } from '@/components/ui'
-import { useEndpoint } from '@/services/api'
+import { useEndpointPages } from '@/services/api'
 import { buyerOf, BuyerPicker, type Buyer } from './BuyerPicker'
 
 const SUGGESTIONS = 3
@@ -11,7 +11,7 @@ export function describeBuyerOnly(buyer: Buyer | null, buyerOnly: boolean) {
   const whenOn = buyer ? 'No other investor sees it.' : 'With no buyer named, no investor sees it.'
   return {
     title: 'Only the buyer sees it',
-    subtitle: buyerOnly ? whenOn : 'Off: those in its audience who wrote about it still see it.',
+    subtitle: buyerOnly ? whenOn : 'For now, others who wrote about it can too.',
   }
 }
 
@@ -32,8 +32,9 @@ export function BuyerSheet({ listingId, initial, onSubmit, onClose, ...sheet }: 
   const [found, setFound] = useState(initial.buyer)
   const [buyerOnly, setBuyerOnly] = useState(initial.buyerOnly)
   const [searching, setSearching] = useState(false)
-  const recent = useEndpoint(listConversations, { query: { listingId, limit: SUGGESTIONS } })
-  const suggested = recent.data?.items.map(buyerOf) ?? []
+  // The same read as the listing's own list of conversations, so the names are there at once.
+  const recent = useEndpointPages(listConversations, { query: { listingId, limit: 10 } })
+  const suggested = recent.items.slice(0, SUGGESTIONS).map(buyerOf)
   const candidates =
     found && !suggested.some(({ id }) => id === found.id) ? [found, ...suggested] : suggested
 
