@@ -1,5 +1,6 @@
 import { previewProfile, type SellerProfile } from '@offmarket/shared/api/profile'
-import { router } from 'expo-router'
+import { router, useFocusEffect } from 'expo-router'
+import { useCallback } from 'react'
 import { Notice, QueryView, Screen, Section } from '@/components/ui'
 import { Counts, ProfileHeading, ProfileSkeleton } from '@/features/profile'
 import {
@@ -37,7 +38,10 @@ function InvestorsView({ profile }: { profile: SellerProfile }) {
 }
 
 export function ProfilePreviewScreen() {
-  const profile = useEndpoint(previewProfile, undefined, { staleTime: 0 })
+  const profile = useEndpoint(previewProfile)
+  const { refetch } = profile
+  // Also on the way back from editing, which the preview links to.
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]))
   return (
     <Screen title="As investors see you" backTo="/profile" scroll={!profile.data}>
       <QueryView query={profile} skeleton={<ProfileSkeleton />}>

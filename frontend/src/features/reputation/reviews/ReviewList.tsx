@@ -27,7 +27,7 @@ const NoReviews = () => (
     icon="star"
     title="No reviews yet"
     message="Investors can review you once you have answered them. You can ask for a review from a conversation’s menu."
-    action={{ label: 'Open inbox', icon: 'inbox', onPress: () => router.navigate('/inbox') }}
+    action={{ label: 'Open inbox', icon: 'inbox', onPress: () => router.dismissTo('/inbox') }}
   />
 )
 
