@@ -1,6 +1,7 @@
 import { signIn } from '@offmarket/shared/api/accounts'
 import { listConversations } from '@offmarket/shared/api/conversations'
 import { listListings } from '@offmarket/shared/api/listings'
+import { getReputation } from '@offmarket/shared/api/reputation'
 import { expect, onTestFinished, test } from 'vitest'
 import { SAMPLE_SELLER } from '../src/cli/demo/samples'
 import { seedOnce } from '../src/cli/demo/seed'
@@ -18,9 +19,16 @@ test('the sample data is made once, and its printed sign-in works', async () => 
   )
   const listings = (await seller.call(listListings)).items
   expect(listings.map(({ status, audienceCount }) => [status, audienceCount]).sort()).toEqual([
-    ['active', 1],
+    ['active', 4],
     ['draft', 0],
+    ['sold', 3],
     ['under_contract', 2],
   ])
-  expect((await seller.call(listConversations)).items).toHaveLength(2)
+  expect((await seller.call(listConversations)).items).toHaveLength(5)
+  expect(await seller.call(getReputation)).toMatchObject({
+    level: 'established',
+    ratingAvg: 4.3,
+    reviewCount: 3,
+    dealsConfirmed: 1,
+  })
 })

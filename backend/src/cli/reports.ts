@@ -1,5 +1,7 @@
 import * as api from '@offmarket/shared/api/conversations'
+import { ApiError } from '@offmarket/shared/api/errors'
 import { MAX_PAGE_SIZE, type Page } from '@offmarket/shared/api/page'
+import * as reviewApi from '@offmarket/shared/api/review-reports'
 import { attachmentLabel } from '@offmarket/shared/chat/message'
 import type { Command } from 'commander'
 import { connectAsOperator, printable } from './operator-client'
@@ -20,20 +22,56 @@ function print(report: api.ReportFile) {
   console.log(lines.map(printable).join('\n'))
 }
 
-async function list({ closed = false }: { closed?: boolean }) {
-  const call = await connectAsOperator()
+function printOfReview(report: reviewApi.ReviewReport) {
+  const { id, createdAt, sellerName, investorName, investorId, review, closedAt } = report
+  const lines = [
+    `${id}  ${createdAt.slice(0, 10)}  from ${sellerName} (seller)`,
+    `  about a review by ${investorName} (investor), ${investorId}: ${report.reason}`,
+    `  ${review.rating} of 5 stars, ${review.createdAt.slice(0, 10)}: ${review.text}`,
+  ]
+  if (review.reply) lines.push(`  reply: ${review.reply}`)
+  if (closedAt) {
+    const fate = report.removed ? 'removed' : 'kept'
+    lines.push(`  closed ${closedAt.slice(0, 10)}, review ${fate}: ${report.outcome}`)
+  }
+  console.log(lines.map(printable).join('\n'))
+}
+
+/** Returns how many it printed. */
+async function printPages<Item>(
+  read: (cursor?: string) => Promise<Page<Item>>,
+  printOne: (item: Item) => void,
+) {
+  let printed = 0
   for (let cursor: string | null | undefined; cursor !== null;) {
-    const page: Page<api.ReportFile> = await call(api.listReports, {
-      query: { closed, cursor, limit: MAX_PAGE_SIZE },
-    })
-    if (page.items.length === 0) console.log(`No ${closed ? 'closed' : 'open'} reports.`)
-    page.items.forEach(print)
+    const page: Page<Item> = await read(cursor)
+    page.items.forEach(printOne)
+    printed += page.items.length
     cursor = page.nextCursor
   }
+  return printed
 }
+
+async function list({ closed = false }: { closed?: boolean }) {
+  const call = await connectAsOperator()
+  const from = (cursor?: string) => ({ query: { closed, cursor, limit: MAX_PAGE_SIZE } })
+  const printed =
+    (await printPages((cursor) => call(api.listReports, from(cursor)), print)) +
+    (await printPages((cursor) => call(reviewApi.listReviewReports, from(cursor)), printOfReview))
+  if (printed === 0) console.log(`No ${closed ? 'closed' : 'open'} reports.`)
+}
+
+/** The operator gives an id alone, which names a report of either kind. */
+const unlessMissing = <Report>(request: Promise<Report>) =>
+  request.catch((error: unknown) => {
+    if (error instanceof ApiError && error.status === 404) return null
+    throw error
+  })
 
 async function show(id: string) {
   const call = await connectAsOperator()
+  const ofReview = await unlessMissing(call(reviewApi.getReviewReport, { params: { id } }))
+  if (ofReview) return printOfReview(ofReview)
   const report = await call(api.getReport, { params: { id } })
   print(report)
   for (const { createdAt, senderId, body, attachment } of report.messages) {
@@ -44,20 +82,39 @@ async function show(id: string) {
 
 async function close(id: string, { outcome }: { outcome: string }) {
   const call = await connectAsOperator()
-  print(await call(api.closeReport, { params: { id }, body: { outcome } }))
+  const request = { params: { id }, body: { outcome } }
+  const ofReview = await unlessMissing(call(reviewApi.closeReviewReport, request))
+  if (ofReview) printOfReview(ofReview)
+  else print(await call(api.closeReport, request))
+}
+
+async function removeReview(id: string, { reason }: { reason: string }) {
+  const call = await connectAsOperator()
+  const body = { outcome: reason, remove: true }
+  printOfReview(await call(reviewApi.closeReviewReport, { params: { id }, body }))
 }
 
 export function reportsCommand(program: Command) {
-  const reports = program.command('reports').description('read and close reports of conversations')
+  const reports = program
+    .command('reports')
+    .description('read and close reports of conversations and reviews')
   reports
     .command('list', { isDefault: true })
-    .description('list open reports, newest first')
+    .description('list open reports of conversations, then of reviews, newest first')
     .option('--closed', 'list closed ones instead')
     .action(list)
-  reports.command('show <id>').description('show a report with the messages before it').action(show)
+  reports
+    .command('show <id>')
+    .description('show a report with its review, or the messages before it')
+    .action(show)
   reports
     .command('close <id>')
-    .description('close a report')
+    .description('close a report; a reported review stays up')
     .requiredOption('--outcome <text>', 'what was decided; it is recorded')
     .action(close)
+  reports
+    .command('remove-review <id>')
+    .description('close the report with this id by removing its review for good')
+    .requiredOption('--reason <text>', 'why; it is recorded')
+    .action(removeReview)
 }

@@ -1,13 +1,15 @@
 import { getInvestorListing, type InvestorListing } from '@offmarket/shared/api/access'
 import { ChevronRight, Eye } from 'lucide-react'
 import { Link } from 'wouter'
-import { Avatar, Card, Loaded, Notice, Page, Section } from '@/components'
+import { Avatar, Card, Loaded, Notice, Page, Section, StandingLine } from '@/components'
 import { VerifiedOnly } from '@/features/account'
 import { ListingAddress } from '@/features/address'
 import { MessageSellerButton } from '@/features/chat'
 import { FollowButton } from '@/features/follow'
 import { ListingFigures, ListingHeading } from '@/features/listings'
 import { DocumentRow, Gallery } from '@/features/media'
+import { LevelChip } from '@/features/reputation'
+import { PurchasePrompts } from '@/features/reviews'
 import { useEndpoint } from '@/services/api'
 
 function Details({ listing }: { listing: InvestorListing }) {
@@ -18,6 +20,7 @@ function Details({ listing }: { listing: InvestorListing }) {
     <>
       <Gallery files={views.sort((a, b) => isCover(b) - isCover(a))} />
       <ListingHeading listing={listing} />
+      {listing.status === 'sold' && <PurchasePrompts listingId={listing.id} />}
       <ListingFigures listing={listing} />
       <ListingAddress listing={listing} />
       {listing.description && (
@@ -45,11 +48,15 @@ function Details({ listing }: { listing: InvestorListing }) {
             className="flex items-center gap-3 active:opacity-70"
           >
             <Avatar name={listing.sellerName} />
-            <span className="flex-1 font-heading text-subtitle font-bold text-heading">
-              {listing.sellerName}
-            </span>
+            <div className="flex min-w-0 flex-1 flex-col gap-1">
+              <span className="font-heading text-subtitle font-bold text-heading">
+                {listing.sellerName}
+              </span>
+              <LevelChip level={listing.sellerStanding.level} />
+            </div>
             <ChevronRight size={18} className="text-muted" />
           </Link>
+          <StandingLine standing={listing.sellerStanding} />
           <FollowButton sellerId={listing.sellerId} />
         </Card>
       </Section>

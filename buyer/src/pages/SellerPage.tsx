@@ -6,11 +6,9 @@ import { VerifiedOnly } from '@/features/account'
 import { MessageSellerButton } from '@/features/chat'
 import { FollowButton } from '@/features/follow'
 import { ListingList } from '@/features/listings'
-import { ReviewList } from '@/features/reviews'
+import { LevelChip, MonthChart, ReputationFigures, StarBars } from '@/features/reputation'
+import { PurchasePrompts, ReviewList } from '@/features/reviews'
 import { useEndpoint } from '@/services/api'
-import { formatDate } from '@/services/dates'
-
-const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`
 
 function Details({ seller }: { seller: SellerProfile }) {
   const reviewed = seller.reviewCount > 0
@@ -18,11 +16,10 @@ function Details({ seller }: { seller: SellerProfile }) {
     <>
       <div className="flex items-center gap-4">
         <Avatar name={seller.displayName} photoUrl={seller.photoUrl} size={72} />
-        <div className="min-w-0">
+        <div className="flex min-w-0 flex-col gap-1">
           <h1 className="text-title">{seller.displayName}</h1>
-          <p className="text-small text-muted">
-            {SELLER_TYPE_LABELS[seller.sellerType]} · Since {formatDate(seller.createdAt)}
-          </p>
+          <p className="text-small text-muted">{SELLER_TYPE_LABELS[seller.sellerType]}</p>
+          <LevelChip level={seller.level} />
         </div>
       </div>
       {seller.bio && <p className="whitespace-pre-wrap">{seller.bio}</p>}
@@ -33,21 +30,8 @@ function Details({ seller }: { seller: SellerProfile }) {
           </Chip>
         ))}
       </div>
-      <div className="grid grid-cols-2 gap-2 [&>:last-child:nth-child(odd)]:col-span-2">
-        <FigureTile
-          label="Rating"
-          value={reviewed ? seller.ratingAvg.toFixed(1) : '–'}
-          caption={
-            reviewed
-              ? `${countOf(seller.reviewCount, 'review')} from ${countOf(seller.reviewerCount, 'investor')}`
-              : 'No reviews yet'
-          }
-        />
-        <FigureTile
-          label="Deals closed"
-          value={String(seller.dealsClosed)}
-          caption="Reported by the seller"
-        />
+      <PurchasePrompts sellerId={seller.id} />
+      <ReputationFigures reputation={seller}>
         <FigureTile
           label="Active listings"
           value={String(seller.activeListingCount)}
@@ -60,14 +44,20 @@ function Details({ seller }: { seller: SellerProfile }) {
             caption="Verified investors"
           />
         )}
-      </div>
+      </ReputationFigures>
       <FollowButton sellerId={seller.id} />
       <Section title="Listings">
         <ListingList sellerId={seller.id} />
       </Section>
+      {seller.months.some(({ reviews, deals }) => reviews + deals > 0) && (
+        <Section title="Last 12 months">
+          <MonthChart months={seller.months} />
+        </Section>
+      )}
       {reviewed && (
         <Section title="Reviews">
-          <ReviewList sellerId={seller.id} />
+          <StarBars reputation={seller} />
+          <ReviewList seller={seller} />
         </Section>
       )}
     </>

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { id, idParams, queryFlag, timestamp } from '../fields'
+import { id, idParams, timestamp } from '../fields'
 import { defineEndpoint } from './endpoint'
 import { pageOf, pageQuery } from './page'
 import { reviewChanceSchema } from './reviews'
@@ -60,13 +60,10 @@ export const listPurchases = defineEndpoint({
   ...asInvestor,
   method: 'GET',
   path: '/investor/purchases',
-  summary:
-    'Sales that name this investor as the buyer, newest first. `pending` keeps those still to ' +
-    'confirm or to review.',
+  summary: 'Sales that name this investor as the buyer, newest first.',
   query: pageQuery.extend({
     sellerId: id.optional(),
     listingId: id.optional(),
-    pending: queryFlag.optional(),
   }),
   response: pageOf(purchaseSchema),
 })

@@ -330,6 +330,7 @@ CREATE TABLE "sellers" (
 	"deals_closed" integer DEFAULT 0 NOT NULL,
 	"deals_confirmed" integer DEFAULT 0 NOT NULL,
 	"confirming_buyer_count" integer DEFAULT 0 NOT NULL,
+	"kept_answers" jsonb,
 	"reviews_seen_at" timestamp(3) with time zone,
 	"followers_seen_at" timestamp(3) with time zone,
 	"last_active_at" timestamp(3) with time zone,

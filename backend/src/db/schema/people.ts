@@ -1,8 +1,18 @@
 import { VERIFICATION_STATES } from '@offmarket/shared/api/accounts'
 import { VERIFICATION_DECISIONS } from '@offmarket/shared/api/operator'
+import type { Reputation } from '@offmarket/shared/api/reputation'
 import { SELLER_TYPES, VISIBILITIES } from '@offmarket/shared/vocabulary'
 import { sql } from 'drizzle-orm'
-import { boolean, doublePrecision, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core'
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core'
 import { accounts } from './accounts'
 import { counter, instant, primaryId, setNull } from './columns'
 
@@ -29,6 +39,8 @@ export const sellers = pgTable('sellers', {
   dealsClosed: counter(),
   dealsConfirmed: counter(),
   confirmingBuyerCount: counter(),
+  /** A busy seller's answer figures, which are reused for a few minutes. */
+  keptAnswers: jsonb().$type<{ figures: Reputation['answers']; until: string }>(),
   reviewsSeenAt: instant(),
   followersSeenAt: instant(),
   lastActiveAt: instant(),

@@ -66,6 +66,7 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
         markets: [],
         pushToken: null,
         ...NO_REPUTATION,
+        keptAnswers: null,
         lastActiveAt: null,
         mailUnreadMessages: false,
         deletedAt: tx.clock.now().toISOString(),

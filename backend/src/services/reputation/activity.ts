@@ -7,9 +7,12 @@ import {
 import { and, count, eq, gte, isNull, lt, or, sql } from 'drizzle-orm'
 import { minutesFromNow } from '../../core/clock'
 import { found } from '../../core/errors'
-import { blocks, conversations, sellers } from '../../db/schema'
+import { blocks, conversations, sellers, type SellerRow } from '../../db/schema'
 import { isVerified } from '../access/policy'
 import type { Context } from '../context'
+
+const BUSY_CONVERSATIONS = 200
+const KEPT_MINUTES = 10
 
 /** Investors are told no more than the hour, so no more is kept. */
 export const hourOf = (time: string) => `${time.slice(0, 'YYYY-MM-DDTHH'.length)}:00:00.000Z`
@@ -27,11 +30,8 @@ export async function noteActivity(tx: Context, sellerId: string) {
     )
 }
 
-/** Read from the conversations each time, since the clock alone changes which of them count. */
-export async function answerFigures(
-  ctx: Context,
-  sellerId: string,
-): Promise<Reputation['answers']> {
+/** Not a counter, since the clock alone changes which conversations count. */
+async function measureAnswers(ctx: Context, sellerId: string): Promise<Reputation['answers']> {
   const { askedAt, answeredAt, declinedAt, investorId } = conversations
   const windowMinutes = ANSWER_WINDOW_DAYS * 24 * 60
   const deadline = sql`make_interval(hours => ${ANSWER_HOURS})`
@@ -68,4 +68,17 @@ export async function answerFigures(
     rate: Math.floor((100 * inTime) / counted),
     medianSeconds: median,
   }
+}
+
+/** Among hundreds of conversations a few more hardly move the figures, so they are then reused. */
+export async function answerFigures(ctx: Context, { id, keptAnswers }: SellerRow) {
+  if (keptAnswers && keptAnswers.until > ctx.clock.now().toISOString()) return keptAnswers.figures
+  const figures = await measureAnswers(ctx, id)
+  if (figures.conversations >= BUSY_CONVERSATIONS) {
+    await ctx.db
+      .update(sellers)
+      .set({ keptAnswers: { figures, until: minutesFromNow(ctx.clock, KEPT_MINUTES) } })
+      .where(and(eq(sellers.id, id), isNull(sellers.deletedAt)))
+  }
+  return figures
 }

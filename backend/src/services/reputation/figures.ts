@@ -26,7 +26,7 @@ async function recentMonths(ctx: Context, sellerId: string): Promise<Reputation[
 export async function reputationOf(ctx: Context, seller: SellerRow): Promise<Reputation> {
   const [months, answers] = await Promise.all([
     recentMonths(ctx, seller.id),
-    answerFigures(ctx, seller.id),
+    answerFigures(ctx, seller),
   ])
   return {
     ...standingOf(seller),

@@ -16,9 +16,6 @@ const reviewedListing = (investorId: string) =>
   sql<string | null>`(select ${conversations.listingId} from ${conversations}
     where ${conversations.listingId} = ${listings.id} and ${conversations.investorId} = ${investorId})`
 
-const reviewOfPurchase = (investorId: string) =>
-  reviewState(listings.sellerId, investorId, reviewedListing(investorId))
-
 const selectPurchases = (ctx: Context, investorId: string, where: SQL | undefined) =>
   ctx.db
     .select({
@@ -29,7 +26,10 @@ const selectPurchases = (ctx: Context, investorId: string, where: SQL | undefine
       // Only a sold listing has a buyer, so the date is there.
       soldAt: sql`${listings.soldAt}`.mapWith((time) => new Date(time).toISOString()),
       confirmedAt: listings.buyerConfirmedAt,
-      review: { state: reviewOfPurchase(investorId), listingId: reviewedListing(investorId) },
+      review: {
+        state: reviewState(listings.sellerId, investorId, reviewedListing(investorId)),
+        listingId: reviewedListing(investorId),
+      },
     })
     .from(listings)
     .innerJoin(sellers, eq(sellers.id, listings.sellerId))
@@ -38,14 +38,12 @@ const selectPurchases = (ctx: Context, investorId: string, where: SQL | undefine
 export async function purchasesOf(
   ctx: Context,
   investorId: string,
-  { sellerId, listingId, pending, ...query }: PurchaseQuery,
+  { sellerId, listingId, ...query }: PurchaseQuery,
 ): Promise<Page<Purchase>> {
   const paging = newestFirst(query, listings.soldAt, listings.id)
-  const isPending = sql`(${listings.buyerConfirmedAt} is null or ${reviewOfPurchase(investorId)} = 'open')`
   const where = and(
     sellerId ? eq(listings.sellerId, sellerId) : undefined,
     listingId ? eq(listings.id, listingId) : undefined,
-    pending ? isPending : undefined,
     paging.where,
   )
   const rows = await selectPurchases(ctx, investorId, where)

@@ -2,11 +2,17 @@ import { listInvestorListings, type InvestorListingCard } from '@offmarket/share
 import { formatMoney } from '@offmarket/shared/money'
 import { House } from 'lucide-react'
 import { Link } from 'wouter'
-import { Card, EmptyState, Loaded, ShowMore } from '@/components'
+import { Card, EmptyState, Loaded, ShowMore, StandingLine } from '@/components'
 import { useEndpointPages } from '@/services/api'
 import { FactsLine, StatusChip } from './ListingSummary'
 
-function ListingCard({ listing }: { listing: InvestorListingCard }) {
+function ListingCard({
+  listing,
+  withSeller,
+}: {
+  listing: InvestorListingCard
+  withSeller: boolean
+}) {
   const place = [listing.city, listing.region].filter(Boolean).join(', ')
   return (
     <Link href={`/buyer/listings/${listing.id}`} className="block rounded-card active:opacity-70">
@@ -31,6 +37,11 @@ function ListingCard({ listing }: { listing: InvestorListingCard }) {
             {place} · {listing.sellerName}
           </p>
           <FactsLine listing={listing} />
+          {withSeller && (
+            <div className="mt-2 border-t border-divider pt-3">
+              <StandingLine standing={listing.sellerStanding} />
+            </div>
+          )}
         </div>
       </Card>
     </Link>
@@ -54,7 +65,7 @@ export function ListingList({ sellerId }: { sellerId?: string }) {
             </Card>
           )}
           {listings.map((listing) => (
-            <ListingCard key={listing.id} listing={listing} />
+            <ListingCard key={listing.id} listing={listing} withSeller={!sellerId} />
           ))}
           <ShowMore query={query} />
         </>

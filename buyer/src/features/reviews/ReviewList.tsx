@@ -1,51 +1,57 @@
+import type { SellerProfile } from '@offmarket/shared/api/profile'
 import { listSellerReviews, STARS } from '@offmarket/shared/api/reviews'
-import { Star } from 'lucide-react'
-import { Card, Loaded, ShowMore } from '@/components'
+import { counted } from '@offmarket/shared/reputation/levels'
+import { useState } from 'react'
+import { Button, Loaded, ShowMore } from '@/components'
 import { useEndpointPages } from '@/services/api'
-import { formatDate } from '@/services/dates'
+import { ReviewCard } from './ReviewCard'
 
-export function ReviewList({ sellerId }: { sellerId: string }) {
-  const query = useEndpointPages(listSellerReviews, {
-    params: { id: sellerId },
-    query: { limit: 10 },
-  })
+const filtersOf = ({ reviewCount, confirmedReviewCount, starCounts }: SellerProfile) =>
+  [
+    { label: 'All', count: reviewCount, query: {} },
+    { label: 'Confirmed buyers', count: confirmedReviewCount, query: { confirmedBuyer: true } },
+    ...[...STARS].reverse().map((stars) => ({
+      label: counted(stars, 'star'),
+      count: starCounts[stars - 1] ?? 0,
+      query: { stars },
+    })),
+  ].filter(({ count }) => count > 0)
+
+export function ReviewList({ seller }: { seller: SellerProfile }) {
+  const filters = filtersOf(seller)
+  const [chosen, setChosen] = useState('All')
+  const filter = filters.find(({ label }) => label === chosen) ?? filters[0]
+  const query = useEndpointPages(
+    listSellerReviews,
+    { params: { id: seller.id }, query: { ...filter?.query, limit: 10 } },
+    // As fresh as the counts above it.
+    { staleTime: 0 },
+  )
   return (
-    <Loaded query={query} skeleton={[120]}>
-      {(reviews) => (
-        <>
-          {reviews.map((review) => (
-            <Card key={review.id}>
-              <div className="flex items-start justify-between gap-3">
-                <div className="min-w-0">
-                  <h3 className="text-subtitle">{review.investorName}</h3>
-                  <p className="text-caption text-muted">{formatDate(review.createdAt)}</p>
-                </div>
-                <span
-                  role="img"
-                  aria-label={`${review.rating} out of 5 stars`}
-                  className="flex gap-0.5 pt-1"
-                >
-                  {STARS.map((star) => (
-                    <Star
-                      key={star}
-                      size={16}
-                      className={star <= review.rating ? 'fill-caution text-caution' : 'text-muted'}
-                    />
-                  ))}
-                </span>
-              </div>
-              <p className="whitespace-pre-wrap">{review.text}</p>
-              {review.reply && (
-                <p className="whitespace-pre-wrap border-l-2 border-accent pl-3 text-small">
-                  <strong className="block text-heading">Seller’s reply</strong>
-                  {review.reply}
-                </p>
-              )}
-            </Card>
-          ))}
-          <ShowMore query={query} />
-        </>
-      )}
-    </Loaded>
+    <>
+      <div role="group" aria-label="Filter reviews" className="flex flex-wrap gap-2">
+        {filters.map(({ label, count }) => (
+          <Button
+            key={label}
+            small
+            kind={label === filter?.label ? 'solid' : 'outline'}
+            aria-pressed={label === filter?.label}
+            onClick={() => setChosen(label)}
+          >
+            {label} ({count.toLocaleString('en-US')})
+          </Button>
+        ))}
+      </div>
+      <Loaded query={query} skeleton={[160, 160]}>
+        {(reviews) => (
+          <>
+            {reviews.map((review) => (
+              <ReviewCard key={review.id} review={review} />
+            ))}
+            <ShowMore query={query} />
+          </>
+        )}
+      </Loaded>
+    </>
   )
 }

@@ -1,2 +1,3 @@
+export { PurchasePrompts } from './PurchasePrompts'
 export { ReviewList } from './ReviewList'
 export { ReviewPrompt } from './ReviewPrompt'

@@ -1,0 +1,4 @@
+export { LevelChip } from './LevelChip'
+export { MonthChart } from './MonthChart'
+export { ReputationFigures } from './ReputationFigures'
+export { StarBars } from './StarBars'
