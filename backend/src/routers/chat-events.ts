@@ -5,6 +5,7 @@ import {
   type SendAck,
   type SendRefusal,
 } from '@offmarket/shared/chat/events'
+import { LRUCache } from 'lru-cache'
 import { encodeEvent, writeEvent, type PartySocket } from '../adapters/events'
 import { markRead } from '../services/chat/history'
 import { createSendQueue } from '../services/chat/queue'
@@ -14,6 +15,7 @@ import type { Context } from '../services/context'
 const EVENT_BURST = 600
 const EVENTS_PER_SECOND = 20
 const MAX_PENDING_SENDS = 1000
+const MAX_REMEMBERED_ALLOWANCES = 100_000
 
 /** A token bucket. It is a few additions, where a limiter library costs a promise for each event. */
 function createAllowance(scale: number) {
@@ -41,6 +43,11 @@ const firstComplaint = ({ issues: [issue] }: { issues: { message: string }[] }) 
 /** Returns what serves chat on each signed-in socket. */
 export function chatEvents(ctx: Context) {
   const enqueue = createSendQueue(ctx)
+  // By account, so that neither a second socket nor a reconnection brings a new burst.
+  const allowances = new LRUCache<string, () => boolean>({
+    max: MAX_REMEMBERED_ALLOWANCES,
+    memoMethod: () => createAllowance(ctx.settings.rateLimitScale),
+  })
 
   function refusalOf(err: unknown): SendRefusal {
     if (err instanceof ApiError) return { code: err.code, message: err.message, retryable: false }
@@ -50,7 +57,7 @@ export function chatEvents(ctx: Context) {
 
   return (socket: PartySocket) => {
     const participant = { role: socket.data.role, id: socket.data.partyId }
-    const allowed = createAllowance(ctx.settings.rateLimitScale)
+    const allowed = allowances.memo(participant.id)
     let pending = 0
     let reading: Promise<unknown> = Promise.resolve()
 
