@@ -9,6 +9,8 @@ export default defineConfig({
           name: 'backend',
           include: ['backend/test/**/*.test.ts'],
           globalSetup: 'backend/test/support/global-setup.ts',
+          // Files share a process, which halves the time: the database's WebAssembly compiles once.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 120_000,
         },

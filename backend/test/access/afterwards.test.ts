@@ -4,7 +4,9 @@ import { expect, test } from 'vitest'
 import { answeredConversation, say } from '../support/chat'
 import { publishedListing, setStatus } from '../support/listings'
 import { uploadDocument } from '../support/media'
-import { server } from './support'
+import { server, serveThisFile } from './support'
+
+await serveThisFile()
 
 const inAnHour = () => new Date(server.ctx.clock.now().getTime() + 3_600_000).toISOString()
 

@@ -10,7 +10,9 @@ import { listListings } from '@offmarket/shared/api/listings'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { nextEvent } from '../support'
-import { followedSeller, join, publish, server, titlesSeenBy } from './support'
+import { followedSeller, join, publish, server, titlesSeenBy, serveThisFile } from './support'
+
+await serveThisFile()
 
 const toldOfListings = (socket) =>
   nextEvent(socket, 'records:changed', ({ subjects }) => subjects.includes('listings'))

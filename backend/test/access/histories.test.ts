@@ -7,7 +7,9 @@ import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { STEPS, takeStep, WEIGHTED_STEPS } from './history'
 import { opensDocument, sees, seesAddress } from './rules-model'
-import { orNothing, server } from './support'
+import { orNothing, server, serveThisFile } from './support'
+
+await serveThisFile()
 
 const DECISIONS = Number(process.env.ACCESS_DECISIONS ?? 4000)
 const SEED = Number(process.env.ACCESS_SEED ?? 1)

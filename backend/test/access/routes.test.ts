@@ -11,7 +11,9 @@ import { randomUUID } from 'node:crypto'
 import { beforeAll, expect, test } from 'vitest'
 import { uploadDocument } from '../support/media'
 import { NAMES_NOTHING, routeTable } from './route-table'
-import { ask, followedSeller, join, publish, say, server } from './support'
+import { ask, followedSeller, join, publish, say, server, serveThisFile } from './support'
+
+await serveThisFile()
 
 /** Every word that an outsider must never be sent carries this. */
 const SECRET = 'Zzsecret'

@@ -36,8 +36,11 @@ import {
   statusOf,
   STREET,
   titlesSeenBy,
+  serveThisFile,
 } from './support'
 import { uploadDocument } from '../support/media'
+
+await serveThisFile()
 
 const names = ({ people }) => people.map((person) => person.displayName)
 

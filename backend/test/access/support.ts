@@ -3,8 +3,13 @@ import { startTestServer } from '../support'
 
 export * from './scene'
 
-export const server = await startTestServer()
-afterAll(() => server.stop())
+export let server
+
+/** Gives the calling file a `server` of its own. */
+export async function serveThisFile() {
+  server = await startTestServer()
+  afterAll(server.stop)
+}
 
 export const refusal = (call) =>
   call.then(
