@@ -2,7 +2,7 @@ import { join } from 'node:path'
 import { expect, test } from 'vitest'
 import { ownPostgres } from './support/cluster'
 import { startLoad } from './support/ledger'
-import { serve, SHORT } from './support/run'
+import { serve, SHORT, until } from './support/run'
 import { canMount, smallVolume } from './support/volume'
 
 test.runIf(canMount)('the disk of the embedded database fills', async () => {
@@ -13,6 +13,9 @@ test.runIf(canMount)('the disk of the embedded database fills', async () => {
   for (let time = 0; time < times; time++) {
     await volume.fill()
     await load.refused('message', 'task', 'upload')
+    // The next checkpoint, within a minute, crashes the engine.
+    if (!SHORT && time % 2)
+      await until(async () => (await fetch(`${product.url}/health/ready`)).status === 503)
     expect((await fetch(`${product.url}/health`)).status).toBe(200)
     await volume.free()
     await load.served()

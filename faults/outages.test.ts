@@ -73,7 +73,8 @@ test.skipIf(SHORT)('the mail server is down, and the server is killed meanwhile'
   await product.restart(undefined, 'SIGKILL')
   gate.open()
 
-  await Promise.all(addresses.map(smtp.lastMailTo))
+  // The waits between tries double, so they grow with the outage.
+  await until(() => addresses.every((address) => smtp.mailsTo(address).length > 0), 600_000)
   await load.audit(`The mail server down, with ${addresses.length} mails waiting`)
   expect(addresses.map((address) => smtp.mailsTo(address).length)).toEqual(addresses.map(() => 1))
 })

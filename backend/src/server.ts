@@ -53,7 +53,7 @@ export async function startServer(given: Settings, parts: Parts = {}) {
   const app = await buildApp(ctx, await operatorTokenOf(settings))
   parts.beforeListening?.(app)
   hub.io.attach(app.server)
-  acceptSockets(ctx, hub)
+  acceptSockets(app, hub)
 
   async function stop() {
     const impatience = setTimeout(() => app.server.closeAllConnections(), REQUEST_GRACE_MS)

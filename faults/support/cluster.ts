@@ -1,4 +1,4 @@
-import pg from 'pg'
+import { queryOnce } from '../../backend/test/support/database'
 import { startCluster } from '../../bench/support/postgres'
 import { stop } from '../../bench/support/processes'
 import { scope, until } from './run'
@@ -7,18 +7,12 @@ import { scope, until } from './run'
 export async function ownPostgres() {
   const cluster = await startCluster(scope)
   let { child } = cluster
-  async function query(text: string) {
-    const client = new pg.Client(cluster.url)
-    await client.connect()
-    return (await client.query(text).finally(() => client.end())).rows
-  }
-  const ready = () => until(() => query('select 1').catch(() => false))
+  const ready = () => until(() => queryOnce(cluster.url, 'select 1').catch(() => false))
   await ready()
   scope.defer(() => stop(child, 'SIGQUIT'))
 
   return {
     url: cluster.url,
-    query,
     /** SIGINT is PostgreSQL's orderly stop. SIGQUIT is a crash, which it recovers from by its log. */
     stop: (signal: 'SIGINT' | 'SIGQUIT') => stop(child, signal),
     async start() {

@@ -3,6 +3,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises'
 import PgBoss from 'pg-boss'
 import type { Logger } from '../core/logging'
 import { runOn, type Database, type Db } from '../db/database'
+import { migrateAlone } from '../db/postgres'
 
 export interface QueueSpec {
   /** Lower case and dashes. Queued jobs are stored under it, so it outlives releases. */
@@ -30,15 +31,7 @@ export interface Worker extends QueueSpec {
 const POLL_MS = 2000
 const STOP_GRACE_MS = 3000
 
-export async function openQueue(database: Database, specs: QueueSpec[], log: Logger) {
-  const boss = new PgBoss({
-    db: database,
-    maintenanceIntervalSeconds: 30,
-    // Only failures stay to be archived, and their data may be a mail.
-    archiveFailedAfterSeconds: 3600,
-    deleteAfterDays: 1,
-  })
-  boss.on('error', (err) => log.warn({ err }, 'The job queue reported a fault'))
+async function installQueues(boss: PgBoss, specs: QueueSpec[]) {
   await boss.start()
   for (const { name, schedule, retryLimit = 12, timeoutSeconds = 300 } of specs) {
     const options = {
@@ -53,6 +46,20 @@ export async function openQueue(database: Database, specs: QueueSpec[], log: Log
     await boss.updateQueue(name, options)
     if (schedule) await boss.schedule(name, schedule, {})
   }
+}
+
+export async function openQueue(database: Database, specs: QueueSpec[], log: Logger) {
+  const boss = new PgBoss({
+    db: database,
+    maintenanceIntervalSeconds: 30,
+    // Only failures stay to be archived, and their data may be a mail.
+    archiveFailedAfterSeconds: 3600,
+    deleteAfterDays: 1,
+  })
+  boss.on('error', (err) => log.warn({ err }, 'The job queue reported a fault'))
+  // Each queue is a table, and processes that make them together deadlock.
+  const install = () => installQueues(boss, specs)
+  await (database.pool ? migrateAlone(database.pool, install) : install())
   // No other process can have the embedded database, so what is marked active was cut short.
   if (!database.pool) {
     await database.executeSql(`update pgboss.job set state = 'retry' where state = 'active'`)
@@ -68,6 +75,19 @@ export async function openQueue(database: Database, specs: QueueSpec[], log: Log
     alarms.delete(name)
   }
 
+  /** Outlasts an outage of the database, so that a mail that has left is not sent again. */
+  async function record(outcome: () => Promise<unknown>) {
+    for (;;) {
+      try {
+        return await outcome()
+      } catch (err) {
+        log.warn({ err }, "A job's outcome could not be stored yet")
+        if (stopping) return
+        await setTimeout(POLL_MS)
+      }
+    }
+  }
+
   async function takeOne({ name, run }: Worker): Promise<boolean> {
     const [job] = await boss.fetch<object | null>(name)
     if (!job) return false
@@ -75,10 +95,10 @@ export async function openQueue(database: Database, specs: QueueSpec[], log: Log
     try {
       await run(job.data ?? {})
       // Not kept as completed: its data may name people.
-      await boss.deleteJob(name, job.id)
+      await record(() => boss.deleteJob(name, job.id))
     } catch (err) {
       log.error({ err, job: name, jobId: job.id }, 'A job failed')
-      await boss.fail(name, job.id).catch(() => log.warn({ job: name }, 'It waits for its timeout'))
+      await record(() => boss.fail(name, job.id))
     }
     active.delete(job.id)
     return true

@@ -12,6 +12,9 @@ const ROWS_A_LINE = 500
 const JOBS = 'pgboss.job'
 const PASSING = ['socket_io_attachments']
 
+/** These transactions rightly stand idle while files are written. */
+const allowIdling = (tx: Db) => runOn(tx, 'set local idle_in_transaction_session_timeout = 0')
+
 async function headerOf(db: Db) {
   const migrations = await db.$count(sql`drizzle.__drizzle_migrations`)
   return JSON.stringify({ format: FORMAT, migrations })
@@ -34,6 +37,7 @@ async function tablesInOrder(db: Db): Promise<string[]> {
 
 export function dumpDatabase(db: Db, path: string) {
   async function* lines(tx: Db) {
+    await allowIdling(tx)
     yield `${await headerOf(tx)}\n`
     for (const table of await tablesInOrder(tx)) {
       await runOn(tx, `declare dumped cursor for select to_jsonb(t)::text as json from ${table} t`)
@@ -72,6 +76,7 @@ async function insertRows(tx: Db, table: string, rows: unknown[]) {
 /** All or nothing: `beforeCommit` runs once the rows are in, and its failure takes them back. */
 export function loadDump(db: Db, path: string, beforeCommit: () => Promise<void>) {
   return db.transaction(async (tx) => {
+    await allowIdling(tx)
     if ((await tx.$count(accounts)) > 0) {
       throw new SetupError('This database has accounts already. Restore into an empty one.')
     }

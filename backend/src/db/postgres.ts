@@ -6,20 +6,22 @@ import { paths } from '../core/paths'
 import { SetupError } from '../core/settings'
 import type { Database, Db, DriverOptions } from './database'
 import { prepareOnPool } from './prepared'
+import { breakWhenSilent } from './silence'
 
 // As the embedded database does. No count or price comes near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number)
 
 const MIGRATION_LOCK = 0x0ff_3a4c
 
-async function migrateAlone(pool: pg.Pool) {
+/** Changes the schema while no other process does. */
+export async function migrateAlone(pool: pg.Pool, change: () => Promise<void>) {
   const client = await pool.connect().catch((error: unknown) => {
     const reason = causeChain(error).at(-1)?.message
     throw new SetupError(`DATABASE_URL names a database that cannot be used: ${reason}`)
   })
   try {
     await client.query('select pg_advisory_lock($1)', [MIGRATION_LOCK])
-    await migrate(drizzle(client), { migrationsFolder: paths.migrations })
+    await change()
   } finally {
     // Closing the connection frees the lock, whatever state it is in.
     client.release(true)
@@ -42,26 +44,44 @@ function openPool(url: string, poolSize: number, log: Logger, planning = '') {
     application_name: 'offmarket',
     // The access policy's many small subplans look costly to the planner, which would compile them.
     options: `-c TimeZone=UTC -c DateStyle=ISO -c jit=off ${planning}`,
+    // Frees the locks of a process whose host has vanished.
+    idle_in_transaction_session_timeout: 30_000,
   })
   pool.on('error', (err) => log.warn({ err }, 'A database connection was lost'))
   // A connection that is lost while in use fails its query; unheard, it would also end the process.
   pool.on('connect', (client) => client.on('error', () => {}))
+  pool.on('connect', (client) => breakWhenSilent(client, pool.options))
   return pool
+}
+
+/** Drizzle never gives back a connection whose BEGIN fails, so outages would drain its pool. */
+function drizzleOn(pool: pg.Pool, { queryLogger }: DriverOptions): Db {
+  const handleOn = (client: pg.Pool | pg.PoolClient) =>
+    drizzle(client, { casing: 'snake_case', logger: queryLogger }) as unknown as Db
+  const handles = new WeakMap<pg.PoolClient, Db>()
+  const db = handleOn(pool)
+  db.transaction = async (work, config) => {
+    const client = await pool.connect()
+    const handle = handles.get(client) ?? handleOn(client)
+    handles.set(client, handle)
+    return handle.transaction(work, config).finally(() => client.release())
+  }
+  return db
 }
 
 export async function openPostgres(
   url: string,
   poolSize: number,
   log: Logger,
-  { queryLogger }: DriverOptions = {},
+  options: DriverOptions = {},
 ): Promise<Database> {
   const pool = openPool(url, poolSize, log, REQUEST_PLANNING)
   // Chat has connections of its own, so that slow requests never hold it up.
   const preparedPool = openPool(url, 2, log)
-  await migrateAlone(pool)
+  await migrateAlone(pool, () => migrate(drizzle(pool), { migrationsFolder: paths.migrations }))
 
   return {
-    db: drizzle(pool, { casing: 'snake_case', logger: queryLogger }) as unknown as Db,
+    db: drizzleOn(pool, options),
     pool,
     executeSql: (text, values) => pool.query(text, values),
     prepare: prepareOnPool(preparedPool),

@@ -7,19 +7,28 @@ import { sql } from 'drizzle-orm'
 import Fastify, { LogController, type FastifyBaseLogger } from 'fastify'
 import { jsonSchemaTransform } from 'fastify-type-provider-zod'
 import { randomUUID } from 'node:crypto'
+import type { Settings } from '../core/settings'
 import { tooOften } from '../services/accounts/throttle'
 import type { Context } from '../services/context'
 import { sendFailure } from './failures'
 import { routers } from './index'
 import type { App } from './route'
+import { limitSlowBodies } from './slow-bodies'
 import { useZod } from './validation'
 import { serveClients } from './web'
 
 const MAX_BODY_BYTES = 1024 * 1024
 const REQUESTS_A_MINUTE = 6000
+/** Ends a stalled upload, or a download that nobody reads. */
+const IDLE_CONNECTION_MS = 120_000
+/** The largest video at 300 kbit/s. */
+const LONGEST_REQUEST_MS = 4 * 60 * 60_000
 
 const bearer = { type: 'http', scheme: 'bearer' } as const
 const local = ["'self'", 'blob:', 'data:']
+
+export const trustedProxies = ({ trustProxy }: Settings) =>
+  typeof trustProxy === 'number' ? (_: string, hop: number) => hop < trustProxy : trustProxy
 
 async function protect(app: App) {
   const { publicUrl, rateLimitScale, sentryDsn } = app.ctx.settings
@@ -49,18 +58,20 @@ async function protect(app: App) {
     global: false,
     errorResponseBuilder: (_, { ttl }) => tooOften(ttl),
   })
+  limitSlowBodies(app)
   app.addHook('onRequest', app.rateLimit())
 }
 
 export async function buildApp(ctx: Context, operatorToken: string): Promise<App> {
-  const { trustProxy } = ctx.settings
   const app = Fastify({
     loggerInstance: ctx.log as FastifyBaseLogger,
     // Fastify's own lines hold the URL, and with it slugs and signed tickets.
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
-    trustProxy: typeof trustProxy === 'number' ? (_, hop) => hop < trustProxy : trustProxy,
+    trustProxy: trustedProxies(ctx.settings),
     bodyLimit: MAX_BODY_BYTES,
+    connectionTimeout: IDLE_CONNECTION_MS,
+    requestTimeout: LONGEST_REQUEST_MS,
     routerOptions: { maxParamLength: 500 },
     frameworkErrors: (error, request, reply) => void sendFailure(error, request, reply),
   })

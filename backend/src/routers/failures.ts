@@ -5,7 +5,7 @@ import { causeChain } from '../core/logging'
 import { sqlStateOf } from '../db/database'
 
 const OUTAGE_CODE =
-  /^(E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH|NOSPC|DQUOT|FBIG|IO)|(08|53|57|58)\w{3})$/
+  /^(E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNREACH|NETUNREACH|NOSPC|DQUOT|FBIG|IO)|25P03|(08|53|57|58)\w{3})$/
 // The PostgreSQL driver gives these no code.
 const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Client has encountered a)/
 

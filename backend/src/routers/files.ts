@@ -20,6 +20,7 @@ export function fileRoutes(server: App) {
   app.put(
     `${API_PREFIX}/files/:id/upload`,
     {
+      config: { streamsBody: true },
       schema: {
         summary: "Send a file's bytes to its uploadUrl",
         tags: ['media'],

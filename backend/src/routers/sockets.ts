@@ -1,12 +1,15 @@
 import type { EventHub, PartySocket } from '../adapters/events'
 import { unauthorized } from '../core/errors'
 import { identify } from '../services/accounts/sessions'
-import type { Context } from '../services/context'
 import { asApiError } from './failures'
 import { socketRouters } from './index'
+import type { App } from './route'
+import { dropWhenFarBehind, limitHandshakes, refuseTooManySockets } from './socket-limits'
 
 /** Admits sockets by their access token. One stays open until its sign-in ends. */
-export function acceptSockets(ctx: Context, hub: EventHub) {
+export function acceptSockets(app: App, hub: EventHub) {
+  const { ctx } = app
+  limitHandshakes(app, hub.io)
   const handlers = socketRouters.map((router) => router(ctx, hub.io))
 
   async function admit(socket: PartySocket) {
@@ -14,6 +17,7 @@ export function acceptSockets(ctx: Context, hub: EventHub) {
     const identity = typeof token === 'string' ? await identify(ctx, token) : undefined
     if (!identity || hub.hasEnded(identity.sessionId)) throw unauthorized()
     const { role, partyId, sessionId } = identity
+    refuseTooManySockets(app, hub.io, partyId)
     socket.data = { role, partyId, sessionId }
   }
 
@@ -28,6 +32,7 @@ export function acceptSockets(ctx: Context, hub: EventHub) {
   })
 
   hub.io.on('connection', (socket) => {
+    dropWhenFarBehind(socket)
     void socket.join([socket.data.partyId, socket.data.sessionId])
     for (const handler of handlers) handler(socket)
   })

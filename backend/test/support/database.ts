@@ -34,13 +34,16 @@ export async function embeddedTemplate() {
   return path
 }
 
+export async function queryOnce(url: string, statement: string) {
+  const client = new pg.Client(url)
+  await client.connect()
+  return client.query(statement).finally(() => client.end())
+}
+
 /** An empty database on the server that DATABASE_URL names. */
 export async function createPostgresDatabase() {
-  const administer = async (statement: string) => {
-    const client = new pg.Client(process.env.DATABASE_URL)
-    await client.connect()
-    await client.query(statement).finally(() => client.end())
-  }
+  const administer = async (statement: string) =>
+    void (await queryOnce(process.env.DATABASE_URL!, statement))
   const name = `test_${randomUUID().replaceAll('-', '')}`
   await administer(`create database ${name}`)
   const url = new URL(process.env.DATABASE_URL!)

@@ -6,7 +6,7 @@ import {
   S3Client,
 } from '@aws-sdk/client-s3'
 import { Upload } from '@aws-sdk/lib-storage'
-import type { Readable } from 'node:stream'
+import type { IncomingMessage } from 'node:http'
 import type { FileStore } from './store'
 
 export interface S3Location {
@@ -27,7 +27,7 @@ export function s3FileStore({ bucket: Bucket, endpoint }: S3Location): FileStore
     // A paused video holds its connection, so the default of 50 would starve other requests.
     requestHandler: {
       connectionTimeout: 5_000,
-      socketTimeout: 60_000,
+      socketTimeout: 15_000,
       httpAgent: { maxSockets: 1_000 },
       httpsAgent: { maxSockets: 1_000 },
     },
@@ -41,7 +41,10 @@ export function s3FileStore({ bucket: Bucket, endpoint }: S3Location): FileStore
       const Range = range && `bytes=${range.start}-${range.end}`
       try {
         const { Body } = await client.send(new GetObjectCommand({ Bucket, Key, Range }))
-        return Body as Readable
+        // From here the reader sets the pace, and it may be slow.
+        const bytes = Body as IncomingMessage
+        bytes.socket?.setTimeout(0)
+        return bytes
       } catch (error) {
         if (error instanceof NoSuchKey) return null
         throw error

@@ -1,4 +1,6 @@
 import { grayscale, ParseSpeeds, PDFDocument, PDFInvalidObject } from '@cantoo/pdf-lib'
+import { withinBudget } from './pdf-budget'
+import { Refusal } from './protocol'
 import type { WatermarkSheet } from './watermark'
 
 const TRIAL_SHEET: WatermarkSheet = { side: 10, path: 'M0 0L10 10L0 10Z' }
@@ -14,8 +16,7 @@ function dropOldIndex({ context }: PDFDocument) {
   }
 }
 
-/** Draws the sheet over every page. The same input gives the same bytes, which ranges rely on. */
-export async function stampPdf(bytes: Buffer, { side, path }: WatermarkSheet): Promise<Uint8Array> {
+async function drawOver(bytes: Buffer, { side, path }: WatermarkSheet): Promise<Uint8Array> {
   // The empty password opens a PDF that only restricts printing or copying.
   const options = { password: '', updateMetadata: false, parseSpeed: ParseSpeeds.Fastest }
   const pdf = await PDFDocument.load(bytes, options)
@@ -42,9 +43,13 @@ export async function stampPdf(bytes: Buffer, { side, path }: WatermarkSheet): P
   return pdf.save({ objectsPerTick: Infinity, updateFieldAppearances: false })
 }
 
+/** Draws the sheet over every page. The same input gives the same bytes, which ranges rely on. */
+export const stampPdf = (bytes: Buffer, sheet: WatermarkSheet) =>
+  withinBudget(() => drawOver(bytes, sheet))
+
 /** False for a PDF that needs a password or that cannot be parsed. */
 export const canStampPdf = (bytes: Buffer) =>
   stampPdf(bytes, TRIAL_SHEET).then(
     () => true,
-    () => false,
+    (error: unknown) => (error instanceof Refusal ? Promise.reject(error) : false),
   )
