@@ -106,6 +106,16 @@ export default defineConfig(
     },
   },
   {
+    files: ['{frontend,shared}/src/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks it, so it would crash only on a phone.' },
+      ],
+    },
+  },
+  {
     files: ['shared/src/**'],
     ignores: TESTS,
     rules: {

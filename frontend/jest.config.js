@@ -1,4 +1,5 @@
 const path = require('node:path')
+const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 
 const inPackage = (name, file) =>
   path.join(path.dirname(require.resolve(`${name}/package.json`)), file)
@@ -7,6 +8,8 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/support/native.ts'],
+  // The hashing library ships only as ES modules.
+  transformIgnorePatterns: transformIgnorePatterns.map((rule) => rule.replace('(?!(', '(?!(@noble|')),
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/stylesheet.ts',
     '^@/(.*)$': '<rootDir>/src/$1',

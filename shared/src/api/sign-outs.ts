@@ -1,5 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2'
-import { bytesToHex } from '@noble/hashes/utils'
+import { sha256 } from '@noble/hashes/sha2.js'
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js'
 import type { DeviceStorage } from '../storage'
 import { signOut } from './accounts'
 import type { ApiClient } from './client'
@@ -47,7 +47,7 @@ export function createSignOuts(api: Pick<ApiClient, 'call'>, storage: DeviceStor
     deliver,
     /** Resolves once it is noted, without waiting for the server. */
     async add(refreshToken: string) {
-      const hash = bytesToHex(sha256(refreshToken))
+      const hash = bytesToHex(sha256(utf8ToBytes(refreshToken)))
       waiting.add(hash)
       await change((hashes) => [...hashes, hash]).catch(ignore)
     },

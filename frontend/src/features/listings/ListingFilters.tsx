@@ -9,7 +9,6 @@ import { useState } from 'react'
 import { FilterPills, SearchField, useDebounced } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { WHOLE_LIST } from '@/services/listingCache'
-import { useOnline } from '@/services/network'
 
 /** Fewer listings than this fit a scroll or two, and a search field would only be in the way. */
 const SEARCH_FROM = 5
@@ -18,18 +17,20 @@ export function useListingFilter() {
   const [status, setStatus] = useState<ListingStatus>()
   const [search, setSearch] = useState('')
   const q = useDebounced(search).trim() || undefined
-  // Offline the saved list is narrowed, since an earlier answer would hold only its own matches.
-  const asked = useOnline() ? { status, q } : {}
-  const options = { keepPrevious: true, persist: !asked.q }
-  const query = useEndpointPages(
+  const options = { keepPrevious: true, persist: !q }
+  const asked = useEndpointPages(
     listListings,
-    { query: { ...WHOLE_LIST.query, ...asked } },
+    { query: { ...WHOLE_LIST.query, status, q } },
     options,
   )
-  const counts = useEndpoint(countListings, { query: { q: asked.q } }, options).data
-  // Until the new answer comes, and offline, the rows at hand are narrowed here.
+  const counts = useEndpoint(countListings, { query: { q } }, options).data
+  // When the server cannot be asked, the saved list is narrowed in its place.
+  const saved = useEndpointPages(listListings, WHOLE_LIST, { enabled: false })
+  const unanswered = asked.data === undefined || asked.isPlaceholderData
+  const onDevice = unanswered && (asked.isPaused || asked.failureCount > 0) && saved.data
+  const query = onDevice ? saved : asked
   const items = query.items.filter(
-    (listing) => (!status || listing.status === status) && (asked.q || matchesSearch(listing, q)),
+    (listing) => (!status || listing.status === status) && (!onDevice || matchesSearch(listing, q)),
   )
 
   function clear() {
@@ -39,7 +40,7 @@ export function useListingFilter() {
   return {
     query,
     items,
-    counts: q === asked.q ? counts : undefined,
+    counts: onDevice && q ? undefined : counts,
     status,
     setStatus,
     search,
