@@ -10,11 +10,10 @@ export interface Figure {
   tone?: Tone
 }
 
-const TILE_WIDTHS = { 2: 'basis-[45%]', 3: 'basis-[30%]' }
 const LARGE_TEXT = 1.4
 
 /** Tiles of figures that wrap into rows, and into one column when the text is large. */
-export function FigureStrip({ figures, columns = 2 }: { figures: Figure[]; columns?: 2 | 3 }) {
+export function FigureStrip({ figures }: { figures: Figure[] }) {
   const stacked = useWindowDimensions().fontScale > LARGE_TEXT
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -22,7 +21,7 @@ export function FigureStrip({ figures, columns = 2 }: { figures: Figure[]; colum
         <Card
           key={label}
           accessible
-          className={cn('grow gap-1 p-3', stacked ? 'basis-full' : TILE_WIDTHS[columns])}
+          className={cn('grow gap-1 p-3', stacked ? 'basis-full' : 'basis-[45%]')}
         >
           <Text variant="label">{label}</Text>
           <Text variant="figure" tone={tone} className={cn(value.length > 10 && 'text-subtitle')}>
