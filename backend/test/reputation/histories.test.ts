@@ -7,7 +7,18 @@ import { sql } from 'drizzle-orm'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { publishedListing, setStatus } from '../support/listings'
-import { answered, confirm, DAY, figuresOf, investors, review, server } from './support'
+import {
+  answered,
+  confirm,
+  DAY,
+  figuresOf,
+  investors,
+  review,
+  server,
+  serveThisFile,
+} from './support'
+
+await serveThisFile()
 
 const HISTORIES = Number(process.env.REPUTATION_HISTORIES ?? 3)
 const SEED = Number(process.env.REPUTATION_SEED ?? 6)

@@ -29,7 +29,10 @@ import {
   server,
   settle,
   write,
+  serveThisFile,
 } from './support'
+
+await serveThisFile()
 
 const pair = () => Promise.all([server.signUpSeller(), server.verifiedInvestor()])
 

@@ -6,7 +6,19 @@ import { changeSale, getSale, listPurchases } from '@offmarket/shared/api/sales'
 import { randomUUID } from 'node:crypto'
 import { expect, test } from 'vitest'
 import { publishedListing, setStatus } from '../support/listings'
-import { answered, asked, confirm, figuresOf, investors, review, sell, server } from './support'
+import {
+  answered,
+  asked,
+  confirm,
+  figuresOf,
+  investors,
+  review,
+  sell,
+  server,
+  serveThisFile,
+} from './support'
+
+await serveThisFile()
 
 const name = (seller, { id }, body) => seller.call(changeSale, { params: { id }, body })
 

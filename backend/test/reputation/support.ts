@@ -2,14 +2,12 @@ import { getReputation } from '@offmarket/shared/api/reputation'
 import { closeReviewReport, listReviewReports } from '@offmarket/shared/api/review-reports'
 import { reportReview } from '@offmarket/shared/api/reviews'
 import { randomUUID } from 'node:crypto'
-import { afterAll } from 'vitest'
 import { sendUnderLock } from '../../src/services/chat/send'
-import { startTestServer } from '../support'
+import { server, serveThisFile } from '../access/support'
 import { startedConversation } from '../support/chat'
 import { setStatus } from '../support/listings'
 
-export const server = await startTestServer()
-afterAll(() => server.stop())
+export { server, serveThisFile }
 
 export const HOUR = 3_600_000
 export const DAY = 24 * HOUR

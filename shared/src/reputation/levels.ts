@@ -16,7 +16,7 @@ export interface Merits {
   reviewerRating: number
 }
 
-export const LEVEL_THRESHOLDS: Record<Level, Merits> = {
+const LEVEL_THRESHOLDS: Record<Level, Merits> = {
   new: { reviewerCount: 0, confirmingBuyerCount: 0, reviewerRating: 0 },
   established: { reviewerCount: 3, confirmingBuyerCount: 1, reviewerRating: 4 },
   trusted: { reviewerCount: 8, confirmingBuyerCount: 3, reviewerRating: 4.3 },

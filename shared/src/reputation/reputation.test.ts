@@ -48,7 +48,7 @@ test('what is missing is said in words', () => {
 
 test('times are said in their nearest unit', () => {
   expect([20, 60, 3590, 7200, 200_000].map(describeAnswerTime)).toEqual([
-    'Under a minute',
+    '<1 minute',
     '1 minute',
     '1 hour',
     '2 hours',

@@ -43,7 +43,7 @@ export const describeDeals = (of: Pick<Standing, 'dealsClosed' | 'dealsConfirmed
 
 export function describeAnswerTime(seconds: number) {
   const minutes = Math.round(seconds / 60)
-  if (minutes < 1) return 'Under a minute'
+  if (minutes < 1) return '<1 minute'
   if (minutes < 60) return counted(minutes, 'minute')
   const hours = Math.round(minutes / 60)
   return hours < 48 ? counted(hours, 'hour') : counted(Math.round(hours / 24), 'day')
