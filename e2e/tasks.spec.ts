@@ -119,6 +119,11 @@ test('a task added from a listing survives a failed save, a reload and the listi
   await button(page, 'Add task').click()
   await field(page, 'Title').fill('Order title search')
   await field(page, 'Notes').fill('Ask about the easement')
+  await page.getByLabel('Due date', { exact: true }).pressSequentially('0610')
+  await field(page, 'Title').focus()
+  await button(page, 'Save task').click()
+  await expect(shown(page, 'Enter both a day and a time, or clear this.')).toBeVisible()
+  await button(page, 'Clear due date').click()
   await button(page, 'Save task').click()
   await expect(button(page, 'Retry')).toBeVisible()
 

@@ -1,3 +1,4 @@
+import { useState } from 'react'
 import { View } from 'react-native'
 import { cn } from '@/theme'
 import { IconButton } from './Button'
@@ -10,13 +11,22 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string | null) => void
 }
 
+/** The rule for a time refuses this, so the form is not saved as if the field were empty. */
+const INCOMPLETE = 'incomplete'
+
 export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps) {
+  const [timesCleared, setTimesCleared] = useState(0)
+  const incomplete = value === INCOMPLETE
+  const error = incomplete ? 'Enter both a day and a time, or clear this.' : field.error
   return (
-    <Field {...field}>
-      <View className={cn(FIELD_BOX, field.error && 'border-bad')}>
+    <Field {...field} error={error}>
+      <View className={cn(FIELD_BOX, error && 'border-bad')}>
         <DateTimeInput
+          // Only a new input loses half-typed parts.
+          key={timesCleared}
           label={field.label}
-          value={value ? new Date(value) : null}
+          onIncomplete={() => onChange(INCOMPLETE)}
+          value={value && !incomplete ? new Date(value) : null}
           onChange={(date) => onChange(date?.toISOString() ?? null)}
         />
         {value ? (
@@ -24,7 +34,10 @@ export function DateTimeField({ value, onChange, ...field }: DateTimeFieldProps)
             label={`Clear ${field.label.toLowerCase()}`}
             icon="x"
             tone="muted"
-            onPress={() => onChange(null)}
+            onPress={() => {
+              setTimesCleared(timesCleared + 1)
+              onChange(null)
+            }}
           />
         ) : null}
       </View>
