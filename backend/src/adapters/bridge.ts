@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 import pg from 'pg'
 import type { Logger } from '../core/logging'
+import { breakWhenSilent } from '../db/silence'
 
 const CHANNEL = 'offmarket_live'
 /** A notification holds under 8,000 bytes, and the header takes some. */
@@ -87,6 +88,7 @@ export async function openBridge<Item>({ database, log, receive, onGap }: Bridge
     next.on('error', (err) => log.warn({ err }, 'The link to the other processes broke'))
     next.on('notification', onNotification)
     await next.connect()
+    breakWhenSilent(next, database)
     await next.query(`listen ${CHANNEL}`)
     if (closed) return next.end()
     client = next.once('end', () => void reconnect())

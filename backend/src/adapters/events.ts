@@ -20,8 +20,6 @@ type Notice =
 
 /** Far above any message, so that a pasted document gets a refusal and not a closed socket. */
 const MAX_SOCKET_EVENT_BYTES = 1_000_000
-/** A client this far behind is disconnected, and catches up when it returns. */
-const MAX_UNSENT_EVENTS = 5000
 /** Outlasts a handshake that read its session just before the session ended. */
 const REMEMBER_ENDED_MS = 60_000
 
@@ -33,8 +31,7 @@ export const encodeEvent = (event: string, payload: unknown): string =>
 
 /** Skips `emit`'s search for binary data and its broadcast set-up, which cost more than encoding. */
 export function writeEvent(socket: PartySocket, packet: string) {
-  if (socket.conn['writeBuffer'].length > MAX_UNSENT_EVENTS) socket.conn.close(true)
-  else if (socket.connected) socket.conn.write(packet)
+  if (socket.connected) socket.conn.write(packet)
 }
 
 /** Delivers events to this process's sockets at once and, on PostgreSQL, to other processes'. */
