@@ -163,9 +163,8 @@ export function createApiClient(options: ClientOptions): ApiClient {
       if (!isUnauthorized(error)) throw error
       return send(request, await renew(stored.accountId, stored.accessToken))
     })
-    // A slow answer for one account must not land in the cache of the next.
-    const current = credentials.read()
-    if (current && current.accountId !== stored.accountId) throw signedOut()
+    // A slow answer must not land in the cache of the next account, which opens before its sign-in.
+    if (content !== undefined) storedFor(stored.accountId)
     return content
   }
 
