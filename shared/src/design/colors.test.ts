@@ -27,6 +27,10 @@ describe.each(['dark', 'light'])('the %s palette meets WCAG AA', (scheme) => {
     }
   })
 
+  it('stars on a card', () => {
+    expect(contrast(color('star'), color('card'))).toBeGreaterThanOrEqual(3)
+  })
+
   it.each(meanings)('text on a solid %s fill', (fill) => {
     expect(contrast(color('on-accent'), color(fill))).toBeGreaterThanOrEqual(4.5)
   })

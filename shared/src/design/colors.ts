@@ -13,6 +13,8 @@ const dark = {
   good: '#34D399',
   caution: '#FBBF24',
   bad: '#F87171',
+  /** Rating stars and bars. Too light for text. */
+  star: '#FBBF24',
   /** The edge of a field or an outline button. */
   border: '#334155',
   /** The edge of a card. */
@@ -37,6 +39,7 @@ const light: Record<ColorToken, string> = {
   good: '#116932',
   caution: '#835309',
   bad: '#B42318',
+  star: '#D97706',
   border: '#B8C4CE',
   outline: '#D5DBE4',
   divider: '#E0E5EC',

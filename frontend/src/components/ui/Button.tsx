@@ -45,7 +45,7 @@ function Control({
       disabled={disabled || loading}
       onPress={() => void onPress()}
       className={cn(
-        'flex-row items-center justify-center gap-2 rounded-full border active:opacity-70',
+        'max-w-full flex-row items-center justify-center gap-2 rounded-full border active:opacity-70',
         KINDS[kind].box,
         disabled && 'opacity-40',
         className,

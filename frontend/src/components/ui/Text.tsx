@@ -26,6 +26,9 @@ const TONES = {
   'on-scrim': 'text-on-scrim',
 }
 
+/** A browser would let one long word widen the text past its row. A phone breaks the word. */
+const FITS = 'web:min-w-0 web:max-w-full'
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS
   tone?: keyof typeof TONES
@@ -40,7 +43,13 @@ export function Text({ variant = 'body', tone, strong, heading, className, ...pr
     <NativeText
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
-      className={cn(VARIANTS[variant], strong && 'font-strong', tone && TONES[tone], className)}
+      className={cn(
+        FITS,
+        VARIANTS[variant],
+        strong && 'font-strong',
+        tone && TONES[tone],
+        className,
+      )}
       {...props}
     />
   )

@@ -16,7 +16,7 @@ interface ChipProps {
 export function Chip({ label, tone = 'muted', icon, className }: ChipProps) {
   // The outer row keeps the pill at its own size in a column as well as in a row.
   return (
-    <View className={cn('flex-row items-center', className)}>
+    <View className={cn('max-w-full flex-row items-center', className)}>
       <View
         className={cn(
           'shrink flex-row items-center gap-1 rounded-full px-2.5 py-1',

@@ -17,18 +17,23 @@ interface RowContent {
   danger?: boolean
 }
 
-function Content({ title, subtitle, icon, leading, badge, danger }: RowContent) {
+/** `children` sit at the right, and drop under the words where they would squeeze them. */
+function Content(props: RowContent & { children?: ReactNode }) {
+  const { title, subtitle, icon, leading, badge, danger, children } = props
   return (
     <>
       {leading ?? (icon && <Icon name={icon} tone={danger ? 'bad' : 'accent'} />)}
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <Text variant="subtitle" tone={danger ? 'bad' : 'heading'} className="shrink">
-            {title}
-          </Text>
-          {badge}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <View className="shrink grow basis-[55%] gap-0.5">
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="subtitle" tone={danger ? 'bad' : 'heading'} className="shrink">
+              {title}
+            </Text>
+            {badge}
+          </View>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
         </View>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {children}
       </View>
     </>
   )
@@ -54,13 +59,14 @@ export function ListRow(props: ListRowProps) {
   const { chevron = Boolean(onPress) && !action && !content.danger } = props
   const body = (
     <>
-      <Content {...content} />
-      {value ? (
-        <Text variant="small" tone="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+      <Content {...content}>
+        {value ? (
+          <Text variant="small" tone="muted" className="shrink">
+            {value}
+          </Text>
+        ) : null}
+        {trailing}
+      </Content>
       {chevron && <Icon name="chevronRight" size={18} />}
     </>
   )
