@@ -31,6 +31,11 @@ function describeError(error: unknown) {
   }
 }
 
+const dropLine = () => {}
+
+/** On a full disk pino's own stream ends the process, then hangs it while trying to flush. */
+const standardOutput = () => process.stdout.off('error', dropLine).on('error', dropLine)
+
 /** Log ids and counts. Never log a token, a slug, an address or what someone wrote. */
 export function createLogger(level: Settings['logLevel'], destination?: DestinationStream): Logger {
   return pino(
@@ -41,6 +46,6 @@ export function createLogger(level: Settings['logLevel'], destination?: Destinat
       formatters: { level: (label) => ({ level: label }) },
       serializers: { err: describeError, error: describeError },
     },
-    destination,
+    destination ?? standardOutput(),
   )
 }

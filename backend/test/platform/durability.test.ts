@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm'
+import { spawnSync } from 'node:child_process'
 import fs from 'node:fs'
 import { mkdtemp, rm, stat } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { afterAll, beforeAll, expect, test, vi } from 'vitest'
+import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest'
 import { createLogger } from '../../src/core/logging'
 import { openEmbedded, tidy } from '../../src/db/embedded'
 import { FROM_SOURCE, startProduct, type Product } from '../support/process'
@@ -16,6 +17,7 @@ beforeAll(async () => {
   folder = await mkdtemp(join(tmpdir(), 'offmarket-durability-'))
   product = await startProduct(FROM_SOURCE, join(folder, 'data'))
 })
+afterEach(() => vi.restoreAllMocks())
 afterAll(() => product.stop().then(() => rm(folder, { recursive: true })))
 
 test('a second server is refused the folder, which only its owner can read', async () => {
@@ -72,4 +74,16 @@ test('after a failed write to its log, the database acknowledges nothing until i
   const { rows } = await database.executeSql('select n from kept order by n')
   expect(rows).toEqual([{ n: 1 }, { n: 4 }])
   await database.close()
+})
+
+test.runIf(fs.existsSync('/dev/full'))('a log on a full disk does not stop the process', () => {
+  const script = `
+    import { createLogger } from '${new URL('../../src/core/logging.ts', import.meta.url)}'
+    const log = createLogger('info')
+    for (let line = 0; line < 3; line++) await new Promise((next) => setImmediate(next, log.info('Hi')))`
+  const full = fs.openSync('/dev/full', 'w')
+  const args = ['--import', 'tsx', '--input-type', 'module', '--eval', script]
+  const { status } = spawnSync(process.execPath, args, { stdio: ['ignore', full], timeout: 60_000 })
+  fs.closeSync(full)
+  expect(status).toBe(0)
 })
