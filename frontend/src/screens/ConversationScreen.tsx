@@ -1,7 +1,7 @@
 import { getConversation, type Conversation } from '@offmarket/shared/api/conversations'
 import { ApiError } from '@offmarket/shared/api/errors'
 import { useLocalSearchParams } from 'expo-router'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { EmptyState, IconButton, QueryView, Screen } from '@/components/ui'
 import {
   BlockedBar,
@@ -45,7 +45,11 @@ function Reply({ conversation }: { conversation: Conversation }) {
   )
 }
 
-function OpenConversation({ conversation }: { conversation: Conversation }) {
+const OpenConversation = memo(function OpenConversation({
+  conversation,
+}: {
+  conversation: Conversation
+}) {
   const { id, blocked } = conversation
   const [reporting, setReporting] = useState(false)
   const openMenu = useConversationMenu(conversation, () => setReporting(true))
@@ -68,7 +72,7 @@ function OpenConversation({ conversation }: { conversation: Conversation }) {
       {reporting && <ReportSheet conversation={conversation} onClose={() => setReporting(false)} />}
     </Screen>
   )
-}
+})
 
 export function ConversationScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()

@@ -1,3 +1,4 @@
+import { memo, useDeferredValue, type ComponentProps } from 'react'
 import { Screen } from '@/components/ui'
 import { useUnsentByConversation } from '@/features/chat'
 import { InboxFilters, InboxList, useInboxFilter, useRecentConversations } from '@/features/inbox'
@@ -11,10 +12,17 @@ const REQUESTS = (
   </>
 )
 
+const HeldInboxList = memo(InboxList)
+
+/** Typing and sending in a conversation redraw only this list under it, and after the bubble. */
+function Conversations(props: Pick<ComponentProps<typeof InboxList>, 'query' | 'onClearFilters'>) {
+  const unsent = useDeferredValue(useUnsentByConversation())
+  return <HeldInboxList {...props} unsent={unsent} header={REQUESTS} />
+}
+
 export function InboxScreen() {
   const { filter, query, change, clear } = useInboxFilter()
   const hasConversations = useRecentConversations().length > 0
-  const unsent = useUnsentByConversation()
   return (
     <Screen
       tab
@@ -22,7 +30,7 @@ export function InboxScreen() {
       scroll={false}
       toolbar={hasConversations && <InboxFilters filter={filter} change={change} />}
     >
-      <InboxList query={query} unsent={unsent} header={REQUESTS} onClearFilters={clear} />
+      <Conversations query={query} onClearFilters={clear} />
     </Screen>
   )
 }

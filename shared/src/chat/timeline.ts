@@ -18,6 +18,7 @@ export interface TimelineMessage {
 interface Built {
   thread: Thread
   outbox: Outgoing[]
+  stored: TimelineMessage[]
   rows: TimelineMessage[]
 }
 
@@ -39,23 +40,26 @@ export function createTimeline(selfId: string) {
     return row
   }
 
+  const storedRowsOf = ({ messages, peerReadSeq }: Thread) =>
+    messages.map((message) => {
+      const read = message.senderId === selfId && message.seq <= peerReadSeq
+      return rowOf(message, read ? 'read' : 'sent')
+    })
+
   return (state: ChatState, conversationId: string): TimelineMessage[] => {
     const thread = threadOf(state, conversationId)
     const last = built.get(conversationId)
     if (last?.thread === thread && last.outbox === state.outbox) return last.rows
 
-    const stored = thread.messages.map((message) => {
-      const read = message.senderId === selfId && message.seq <= thread.peerReadSeq
-      return rowOf(message, read ? 'read' : 'sent')
-    })
+    const stored = last?.thread === thread ? last.stored : storedRowsOf(thread)
     const waiting = state.outbox
       .filter((entry) => entry.conversationId === conversationId)
       .map((entry) => rowOf(entry, entry.failure ? 'failed' : 'sending'))
-    const fresh = [...stored, ...waiting]
+    const fresh = stored.concat(waiting)
     const unchanged =
       last?.rows.length === fresh.length && fresh.every((row, i) => row === last.rows[i])
     const rows = unchanged ? last.rows : fresh
-    built.set(conversationId, { thread, outbox: state.outbox, rows })
+    built.set(conversationId, { thread, outbox: state.outbox, stored, rows })
     return rows
   }
 }

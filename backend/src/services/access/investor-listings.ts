@@ -1,8 +1,8 @@
 import type { InvestorListing, InvestorListingCard } from '@offmarket/shared/api/access'
 import type { Page, PageQuery } from '@offmarket/shared/api/page'
-import { and, eq, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, inArray, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
-import { newestFirst } from '../../db/paging'
+import { newestFirst, SORT_FIRST } from '../../db/paging'
 import { listings, sellers } from '../../db/schema'
 import type { Context } from '../context'
 import { imageUrl } from '../media/links'
@@ -48,21 +48,35 @@ export async function listingsSeenBy(
   query: PageQuery & { sellerId?: string },
 ): Promise<Page<InvestorListingCard>> {
   const paging = newestFirst(query, listings.publishedAt, listings.id)
-  const rows = await ctx.db
-    .select(cardColumns)
+  const sorted = ctx.db
+    .select({ id: listings.id, publishedAt: listings.publishedAt })
     .from(listings)
-    .innerJoin(sellers, eq(sellers.id, listings.sellerId))
     .where(
       and(
         query.sellerId
           ? eq(listings.sellerId, query.sellerId)
           : inArray(listings.sellerId, sellersKnownBy(investorId)),
-        seesListing(investorId, ctx.clock.now()),
         paging.where,
       ),
     )
     .orderBy(...paging.orderBy)
+    .limit(SORT_FIRST)
+    .as('sorted')
+  const onThePage = ctx.db
+    .select({ id: sorted.id })
+    .from(sorted)
+    .where(
+      sql`(select ${seesListing(investorId, ctx.clock.now())} from ${listings}
+      where ${listings.id} = ${sorted.id})`,
+    )
+    .orderBy(desc(sorted.publishedAt), desc(sorted.id))
     .limit(paging.limit)
+  const rows = await ctx.db
+    .select(cardColumns)
+    .from(listings)
+    .innerJoin(sellers, eq(sellers.id, listings.sellerId))
+    .where(inArray(listings.id, onThePage))
+    .orderBy(...paging.orderBy)
   const cards = rows.map((row) => toCard(ctx, investorId, row))
   return paging.page(cards, (card) => [card.publishedAt, card.id])
 }

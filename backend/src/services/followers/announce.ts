@@ -44,12 +44,10 @@ const recipients = (ctx: Context, listingId: string, sees: SQL | undefined) =>
 
 export async function announcementOf(ctx: Context, sellerId: string, listingId: string) {
   await requireOwnListing(ctx, sellerId, listingId)
-  const rows = await recipients(
-    ctx,
-    listingId,
-    seesListing(investors.id, ctx.clock.now(), ['not_on_offer']),
-  )
-  return { investorIds: rows.map((row) => row.investorId) }
+  const sees = seesListing(investors.id, ctx.clock.now(), ['not_on_offer'])
+  const due = recipients(ctx, listingId, sees).as('due')
+  const rows = await ctx.db.select({ id: due.investorId }).from(due)
+  return { investorIds: rows.map(({ id }) => id) }
 }
 
 /** Asks the policy afresh, and records each mail in the transaction that sends it. */

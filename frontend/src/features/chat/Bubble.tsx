@@ -64,6 +64,60 @@ function Failure({ chat, id, reason }: { chat: ChatClient; id: string; reason: s
   )
 }
 
+/** Apart from its frame, which changes when the next message comes. */
+const Words = memo(function Words({
+  message,
+  filled,
+}: {
+  message: TimelineMessage
+  filled: boolean
+}) {
+  const { mine, body, state, createdAt } = message
+  const parts = splitLinks(body)
+  const tone = filled ? 'on-accent' : 'heading'
+  const options = () => showOptions(message, parts)
+  return (
+    <Pressable
+      accessibilityHint="Shows options, such as Copy"
+      onPress={options}
+      onLongPress={options}
+      className="min-h-[42px] flex-row flex-wrap items-end gap-x-2.5 px-3.5 py-2.5 active:opacity-70"
+    >
+      <Text tone={tone} className="shrink leading-[22px]">
+        {parts.map(({ text, href }, index) =>
+          href ? (
+            <Text
+              key={index}
+              role="link"
+              tone={filled ? tone : 'accent'}
+              onPress={() => void openLink(href)}
+              className="leading-[22px] underline"
+            >
+              {text}
+            </Text>
+          ) : (
+            text
+          ),
+        )}
+      </Text>
+      <View className="ml-auto flex-row items-center gap-1">
+        <Text
+          variant="caption"
+          tone={filled ? tone : 'muted'}
+          className="text-[11px] leading-[18px]"
+        >
+          {formatTime(createdAt)}
+        </Text>
+        {mine && (
+          <View role="img" aria-label={STATE_WORDS[state]}>
+            <Icon name={STATE_ICONS[state]} tone={filled ? tone : 'bad'} size={14} />
+          </View>
+        )}
+      </View>
+    </Pressable>
+  )
+})
+
 interface BubbleProps {
   chat: ChatClient
   message: TimelineMessage
@@ -80,11 +134,8 @@ export const Bubble = memo(function Bubble({
   last,
   Attachment,
 }: BubbleProps) {
-  const { id, mine, body, mediaId, state, failure, createdAt } = message
-  const parts = splitLinks(body)
+  const { id, mine, body, mediaId, state, failure } = message
   const filled = mine && !failure
-  const tone = filled ? 'on-accent' : 'heading'
-  const options = () => showOptions(message, parts)
 
   return (
     <View
@@ -108,44 +159,7 @@ export const Bubble = memo(function Bubble({
             <Attachment key={mediaId} mediaId={mediaId} />
           </View>
         )}
-        <Pressable
-          accessibilityHint="Shows options, such as Copy"
-          onPress={options}
-          onLongPress={options}
-          className="min-h-[42px] flex-row flex-wrap items-end gap-x-2.5 px-3.5 py-2.5 active:opacity-70"
-        >
-          <Text tone={tone} className="shrink leading-[22px]">
-            {parts.map(({ text, href }, index) =>
-              href ? (
-                <Text
-                  key={index}
-                  role="link"
-                  tone={filled ? tone : 'accent'}
-                  onPress={() => void openLink(href)}
-                  className="leading-[22px] underline"
-                >
-                  {text}
-                </Text>
-              ) : (
-                text
-              ),
-            )}
-          </Text>
-          <View className="ml-auto flex-row items-center gap-1">
-            <Text
-              variant="caption"
-              tone={filled ? tone : 'muted'}
-              className="text-[11px] leading-[18px]"
-            >
-              {formatTime(createdAt)}
-            </Text>
-            {mine && (
-              <View role="img" aria-label={STATE_WORDS[state]}>
-                <Icon name={STATE_ICONS[state]} tone={filled ? tone : 'bad'} size={14} />
-              </View>
-            )}
-          </View>
-        </Pressable>
+        <Words message={message} filled={filled} />
       </View>
       {!mine && looksLikeWiring(body) && (
         <Notice tone="caution" message={WIRING_CAUTION} className="self-stretch" />

@@ -3,7 +3,7 @@ import { rowsOf, type ChatRow } from '@offmarket/shared/chat/presentation/rows'
 import { threadOf, type Thread } from '@offmarket/shared/chat/state'
 import { FlashList } from '@shopify/flash-list'
 import { useIsFocused } from 'expo-router'
-import { useCallback, useEffect, useMemo } from 'react'
+import { memo, useCallback, useEffect, useMemo } from 'react'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
 import { Badge, Button, EmptyState, IconButton, Loading, Skeleton, Text } from '@/components/ui'
@@ -73,7 +73,7 @@ function NoMessages({ status, onRetry }: { status: Thread['status']; onRetry(): 
   )
 }
 
-export function MessageList({
+export const MessageList = memo(function MessageList({
   conversationId: id,
   Attachment,
 }: {
@@ -92,7 +92,6 @@ export function MessageList({
   useEffect(() => chat.open(id), [chat, id])
   useEffect(() => reader.follow(watching), [reader, watching])
 
-  const lastId = messages.at(-1)?.id
   const renderRow = useCallback(
     ({ item: row }: { item: ChatRow }) => {
       if (row.type === 'day') return <DayLine at={row.at} />
@@ -102,12 +101,12 @@ export function MessageList({
           chat={chat}
           message={row.message}
           endsGroup={row.endsGroup}
-          last={row.key === lastId}
+          last={row.last}
           Attachment={Attachment}
         />
       )
     },
-    [chat, lastId, Attachment],
+    [chat, Attachment],
   )
 
   if (rows.length === 0)
@@ -152,4 +151,4 @@ export function MessageList({
       )}
     </View>
   )
-}
+})

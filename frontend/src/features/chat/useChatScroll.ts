@@ -28,6 +28,15 @@ export function useChatScroll(rows: ChatRow[]) {
     if (justSent) jumpToEnd()
   }, [justSent, jumpToEnd])
 
+  // `jumpToEnd` waits for a timer, behind the server's answer and all that it redraws.
+  const followed = useRef(justSent)
+  function onCommitLayoutEffect() {
+    heldRow?.restore()
+    if (justSent && justSent !== followed.current)
+      ref.current?.getNativeScrollRef()?.scrollToEnd({ animated: false })
+    followed.current = justSent
+  }
+
   const newLine = rows.findIndex((row) => row.type === 'new')
 
   function onScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) {
@@ -39,7 +48,7 @@ export function useChatScroll(rows: ChatRow[]) {
   const behaviour: Partial<FlashListProps<ChatRow>> = {
     initialScrollIndex: newLine < 0 ? undefined : newLine,
     onScroll,
-    onCommitLayoutEffect: heldRow?.restore,
+    onCommitLayoutEffect,
     maintainVisibleContentPosition: HOLD_POSITION,
     keyboardShouldPersistTaps: 'handled',
     keyboardDismissMode: DISMISS_KEYBOARD,

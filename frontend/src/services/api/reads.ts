@@ -9,7 +9,12 @@ import {
   queryKeyOf,
   type ItemOf,
 } from '@offmarket/shared/api/queries'
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type NotifyOnChangeProps,
+} from '@tanstack/react-query'
 import { useMemo } from 'react'
 import { queryClient } from '../queryCache'
 import { api } from './client'
@@ -42,6 +47,18 @@ export function useEndpoint<E extends Endpoint>(
   })
 }
 
+// Spreading a result counts as reading all of it, so every refetch would redraw the list twice.
+const SHOWN_OF_A_LIST: NotifyOnChangeProps = [
+  'data',
+  'error',
+  'status',
+  'isPaused',
+  'isPlaceholderData',
+  'hasNextPage',
+  'isFetchingNextPage',
+  'isFetchNextPageError',
+]
+
 /** A list that loads page by page; `items` holds every page so far. */
 export function useEndpointPages<E extends Endpoint>(
   endpoint: E,
@@ -50,6 +67,7 @@ export function useEndpointPages<E extends Endpoint>(
   const query = useInfiniteQuery({
     ...endpointPagesQuery(api, endpoint, request),
     ...queryOptionsOf(options),
+    notifyOnChangeProps: SHOWN_OF_A_LIST,
   })
   const pages = query.data as { pages: Page<ItemOf<E>>[] } | undefined
   const items = useMemo(() => itemsOf(pages), [pages])

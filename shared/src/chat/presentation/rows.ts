@@ -6,25 +6,44 @@ export type ChatRow =
   | { type: 'day'; key: string; at: string }
   | { type: 'new'; key: string }
   /** `endsGroup`: the next bubble is another person's, or came much later. */
-  | { type: 'message'; key: string; message: TimelineMessage; endsGroup: boolean }
+  | { type: 'message'; key: string; message: TimelineMessage; endsGroup: boolean; last: boolean }
 
-// Parsing a long history's dates again for each new message is what would make sending slow.
-const moments = new WeakMap<TimelineMessage, { time: number; day: number }>()
+type MessageRow = Extract<ChatRow, { type: 'message' }>
 
-function momentOf(message: TimelineMessage) {
-  let moment = moments.get(message)
-  if (!moment) {
-    const date = new Date(message.createdAt)
-    moment = { time: date.getTime(), day: date.setHours(0, 0, 0, 0) }
-    moments.set(message, moment)
-  }
-  return moment
+interface Known {
+  time: number
+  day: number
+  /** The row made last, and the message that then came after it. */
+  made?: { row: MessageRow; next: TimelineMessage | undefined }
 }
 
-function continues(message: TimelineMessage, next: TimelineMessage | undefined) {
-  return (
-    next?.mine === message.mine && momentOf(next).time - momentOf(message).time < GROUP_WITHIN_MS
-  )
+// Parsing a long history's dates and drawing its rows again is what would make sending slow.
+const known = new WeakMap<TimelineMessage, Known>()
+
+function factsOf(message: TimelineMessage) {
+  let facts = known.get(message)
+  if (!facts) {
+    const date = new Date(message.createdAt)
+    facts = { time: date.getTime(), day: date.setHours(0, 0, 0, 0) }
+    known.set(message, facts)
+  }
+  return facts
+}
+
+function rowOf(message: TimelineMessage, facts: Known, next: TimelineMessage | undefined) {
+  if (!facts.made || facts.made.next !== next) {
+    const continues =
+      next?.mine === message.mine && factsOf(next).time - facts.time < GROUP_WITHIN_MS
+    const row: MessageRow = {
+      type: 'message',
+      key: message.id,
+      message,
+      endsGroup: !continues,
+      last: !next,
+    }
+    facts.made = { row, next }
+  }
+  return facts.made.row
 }
 
 /**
@@ -38,21 +57,21 @@ export function rowsOf(messages: TimelineMessage[], newAfterSeq: number | null):
 
   const oldestSeq = oldest.seq ?? 1
   // With older messages still to load, it is not known where the top day or the unread ones start.
-  let day = oldestSeq > 1 ? momentOf(oldest).day : -Infinity
+  let day = oldestSeq > 1 ? factsOf(oldest).day : -Infinity
   let lineAfter = newAfterSeq !== null && newAfterSeq >= oldestSeq - 1 ? newAfterSeq : Infinity
 
   messages.forEach((message, index) => {
+    const facts = factsOf(message)
     // Unsent messages carry the device's time, which may lie before the server's last.
-    if (momentOf(message).day > day) {
-      day = momentOf(message).day
+    if (facts.day > day) {
+      day = facts.day
       rows.push({ type: 'day', key: `day-${day}`, at: message.createdAt })
     }
     if (!message.mine && (message.seq ?? 0) > lineAfter) {
       lineAfter = Infinity
       rows.push({ type: 'new', key: 'new' })
     }
-    const endsGroup = !continues(message, messages[index + 1])
-    rows.push({ type: 'message', key: message.id, message, endsGroup })
+    rows.push(rowOf(message, facts, messages[index + 1]))
   })
   return rows
 }
