@@ -12,7 +12,7 @@ export class CrashBoundary extends Component<{ children: ReactNode }> {
   override render() {
     if (!this.state.crashed) return this.props.children
     return (
-      <main className="grid min-h-dvh place-items-center">
+      <main className="grid min-h-dvh place-items-center p-4">
         <EmptyState
           icon={CloudOff}
           tone="bad"

@@ -31,7 +31,7 @@ function Labelled({
         id,
         className: clsx(
           'min-h-12 w-full rounded-field border bg-raised px-3.5 py-2.5 text-heading -outline-offset-1 placeholder:text-muted',
-          error ? 'border-bad' : 'border-border',
+          error ? 'border-bad focus-visible:outline-bad' : 'border-border',
         ),
         'aria-invalid': Boolean(error),
         'aria-describedby': note && `${id}-note`,

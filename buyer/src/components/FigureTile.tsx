@@ -1,4 +1,5 @@
 import clsx from 'clsx'
+import type { ReactNode } from 'react'
 
 const COLORS = { plain: 'text-heading', good: 'text-good', bad: 'text-bad' }
 
@@ -11,7 +12,7 @@ interface FigureTileProps {
 
 export function FigureTile({ label, value, caption, tone = 'plain' }: FigureTileProps) {
   return (
-    <dl className="flex flex-col gap-1 rounded-card border border-outline bg-card p-3">
+    <dl className="flex grow basis-2/5 flex-col gap-1 rounded-card border border-outline bg-card p-3 [overflow-wrap:normal]">
       <dt className="font-heading text-label font-bold uppercase tracking-label text-muted">
         {label}
       </dt>
@@ -19,4 +20,9 @@ export function FigureTile({ label, value, caption, tone = 'plain' }: FigureTile
       {caption && <dd className="text-caption text-muted">{caption}</dd>}
     </dl>
   )
+}
+
+/** Two tiles to a row, or one where a figure is too wide: an amount must never break in two. */
+export function FigureTiles({ children }: { children: ReactNode }) {
+  return <div className="flex flex-wrap gap-2">{children}</div>
 }

@@ -21,12 +21,12 @@ interface NoticeProps {
 export function Notice({ tone = 'accent', icon: Icon = ICONS[tone], children }: NoticeProps) {
   if (!children) return null
   return (
-    <div
-      role={tone === 'bad' ? 'alert' : 'status'}
-      className={clsx('flex gap-2.5 rounded-field p-3 text-left text-small', TONES[tone])}
-    >
-      <Icon size={18} className="mt-0.5 shrink-0" />
-      <div className="min-w-0 flex-1 text-body">{children}</div>
+    // The tint lies on a card's colour, since it turns muddy on the light ground.
+    <div role={tone === 'bad' ? 'alert' : 'status'} className="rounded-field bg-card">
+      <div className={clsx('flex gap-2.5 rounded-field p-3 text-left text-small', TONES[tone])}>
+        <Icon size={18} className="mt-0.5 shrink-0" />
+        <div className="min-w-0 flex-1 text-body">{children}</div>
+      </div>
     </div>
   )
 }

@@ -21,7 +21,7 @@ export function EmptyState({
   children,
 }: EmptyStateProps) {
   return (
-    <div className="flex flex-col items-center gap-2 px-4 py-8 text-center">
+    <div className="flex flex-col items-center gap-2 py-6 text-center">
       <span className={clsx('mb-2 grid size-16 place-items-center rounded-sheet', TONES[tone])}>
         <Icon size={28} />
       </span>

@@ -14,9 +14,9 @@ function Details({ seller }: { seller: SellerProfile }) {
   const reviewed = seller.reviewCount > 0
   return (
     <>
-      <div className="flex items-center gap-4">
+      <div className="flex flex-wrap items-center gap-x-4 gap-y-2">
         <Avatar name={seller.displayName} photoUrl={seller.photoUrl} size={72} />
-        <div className="flex min-w-0 flex-col gap-1">
+        <div className="flex max-w-full flex-1 flex-col gap-1 break-words">
           <h1 className="text-title">{seller.displayName}</h1>
           <p className="text-small text-muted">{SELLER_TYPE_LABELS[seller.sellerType]}</p>
           <LevelChip level={seller.level} />

@@ -33,13 +33,11 @@ export function AccountSettings({ investor }: { investor: InvestorAccount }) {
   return (
     <>
       <Card>
-        <div className="flex items-center gap-3">
+        <div className="flex flex-wrap items-center gap-3">
           <Avatar name={investor.displayName} size={52} />
-          <div className="min-w-0">
-            <h2 className="text-section">{investor.displayName}</h2>
-            <p className="text-small text-muted">{investor.email}</p>
-          </div>
+          <h2 className="max-w-full flex-1 break-words text-section">{investor.displayName}</h2>
         </div>
+        <p className="text-small text-muted">{investor.email}</p>
         {investor.verified && investor.verifiedAt ? (
           <Chip tone="good" icon={BadgeCheck}>
             Verified {formatDate(investor.verifiedAt)}

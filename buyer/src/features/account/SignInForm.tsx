@@ -58,7 +58,8 @@ export function SignInForm() {
           E-mail me a sign-in link
         </Button>
         <p className="text-center text-caption text-muted">
-          No password needed. New here? The link creates your account.
+          No password needed. New here? The link creates your account. You then ask to be verified,
+          once for all sellers.
         </p>
       </form>
     </Card>

@@ -76,7 +76,7 @@ export const Bubble = memo(function Bubble({ chat, message, endsGroup, Attachmen
       {failure && (
         <div className="flex flex-col items-end">
           <p role="alert" className="text-right text-caption text-bad">
-            {STATE_WORDS.failed}. {failure.message}
+            {failure.message}
           </p>
           <div className="-mr-4 flex">
             <Button kind="ghost" small onClick={() => chat.discard(id)}>

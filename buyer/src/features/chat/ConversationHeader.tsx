@@ -1,17 +1,15 @@
 import type { InvestorConversation } from '@offmarket/shared/api/conversations'
 import { subjectOf } from '@offmarket/shared/chat/presentation/words'
-import { ChevronLeft, ChevronRight, Flag, House } from 'lucide-react'
-import { useState } from 'react'
+import { ChevronLeft, ChevronRight, House } from 'lucide-react'
 import { Link } from 'wouter'
 import { Avatar, IconButton } from '@/components'
-import { ReportDialog } from './ReportDialog'
+import { ReportButton } from './ReportButton'
 
 const NAME = 'flex min-h-11 min-w-0 flex-1 items-center gap-2.5'
 const SUBJECT = 'flex min-h-11 items-center gap-2 border-y border-divider bg-card px-4 text-small'
 
 export function ConversationHeader({ conversation }: { conversation: InvestorConversation }) {
   const { id, sellerId, sellerName, sellerDeleted, blocked, listingId, listingTitle } = conversation
-  const [reporting, setReporting] = useState(false)
   const name = (
     <>
       <Avatar name={sellerName} size={36} />
@@ -26,7 +24,7 @@ export function ConversationHeader({ conversation }: { conversation: InvestorCon
   )
   return (
     <header>
-      <div className="flex h-14 items-center gap-1 px-2">
+      <div className="flex min-h-14 items-center gap-1 px-2">
         <IconButton icon={ChevronLeft} label="Back" href="/buyer" />
         {sellerDeleted || blocked ? (
           <div className={NAME}>{name}</div>
@@ -35,7 +33,7 @@ export function ConversationHeader({ conversation }: { conversation: InvestorCon
             {name}
           </Link>
         )}
-        <IconButton icon={Flag} label="Report" onClick={() => setReporting(true)} />
+        <ReportButton conversationId={id} />
       </div>
       {listingTitle === null ? (
         <p className={`${SUBJECT} text-muted`}>{subject}</p>
@@ -48,7 +46,6 @@ export function ConversationHeader({ conversation }: { conversation: InvestorCon
           <ChevronRight size={16} className="text-muted" />
         </Link>
       )}
-      {reporting && <ReportDialog conversationId={id} onClose={() => setReporting(false)} />}
     </header>
   )
 }

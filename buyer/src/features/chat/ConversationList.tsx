@@ -33,7 +33,7 @@ function Row({ conversation }: { conversation: InvestorConversation }) {
             <span
               role="img"
               aria-label={`${unread} unread`}
-              className="grid h-5 min-w-5 shrink-0 place-items-center rounded-full bg-accent px-1.5 font-heading text-label font-bold text-on-accent"
+              className="grid min-h-5 min-w-5 shrink-0 place-items-center rounded-full bg-accent px-1.5 font-heading text-label font-bold text-on-accent"
             >
               {unread}
             </span>

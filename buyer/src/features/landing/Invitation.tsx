@@ -1,6 +1,8 @@
 import { BadgeCheck, EyeOff, MessageCircle } from 'lucide-react'
 import { Avatar } from '@/components'
 
+const LONG_NAME = 24
+
 const PROMISES = [
   { icon: EyeOff, text: 'Off the MLS' },
   { icon: BadgeCheck, text: 'Verified investors only' },
@@ -15,7 +17,9 @@ export function Invitation({ sellerName }: { sellerName: string }) {
       <p className="mt-2 text-label uppercase tracking-label text-muted">
         A private invitation from
       </p>
-      <h1 className="max-w-full break-words text-display">{sellerName}</h1>
+      <h1 className={sellerName.length > LONG_NAME ? 'text-title' : 'text-display'}>
+        {sellerName}
+      </h1>
       <ul className="flex flex-wrap justify-center gap-x-3 gap-y-1 text-caption text-muted">
         {PROMISES.map(({ icon: Icon, text }) => (
           <li key={text} className="flex items-center gap-1">

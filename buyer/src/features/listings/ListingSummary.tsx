@@ -5,7 +5,7 @@ import {
   PROPERTY_TYPE_LABELS,
   type ListingStatus,
 } from '@offmarket/shared/vocabulary'
-import { Chip, FigureTile } from '@/components'
+import { Chip, FigureTile, FigureTiles } from '@/components'
 
 interface Props {
   listing: InvestorListingCard
@@ -39,10 +39,10 @@ export function ListingHeading({ listing }: Props) {
 
 export function ListingFigures({ listing }: Props) {
   return (
-    <div className="grid grid-cols-2 gap-2">
+    <FigureTiles>
       {figuresOf(listing).map((figure) => (
         <FigureTile key={figure.label} {...figure} />
       ))}
-    </div>
+    </FigureTiles>
   )
 }

@@ -17,7 +17,7 @@ export function DocumentRow({ file }: { file: InvestorMedia }) {
         <FileText size={20} />
       </span>
       <span className="min-w-0 flex-1">
-        <span className="block truncate font-semibold text-heading">
+        <span className="line-clamp-2 font-semibold text-heading">
           {file.docType === 'other' ? file.fileName : fileLabel(file)}
         </span>
         {problem ? (

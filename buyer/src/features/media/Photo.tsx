@@ -43,13 +43,8 @@ export function Photo({ file, label }: { file: InvestorMedia; label: string }) {
         />
       </button>
       {enlarged && (
-        <Dialog title={label} onClose={() => setEnlarged(false)}>
-          <img
-            src={url}
-            alt={label}
-            onError={onError}
-            className="max-h-[70dvh] w-full rounded-field object-contain"
-          />
+        <Dialog title={label} fullScreen onClose={() => setEnlarged(false)}>
+          <img src={url} alt={label} onError={onError} className="size-full object-contain" />
         </Dialog>
       )}
     </>

@@ -7,7 +7,7 @@ import {
 } from '@offmarket/shared/reputation/wording'
 import { Info } from 'lucide-react'
 import { useState, type ReactNode } from 'react'
-import { Button, FigureTile } from '@/components'
+import { Button, FigureTile, FigureTiles } from '@/components'
 import { formatDate } from '@/services/dates'
 import { Explanations } from './Explanations'
 
@@ -24,7 +24,7 @@ export function ReputationFigures({ reputation, children }: Props) {
   const lastActive = describeLastActive(reputation.lastActiveAt, new Date()).toLowerCase()
   return (
     <div className="flex flex-col gap-2">
-      <div className="grid grid-cols-2 gap-2 [&>:last-child:nth-child(odd)]:col-span-2">
+      <FigureTiles>
         <FigureTile
           label="Rating"
           value={reviewCount > 0 ? ratingAvg.toFixed(1) : '–'}
@@ -46,7 +46,7 @@ export function ReputationFigures({ reputation, children }: Props) {
           caption={tooFew ?? 'Median, to the first answer'}
         />
         {children}
-      </div>
+      </FigureTiles>
       <p className="mt-1 text-center text-caption text-muted">
         Member since {formatDate(reputation.memberSince)} · Last active {lastActive}
       </p>

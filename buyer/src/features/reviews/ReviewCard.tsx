@@ -7,8 +7,8 @@ export function ReviewCard({ review }: { review: PublicReview }) {
   const about = review.aboutListing && `About ${review.listingTitle ?? 'a listing'}`
   return (
     <Card>
-      <div className="flex items-start justify-between gap-3">
-        <div className="flex min-w-0 flex-col gap-1">
+      <div className="flex flex-wrap items-start justify-between gap-x-3 gap-y-1">
+        <div className="flex max-w-full flex-1 flex-col gap-1 break-words">
           <h3 className="text-subtitle">{review.investorName}</h3>
           <p className="text-caption text-muted">
             {[formatDate(review.createdAt), about].filter(Boolean).join(' · ')}

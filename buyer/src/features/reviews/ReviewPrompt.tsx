@@ -1,20 +1,25 @@
 import type { InvestorConversation } from '@offmarket/shared/api/conversations'
 import { getReviewChance } from '@offmarket/shared/api/reviews'
-import { Star } from 'lucide-react'
-import { Button, Notice } from '@/components'
+import { listPurchases } from '@offmarket/shared/api/sales'
+import { BadgeCheck, Star } from 'lucide-react'
+import { Button, ButtonLink, Notice } from '@/components'
 import { useEndpoint } from '@/services/api'
-import { PurchasePrompt } from './PurchasePrompt'
-import { usePurchasesToShow } from './usePurchasesToShow'
 import { REVIEW_POSTED, useReviewForm } from './useReviewForm'
 
-/** In a conversation: a purchase from this seller that waits for the investor, or else the review. */
+/** One line above the composer: the way to a purchase that waits, or else to the review. */
 export function ReviewPrompt({ conversation }: { conversation: InvestorConversation }) {
   const { id, sellerId, sellerName, sellerDeleted } = conversation
   const chance = useEndpoint(getReviewChance, { params: { id } }, { staleTime: 0 }).data
   const form = useReviewForm({ sellerId, sellerName, listingId: chance?.listingId })
-  const [purchase] = usePurchasesToShow({ sellerId }, ({ confirmedAt }) => !confirmedAt)
+  const purchases = useEndpoint(listPurchases, { query: { sellerId } }, { staleTime: 0 }).data
 
-  if (purchase) return <PurchasePrompt key={purchase.listingId} purchase={purchase} />
+  if (purchases?.items.some(({ confirmedAt }) => !confirmedAt)) {
+    return (
+      <ButtonLink kind="outline" small icon={BadgeCheck} href="/buyer">
+        You are named as a buyer
+      </ButtonLink>
+    )
+  }
   if (form.posted) return <Notice tone="good">{REVIEW_POSTED}</Notice>
   if (sellerDeleted || chance?.state !== 'open') return null
   return (

@@ -27,8 +27,9 @@ export function useReviewForm({ sellerId, sellerName, listingId }: Reviewed) {
   const rating = useController({ control: form.control, name: 'rating' })
 
   const dialog = writing && (
-    <Dialog title={`Review ${sellerName}`} onClose={onClose}>
+    <Dialog title="Write a review" onClose={onClose}>
       <form noValidate onSubmit={onSubmit} className="flex flex-col gap-4">
+        <p>How was dealing with {sellerName}?</p>
         <div role="radiogroup" aria-label="Rating" className="flex">
           {STARS.map((star) => (
             <label

@@ -1,22 +1,26 @@
 import { reportInvestorConversation } from '@offmarket/shared/api/conversations'
-import { Button, Dialog, Notice, TextArea } from '@/components'
+import { Flag } from 'lucide-react'
+import { useState } from 'react'
+import { Button, Dialog, IconButton, Notice, TextArea } from '@/components'
 import { useEndpointMutation } from '@/services/api'
 import { useSchemaForm } from '@/services/forms'
 
-export function ReportDialog({
-  conversationId,
-  onClose,
-}: {
-  conversationId: string
-  onClose(): void
-}) {
+/** The form outlives its dialog, so that closing it loses nothing typed. */
+export function ReportButton({ conversationId }: { conversationId: string }) {
+  const [open, setOpen] = useState(false)
   const report = useEndpointMutation(reportInvestorConversation)
-  const { field, onSubmit, isSubmitting, error } = useSchemaForm(
+  const { form, field, onSubmit, isSubmitting, error } = useSchemaForm(
     reportInvestorConversation.body,
     { reason: '' },
     (body) => report.mutateAsync({ params: { id: conversationId }, body }),
   )
-  return (
+  function onClose() {
+    setOpen(false)
+    if (!report.isSuccess) return
+    report.reset()
+    form.reset()
+  }
+  const dialog = open && (
     <Dialog title="Report this conversation" onClose={onClose}>
       {report.isSuccess ? (
         <Notice tone="good">Your report was sent. The seller is not told.</Notice>
@@ -34,5 +38,11 @@ export function ReportDialog({
         </form>
       )}
     </Dialog>
+  )
+  return (
+    <>
+      <IconButton icon={Flag} label="Report" onClick={() => setOpen(true)} />
+      {dialog}
+    </>
   )
 }
