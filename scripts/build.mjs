@@ -38,7 +38,7 @@ async function buildServer() {
 }
 
 async function buildClient(workspace) {
-  await run('npm', ['run', 'build', '--workspace', workspace])
+  await run('npm', ['run', 'build', '--workspace', workspace], { quiet: true })
   const compress = async (path) => {
     const bytes = await readFile(path)
     await writeFile(`${path}.gz`, await promisify(gzip)(bytes, { level: 9 }))
@@ -51,7 +51,10 @@ async function buildClient(workspace) {
 const PARTS = {
   backend: { doing: 'Building the server', make: buildServer },
   buyer: { doing: 'Building the buyer page', make: buildClient },
-  frontend: { doing: 'Building the app for the web (about a minute)', make: buildClient },
+  frontend: {
+    doing: 'Building the app for the web (a few minutes the first time)',
+    make: buildClient,
+  },
 }
 
 const extra = JSON.stringify(

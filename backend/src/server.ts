@@ -68,6 +68,9 @@ export async function startServer(given: Settings, parts: Parts = {}) {
   } catch (error) {
     await stop()
     if (!(error instanceof Error && 'syscall' in error)) throw error
+    if ('code' in error && error.code === 'EADDRINUSE') {
+      throw new SetupError(`Port ${settings.port} is in use. Stop what uses it, or set PORT.`)
+    }
     throw new SetupError(`HOST and PORT cannot be used: ${error.message}`)
   }
   const url = originOf(settings.host, (app.server.address() as AddressInfo).port)

@@ -74,7 +74,7 @@ function folderMailer(folder: string, from: string, print: (line: string) => voi
       await writeFile(`${path}.partial`, message, { mode: 0o600 })
       await rename(`${path}.partial`, `${path}.eml`)
       const link = /^https?:\/\/\S+#token=[\w-]+$/m.exec(mail.text)?.[0]
-      print(`Mail saved, not sent (SMTP_URL is unset): ${link ?? `${path}.eml`}`)
+      print(`Mail to ${mail.to} saved, not sent (SMTP_URL is unset): ${link ?? `${path}.eml`}`)
     },
     async forget(address) {
       await mkdir(folder, { recursive: true, mode: 0o700 })

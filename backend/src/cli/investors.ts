@@ -3,7 +3,7 @@ import * as api from '@offmarket/shared/api/operator'
 import { MAX_PAGE_SIZE } from '@offmarket/shared/api/page'
 import { Option, type Command } from 'commander'
 import { SetupError } from '../core/settings'
-import { connectAsOperator, printable } from './operator-client'
+import { COMMAND, connectAsOperator, printable } from './operator-client'
 
 function print(investor: api.InvestorFile) {
   const { id, displayName, email, verification, company, phone, note, requestedAt } = investor
@@ -18,13 +18,18 @@ function print(investor: api.InvestorFile) {
 async function list({ state }: { state?: api.InvestorFile['verification'] }) {
   const call = await connectAsOperator()
   let cursor: string | undefined
+  let waiting = false
   do {
     const query = { verification: state, limit: MAX_PAGE_SIZE, cursor }
     const { items, nextCursor } = await call(api.listInvestors, { query })
-    if (items.length === 0) console.log('No investors.')
+    if (items.length === 0)
+      console.log(state ? `No investors in the state "${state}".` : 'No investors.')
     items.forEach(print)
+    waiting ||= items.some(({ verification }) => verification === 'pending')
     cursor = nextCursor ?? undefined
   } while (cursor)
+  if (waiting)
+    console.log(`\nTo let one in: ${COMMAND} investors verify <e-mail> --basis "what you checked"`)
 }
 
 export function investorsCommand(program: Command) {
@@ -51,7 +56,10 @@ export function investorsCommand(program: Command) {
       .action(async (who: string, { basis }: { basis: string }) => {
         const call = await connectAsOperator()
         const [match] = who.trim() ? (await call(api.listInvestors, { query: { who } })).items : []
-        if (!match) throw new SetupError(`No investor has signed in as "${who}".`)
+        if (!match)
+          throw new SetupError(
+            `No investor has signed in as "${who}". They must first sign in on the buyer page.`,
+          )
         print(await call(endpoint, { params: { id: match.id }, body: { basis } }))
       })
   }

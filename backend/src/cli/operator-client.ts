@@ -7,6 +7,10 @@ import { operatorTokenOf, operatorTokenPath } from '../core/data-folder'
 import { originOf, readSettings, SetupError, type Settings } from '../core/settings'
 import { clientWithToken } from './token-client'
 
+/** How this program is called, for hints: a checkout has it only as an npm script. */
+export const COMMAND =
+  process.env.npm_package_name === 'offmarket' ? 'npm run offmarket --' : 'offmarket'
+
 /** Where the running server notes its address for the operator's commands. */
 export const serverUrlPath = (settings: Settings) => join(settings.dataDir, 'server-url')
 
@@ -15,7 +19,7 @@ export async function connectAsOperator(): Promise<ApiClient['call']> {
   const settings = readSettings(process.env)
   if (!settings.operatorToken && !existsSync(operatorTokenPath(settings))) {
     throw new SetupError(
-      `No server has run in ${settings.dataDir}. Set DATA_DIR or OPERATOR_TOKEN.`,
+      `No server has run in ${settings.dataDir}. Start one, or give this command its DATA_DIR or OPERATOR_TOKEN.`,
     )
   }
   const accessToken = await operatorTokenOf(settings)

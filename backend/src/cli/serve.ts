@@ -2,12 +2,13 @@ import type { Command } from 'commander'
 import { rm, writeFile } from 'node:fs/promises'
 import { readSettings, type Settings } from '../core/settings'
 import type { RunningServer } from '../server'
-import { serverUrlPath } from './operator-client'
+import { COMMAND, serverUrlPath } from './operator-client'
 
 const STOP_DEADLINE_MS = 9000
 
 /** Starts the server, says where it is, and stops it cleanly on SIGTERM or Ctrl-C. */
 export async function serve(settings: Settings): Promise<RunningServer> {
+  console.log('Starting the server…')
   // Loaded here, so that the other commands start quickly.
   const { startServer } = await import('../server')
   // Each holds the event loop for up to 150 ms as it loads, which at first use would stall chat.
@@ -42,5 +43,13 @@ export function serveCommand(program: Command) {
   program
     .command('serve')
     .description('serve the API, chat, the seller app and the buyer page')
-    .action(async () => void (await serve(readSettings(process.env))))
+    .action(async () => {
+      // In a terminal, a line for each request would bury the sign-in links.
+      const defaults = process.stdout.isTTY ? { LOG_LEVEL: 'warn' } : {}
+      const settings = readSettings({ ...defaults, ...process.env })
+      await serve(settings)
+      if (!settings.smtpUrl)
+        console.log('No mail is sent until SMTP_URL is set. Sign-in links are printed here.')
+      console.log(`Investors wait until you verify them. In another terminal: ${COMMAND} investors`)
+    })
 }

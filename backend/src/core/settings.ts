@@ -11,7 +11,7 @@ const wholeNumber = (min: number, max: number) => {
 }
 
 const url = (protocol: RegExp, example: string) =>
-  z.url({ protocol, error: `must be a URL like ${example}` })
+  z.url({ protocol, abort: true, error: `must be a URL like ${example}` })
 
 const addressOrRange = z.union([
   z.ipv4(),
@@ -21,6 +21,9 @@ const addressOrRange = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
 ])
 
+const NOT_PROXIES =
+  'must be the number of proxies in front of the server, or their addresses separated by commas'
+
 const trustProxy = z.union(
   [
     z.string().regex(/^\d$/).transform(Number),
@@ -29,9 +32,12 @@ const trustProxy = z.union(
     z
       .string()
       .transform((list) => list.split(/\s*,\s*/))
-      .refine((list) => list.every((entry) => addressOrRange.safeParse(entry).success)),
+      .refine(
+        (list) => list.every((entry) => addressOrRange.safeParse(entry).success),
+        NOT_PROXIES,
+      ),
   ],
-  'must be the number of proxies in front of the server, or their addresses separated by commas',
+  NOT_PROXIES,
 )
 
 const NOT_A_DSN = 'must be a DSN like https://key@sentry.example.com/1'
