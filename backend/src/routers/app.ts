@@ -70,6 +70,8 @@ export async function buildApp(ctx: Context, operatorToken: string): Promise<App
     genReqId: () => randomUUID(),
     trustProxy: trustedProxies(ctx.settings),
     bodyLimit: MAX_BODY_BYTES,
+    // A request that comes while stopping is served. Fastify's refusal is not in the API's format.
+    return503OnClosing: false,
     connectionTimeout: IDLE_CONNECTION_MS,
     requestTimeout: LONGEST_REQUEST_MS,
     routerOptions: { maxParamLength: 500 },
