@@ -67,6 +67,7 @@ test('a profile link leads from the share screen to a follower, and to its repla
 }) => {
   const app = await shareScreen('Dana Reyes')
   await expect(heading(app, 'What this link opens')).toBeVisible()
+  await expect(app.getByText('This link opens only on this computer')).toBeVisible()
   const url = await share(app)
 
   await button(app, 'Show QR code').click()
@@ -118,7 +119,7 @@ test('a capped link with approval opens a listing, leads to a follower, and clos
 
   await button(ann, 'Ask to follow').click()
   await button(app, 'Back').last().click()
-  await button(app, '1 request waiting').click()
+  await button(app, '1 request to join').click()
   await button(app, 'Approve Ann Lee').click()
   await expect(button(ann, 'Following')).toBeVisible()
 
@@ -138,7 +139,7 @@ test('a buyer list becomes personal links, one of them a follower with a note, a
 }) => {
   const app = await shareScreen('Dana Reyes', 'followers')
   const buyer = await product.signInInvestor({ displayName: 'Ann Lee' })
-  await button(app, 'Bring a buyer list').click()
+  await button(app, 'Import a buyer list').click()
   const [chooser] = await Promise.all([
     app.waitForEvent('filechooser'),
     button(app, 'Choose a CSV file').click(),

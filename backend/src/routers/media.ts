@@ -2,7 +2,7 @@ import * as endpoints from '@offmarket/shared/api/media'
 import { arrangeFiles } from '../services/media/arrange'
 import { confirmUpload } from '../services/media/confirm'
 import { updateDocument } from '../services/media/documents'
-import { linkForInvestor, linkForSeller } from '../services/media/download'
+import { linkForInvestor, linkForPreview, linkForSeller } from '../services/media/download'
 import { fileForInvestor, fileForSeller, listingFiles } from '../services/media/records'
 import { clearProfilePhoto, deleteFile } from '../services/media/removal'
 import { startUpload } from '../services/media/targets'
@@ -42,6 +42,9 @@ export function mediaRoutes(app: App) {
   )
   route(app, endpoints.getMediaLink, ({ ctx, sellerId, params }) =>
     linkForSeller(ctx, sellerId, params.id),
+  )
+  route(app, endpoints.getMediaLinkAs, ({ ctx, sellerId, params }) =>
+    linkForPreview(ctx, sellerId, params.id, params.investorId),
   )
 
   route(app, endpoints.getInvestorMedia, ({ ctx, investorId, params }) =>

@@ -71,6 +71,7 @@ export function routeTable(their) {
     'PATCH /listings/{id}/media': listing({ order: [their.document] }),
     'POST /conversations/{id}/media': conversation(upload),
     'GET /media/{id}': file(),
+    'GET /media/{id}/link-as/{investorId}': { ...file(), investorId: their.investor },
     'PATCH /media/{id}': file({ audience: 'seller' }),
     'DELETE /media/{id}': file(),
     'POST /media/{id}/confirm': file(),

@@ -21,7 +21,7 @@ import {
   setInvestorAccess,
 } from '@offmarket/shared/api/investor-sheet'
 import { saveListing } from '@offmarket/shared/api/listings'
-import { getInvestorMediaLink } from '@offmarket/shared/api/media'
+import { getInvestorMediaLink, getMediaLink, getMediaLinkAs } from '@offmarket/shared/api/media'
 import { randomUUID } from 'node:crypto'
 import { describe, expect, test } from 'vitest'
 import {
@@ -222,6 +222,36 @@ describe('view as, and the access log', () => {
     expect(
       (await seller.call(listContacts, { params })).items.map((one) => one.hiddenReason),
     ).toEqual([null, 'excepted'])
+  })
+
+  test('"View as" opens the investor\'s stamped copy while they may, and logs nothing', async () => {
+    const {
+      seller,
+      followers: [ann, bo],
+      listing,
+      params,
+      change,
+    } = await followersListing('Ann', 'Bo')
+    const { id } = await uploadDocument(seller, listing.id)
+    await change({ watermark: true, except: { investorIds: [bo.id] } })
+    const linkAs = (investor, caller = seller) =>
+      caller.call(getMediaLinkAs, { params: { id, investorId: investor.id } })
+
+    const { url } = await linkAs(ann)
+    const preview = await fetch(url)
+    expect((await seller.call(listVisitors, { params })).items).toEqual([])
+    const theirs = await fetch((await ann.call(getInvestorMediaLink, { params: { id } })).url)
+    const plain = await fetch((await seller.call(getMediaLink, { params: { id } })).url)
+    const [previewed, received, stored] = await Promise.all(
+      [preview, theirs, plain].map((response) => response.text()),
+    )
+    expect(previewed).toBe(received)
+    expect(previewed).not.toBe(stored)
+
+    expect(await statusOf(linkAs(bo))).toBe(404)
+    expect(await statusOf(linkAs(ann, await server.signUpSeller()))).toBe(404)
+    await change({ except: { investorIds: [ann.id] } })
+    expect((await fetch(url)).status).toBe(404)
   })
 
   test('the log tells visits and changes in order, once each, and per person', async () => {

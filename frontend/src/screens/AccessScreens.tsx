@@ -1,5 +1,14 @@
 import { useLocalSearchParams } from 'expo-router'
-import { AccessEditor, AccessLog, PersonLog, ViewAs, ViewerPicker } from '@/features/visibility'
+import { Screen } from '@/components/ui'
+import { openDocument } from '@/features/media'
+import {
+  AccessEditor,
+  AccessLog,
+  AddressRequestQueue,
+  PersonLog,
+  ViewAs,
+  ViewerPicker,
+} from '@/features/visibility'
 
 const useListingParams = () => useLocalSearchParams<{ id: string; investorId?: string }>()
 
@@ -11,11 +20,21 @@ export function AccessScreen() {
 export function ViewAsScreen() {
   const { id, investorId } = useListingParams()
   return investorId ? (
-    <ViewAs listingId={id} investorId={investorId} />
+    <ViewAs
+      listingId={id}
+      investorId={investorId}
+      onOpenFile={(fileId) => void openDocument(fileId, investorId)}
+    />
   ) : (
     <ViewerPicker listingId={id} />
   )
 }
+
+export const AddressRequestsScreen = () => (
+  <Screen title="Address requests" backTo="/inbox" scroll={false}>
+    <AddressRequestQueue />
+  </Screen>
+)
 
 export function AccessLogScreen() {
   const { id, investorId } = useListingParams()

@@ -20,7 +20,7 @@ export function InviteScreen() {
 }
 
 export const RequestsScreen = () => (
-  <Screen title="Requests" backTo="/followers" scroll={false}>
+  <Screen title="Requests to join" backTo="/followers" scroll={false}>
     <RequestQueue />
   </Screen>
 )

@@ -39,13 +39,13 @@ export function ShareScreen() {
           />
           <ListRow
             icon="fileSpreadsheet"
-            title="Bring a buyer list"
+            title="Import a buyer list"
             subtitle="One personal link for each row"
             onPress={() => router.push({ pathname: '/followers/import', params: { listingId } })}
           />
         </RowGroup>
       )}
-      <RecentInvites listingId={listingId} />
+      {own.data && <RecentInvites listingId={listingId} />}
       {creating && (
         <LinkFormSheet
           listingId={listingId}

@@ -174,6 +174,15 @@ export const getMediaLink = defineEndpoint({
   response: linkSchema,
 })
 
+export const getMediaLinkAs = defineEndpoint({
+  ...sellerMedia,
+  method: 'GET',
+  path: '/media/:id/link-as/:investorId',
+  summary: 'A 15-minute link to your file as this investor gets it. Fetching it is not logged.',
+  params: z.object({ id, investorId: id }),
+  response: linkSchema,
+})
+
 export const getInvestorMedia = defineEndpoint({
   method: 'GET',
   path: '/investor/media/:id',

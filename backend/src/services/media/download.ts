@@ -121,7 +121,7 @@ export async function prepareDownload(
 
   const row = await requireFileSeenBy(ctx, viewer.id, mediaId)
   const { listingId, fileName } = row
-  if (listingId && row.kind === 'document') {
+  if (listingId && row.kind === 'document' && viewer.role === 'investor') {
     const entry = { listingId, investorId: viewer.id, mediaId, fileName }
     await recordAccess(ctx, { kind: 'opened_document', ...entry })
   }
@@ -134,6 +134,17 @@ export async function prepareDownload(
 export async function linkForSeller(ctx: Context, id: string, mediaId: string): Promise<FileLink> {
   await requireReadyMedia(ctx, id, mediaId)
   return fileLink(ctx, mediaId, { role: 'seller', id })
+}
+
+export async function linkForPreview(
+  ctx: Context,
+  sellerId: string,
+  mediaId: string,
+  investorId: string,
+): Promise<FileLink> {
+  await requireReadyMedia(ctx, sellerId, mediaId)
+  await requireFileSeenBy(ctx, investorId, mediaId)
+  return fileLink(ctx, mediaId, { role: 'preview', id: investorId })
 }
 
 export async function linkForInvestor(

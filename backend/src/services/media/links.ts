@@ -5,7 +5,8 @@ import { forbidden, notFound } from '../../core/errors'
 import type { Context } from '../context'
 
 export interface Viewer {
-  role: 'seller' | 'investor'
+  /** `preview` is a seller who looks as the investor `id`. */
+  role: 'seller' | 'investor' | 'preview'
   id: string
 }
 

@@ -2,7 +2,6 @@ import { getFollower } from '@offmarket/shared/api/followers'
 import { useState } from 'react'
 import { ListRow, RowGroup } from '@/components/ui'
 import { useEndpoint } from '@/services/api'
-import { originOf } from './describe'
 import { FollowerSheet } from './FollowerSheet'
 
 /** For an investor's own screen. Draws nothing for one who does not follow. */
@@ -17,9 +16,7 @@ export function FollowerDetails({ investorId }: { investorId: string }) {
           icon="userCheck"
           title="Follows you"
           label="Note and lists"
-          subtitle={[originOf(follower), follower.note || 'Add a note, or put them in a list'].join(
-            '\n',
-          )}
+          subtitle={follower.note || 'Add a note, or put them in a list'}
           onPress={() => setEditing(true)}
         />
       </RowGroup>

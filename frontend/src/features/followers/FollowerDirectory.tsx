@@ -8,6 +8,7 @@ import { router } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import {
   Avatar,
+  Button,
   EmptyState,
   FilterPills,
   IconButton,
@@ -22,7 +23,7 @@ import {
 import { useEndpoint, useEndpointMutation } from '@/services/api'
 import { countOf } from '@/services/format'
 import { saveFile } from '@/services/sharing'
-import { originOf } from './describe'
+import { noteInBrief, originOf } from './describe'
 import { FollowerSheet } from './FollowerSheet'
 import { ListNameSheet, MembersSheet, useDeleteList } from './lists'
 import { useFollowerSearch } from './useFollowerSearch'
@@ -32,9 +33,7 @@ const FollowerRow = ({ follower, onEdit }: { follower: Follower; onEdit: () => v
     leading={<Avatar name={follower.displayName} size={40} />}
     title={follower.displayName}
     badge={<VerifiedBadge verifiedAt={follower.verifiedAt} />}
-    subtitle={[originOf(follower), follower.note.replace(/\s+/g, ' ').replace(/^(.{70}).+/u, '$1…')]
-      .filter(Boolean)
-      .join('\n')}
+    subtitle={[originOf(follower), noteInBrief(follower.note)].filter(Boolean).join('\n')}
     onPress={() => router.push(`/investor/${follower.investorId}`)}
     action={
       <IconButton
@@ -65,6 +64,11 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
     icon: 'share2',
     onPress: () => router.push('/share'),
   } as const
+  const importList = {
+    label: 'Import a buyer list',
+    icon: 'upload',
+    onPress: () => router.push('/followers/import'),
+  } as const
   const choosePeople = {
     label: 'Choose people',
     icon: 'userCheck',
@@ -78,17 +82,13 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
         description: 'Group followers, to choose who sees a listing',
         onPress: () => setSheet('newList'),
       },
-      {
-        label: 'Bring a buyer list',
-        icon: 'upload',
-        onPress: () => router.push('/followers/import'),
-      },
+      importList,
       {
         label: list || q ? 'Export these as CSV' : 'Export as CSV',
         icon: 'download',
         onPress: () => exporting.mutate({ query: { q, listId: list?.id } }),
       },
-      { label: 'Requests', icon: 'userPlus', onPress: () => router.push('/requests') },
+      { label: 'Requests to join', icon: 'userPlus', onPress: () => router.push('/requests') },
     ])
   const openListMenu = () =>
     list &&
@@ -167,12 +167,15 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
               action={choosePeople}
             />
           ) : (
-            <EmptyState
-              icon="users"
-              title="No followers yet"
-              message="Share your profile. Verified investors who follow you hear of each new deal that they may see."
-              action={invite}
-            />
+            <>
+              <EmptyState
+                icon="users"
+                title="No followers yet"
+                message="Share your profile. Verified investors who follow you hear of each new deal that they may see."
+                action={invite}
+              />
+              <Button kind="ghost" size="small" className="self-center" {...importList} />
+            </>
           )
         }
       />
@@ -183,7 +186,7 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
           onClose={close}
           onSaved={({ id }) => {
             setChosenId(id)
-            close()
+            setSheet(sheet === 'newList' ? 'members' : undefined)
           }}
         />
       )}

@@ -67,6 +67,12 @@ function RemovalSheet({
           ) : (
             <Section title="They would still see">
               <View>
+                <CheckRow
+                  title="Hide these from them too"
+                  value={hide}
+                  onChange={setHide}
+                  className="border-b border-divider"
+                />
                 {stillSees.map(({ id, title, by }) => (
                   <ListRow
                     key={id}
@@ -77,12 +83,6 @@ function RemovalSheet({
                     }
                   />
                 ))}
-                <CheckRow
-                  title="Hide these from them too"
-                  value={hide}
-                  onChange={setHide}
-                  className="border-t border-divider"
-                />
               </View>
             </Section>
           )

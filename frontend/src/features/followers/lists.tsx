@@ -20,6 +20,7 @@ import {
   useZodForm,
 } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
+import { noteInBrief } from './describe'
 import { useFollowerSearch } from './useFollowerSearch'
 
 interface ListNameSheetProps {
@@ -77,12 +78,17 @@ export function useDeleteList() {
 }
 
 export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: () => void }) {
-  const { followers, field } = useFollowerSearch()
+  const { q, followers, field } = useFollowerSearch()
   const [ticks, setTicks] = useState<Record<string, boolean>>({})
   const change = useEndpointMutation(changeListMembers, {
     invalidates: ['access', 'listings'],
     onSuccess: onClose,
   })
+  const tickFound = () =>
+    setTicks({
+      ...ticks,
+      ...Object.fromEntries(followers.items.map(({ investorId }) => [investorId, true])),
+    })
   const changed = Object.keys(ticks)
   const save = () =>
     change.mutate({
@@ -105,10 +111,22 @@ export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: (
         separator="line"
         extraData={ticks}
         keyOf={(follower) => follower.investorId}
-        renderItem={({ investorId, displayName, listIds }) => (
+        header={
+          q &&
+          followers.items.length > 1 && (
+            <Button
+              kind="outline"
+              size="small"
+              label={`Tick these ${followers.items.length}`}
+              onPress={tickFound}
+            />
+          )
+        }
+        renderItem={({ investorId, displayName, listIds, note }) => (
           <CheckRow
             leading={<Avatar name={displayName} size={36} />}
             title={displayName}
+            subtitle={noteInBrief(note)}
             value={ticks[investorId] ?? listIds.includes(list.id)}
             onChange={(ticked) => setTicks((earlier) => ({ ...earlier, [investorId]: ticked }))}
           />

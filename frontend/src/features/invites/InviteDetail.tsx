@@ -131,6 +131,7 @@ function Detail({
     <Screen
       title={nameOfLink(invite)}
       subtitle={invite.own ? 'Main link' : `Link to ${invite.listingTitle ?? 'your profile'}`}
+      backTo={listingId ? `/share?listingId=${listingId}` : '/share'}
       scroll={false}
       actions={<IconButton label="Link actions" icon="ellipsis" onPress={openMenu} />}
       footer={footer}

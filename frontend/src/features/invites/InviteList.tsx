@@ -19,20 +19,20 @@ import {
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { joinedInWords, STATE_CHIPS } from './describe'
 
-function InviteRow({ invite }: { invite: Invite }) {
-  const name = nameOfLink(invite)
-  const about = invite.own
-    ? 'Main link'
-    : invite.personal && invite.label
-      ? (invite.email ?? 'Personal')
-      : invite.label && (invite.listingTitle ?? 'Profile')
+/** Among one listing's links, its title would only repeat the screen's. */
+function InviteRow({ invite, withinListing }: { invite: Invite; withinListing: boolean }) {
+  const { own, personal, label, email, listingId, listingTitle, state } = invite
+  const main = own && 'Main link'
+  const name = nameOfLink(withinListing ? { ...invite, listingTitle: main || 'Link' } : invite)
+  const target = !withinListing && label && (listingTitle ?? 'Profile')
+  const about = main || (personal ? (email ?? 'Personal') : target)
   return (
     <ListRow
-      icon={invite.personal ? 'keyRound' : invite.listingId ? 'house' : 'user'}
+      icon={personal ? 'keyRound' : listingId ? 'house' : 'user'}
       title={name}
       label={`Link: ${name}`}
-      subtitle={[joinedInWords(invite), about].filter(Boolean).join(' · ')}
-      trailing={<Chip {...STATE_CHIPS[invite.state]} />}
+      subtitle={[joinedInWords(invite), about !== name && about].filter(Boolean).join(' · ')}
+      trailing={state === 'live' ? undefined : <Chip {...STATE_CHIPS[state]} />}
       onPress={() => router.push(`/invite/${invite.id}`)}
     />
   )
@@ -54,7 +54,7 @@ export function RecentInvites({ listingId }: { listingId?: string }) {
           items.length > 0 && (
             <RowGroup>
               {items.map((invite) => (
-                <InviteRow key={invite.id} invite={invite} />
+                <InviteRow key={invite.id} invite={invite} withinListing={Boolean(listingId)} />
               ))}
             </RowGroup>
           )
@@ -82,6 +82,7 @@ export function InviteList({ listingId }: { listingId?: string }) {
   return (
     <Screen
       title={listingId ? 'Links to this listing' : 'Your links'}
+      backTo="/share"
       scroll={false}
       toolbar={
         <>
@@ -98,7 +99,7 @@ export function InviteList({ listingId }: { listingId?: string }) {
         query={invites}
         separator="line"
         keyOf={(invite) => invite.id}
-        renderItem={(invite) => <InviteRow invite={invite} />}
+        renderItem={(invite) => <InviteRow invite={invite} withinListing={Boolean(listingId)} />}
         empty={
           <EmptyState
             icon="link"

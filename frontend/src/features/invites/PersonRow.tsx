@@ -1,8 +1,9 @@
 import type { InvitePerson, Stage } from '@offmarket/shared/api/invites'
 import { router } from 'expo-router'
-import { Avatar, Button, ListRow, VerifiedBadge } from '@/components/ui'
+import { View } from 'react-native'
+import { Avatar, ListRow, VerifiedBadge } from '@/components/ui'
 import { formatDate } from '@/services/format'
-import { useAnswer } from './Requests'
+import { AnswerButtons } from './Requests'
 
 const STAGE_WORDS: Record<Stage, string> = {
   opened: 'Opened it, and has not joined',
@@ -22,27 +23,21 @@ export function PersonRow({
   open: boolean
 }) {
   const { displayName, verified } = investor
-  const answer = useAnswer(id, displayName)
   const mayApprove = open && verified && (stage === 'waiting_approval' || stage === 'declined')
   return (
-    <ListRow
-      leading={<Avatar name={displayName} size={40} />}
-      title={displayName}
-      badge={verified && <VerifiedBadge verifiedAt={investor.verifiedAt} />}
-      subtitle={`${STAGE_WORDS[stage]} · ${formatDate(createdAt)}`}
-      onPress={verified ? () => router.push(`/investor/${investor.id}`) : undefined}
-      action={
-        mayApprove ? (
-          <Button
-            kind="outline"
-            size="small"
-            label={`Approve ${displayName}`}
-            text="Approve"
-            loading={answer.pending === 'approve'}
-            onPress={answer.approve}
-          />
-        ) : undefined
-      }
-    />
+    <>
+      <ListRow
+        leading={<Avatar name={displayName} size={40} />}
+        title={displayName}
+        badge={verified && <VerifiedBadge verifiedAt={investor.verifiedAt} />}
+        subtitle={`${STAGE_WORDS[stage]} · ${formatDate(createdAt)}`}
+        onPress={verified ? () => router.push(`/investor/${investor.id}`) : undefined}
+      />
+      {mayApprove && (
+        <View className="pb-3">
+          <AnswerButtons id={id} name={displayName} declined={stage === 'declined'} />
+        </View>
+      )}
+    </>
   )
 }

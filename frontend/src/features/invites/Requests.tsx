@@ -15,17 +15,42 @@ import { useEndpoint, useEndpointMutation, useEndpointPages } from '@/services/a
 import { countOf, formatRelative } from '@/services/format'
 import { toast } from '@/services/toast'
 
-export function useAnswer(id: string, name: string) {
+interface AnswerButtonsProps {
+  /** The request's id. */
+  id: string
+  name: string
+  declined?: boolean
+}
+
+export function AnswerButtons({ id, name, declined }: AnswerButtonsProps) {
   const send = (approve: boolean) => answer.mutate({ params: { id }, body: { approve } })
   const answer = useEndpointMutation(answerRequest, {
     invalidates: ['followers', 'account', 'access'],
     onSuccess({ approved }): void {
-      if (approved) toast.success(`${name} is in`)
+      if (approved) toast.success(`Approved ${name}`)
       else toast.info(`Declined ${name}`, { label: 'Approve instead', onPress: () => send(true) })
     },
   })
-  const pending = answer.isPending && (answer.variables.body.approve ? 'approve' : 'decline')
-  return { pending, approve: () => send(true), decline: () => send(false) }
+  const button = (text: string, approve: boolean) =>
+    ({
+      text,
+      label: `${text} ${name}`,
+      size: 'small',
+      disabled: answer.isPending,
+      loading: answer.isPending && answer.variables.body.approve === approve,
+      onPress: () => send(approve),
+    }) as const
+  return (
+    <ButtonRow>
+      {!declined && <Button {...button('Decline', false)} kind="outline" className="grow" />}
+      <Button
+        {...button('Approve', true)}
+        kind="ghost"
+        icon="check"
+        className="grow border-accent bg-accent/10"
+      />
+    </ButtonRow>
+  )
 }
 
 function inWords({ reason, grants, linkLabel, listingTitle }: JoinRequest) {
@@ -41,13 +66,6 @@ function inWords({ reason, grants, linkLabel, listingTitle }: JoinRequest) {
 
 function RequestCard({ request }: { request: JoinRequest }) {
   const { id, displayName, verifiedAt } = request.investor
-  const { pending, approve, decline } = useAnswer(request.id, displayName)
-  const button = {
-    kind: 'outline',
-    size: 'small',
-    className: 'grow',
-    disabled: Boolean(pending),
-  } as const
   return (
     <Card className="gap-3 pt-1">
       <ListRow
@@ -59,25 +77,7 @@ function RequestCard({ request }: { request: JoinRequest }) {
         onPress={() => router.push(`/investor/${id}`)}
       />
       <Text variant="small">{inWords(request)}</Text>
-      <ButtonRow>
-        <Button
-          {...button}
-          label={`Decline ${displayName}`}
-          text="Decline"
-          loading={pending === 'decline'}
-          onPress={decline}
-        />
-        <Button
-          {...button}
-          kind="ghost"
-          className="grow border-accent bg-accent/10"
-          icon="check"
-          label={`Approve ${displayName}`}
-          text="Approve"
-          loading={pending === 'approve'}
-          onPress={approve}
-        />
-      </ButtonRow>
+      <AnswerButtons id={request.id} name={displayName} />
     </Card>
   )
 }
@@ -108,8 +108,7 @@ export function RequestsBanner() {
     <Card className="border-caution/25 py-0">
       <ListRow
         icon="userPlus"
-        title={`${countOf(total, 'request')} waiting`}
-        subtitle="Approve or decline who gets in"
+        title={`${countOf(total, 'request')} to join`}
         onPress={() => router.push('/requests')}
       />
     </Card>

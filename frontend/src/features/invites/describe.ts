@@ -25,7 +25,7 @@ export function guardsOf({
   return [
     personal && `Personal, for ${email ?? 'one investor'}. Anyone else must ask you.`,
     needsApproval && 'You approve each person.',
-    maxJoins && `Takes at most ${maxJoins.toLocaleString('en-US')}.`,
+    maxJoins && `At most ${maxJoins.toLocaleString('en-US')} can join.`,
     expiresAt && `${state === 'expired' ? 'Expired' : 'Expires'} ${formatDateTime(expiresAt)}.`,
   ].filter((guard) => typeof guard === 'string')
 }

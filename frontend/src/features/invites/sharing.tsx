@@ -22,6 +22,8 @@ import { guardsOf, STATE_CHIPS } from './describe'
 import { QrSheet } from './QrSheet'
 import { ReachCard } from './ReachCard'
 
+const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/
+
 /** What `SharePreview` and `ShareButtons` have in common, for a link to the profile or a listing. */
 export function useSharing(listingId: string | null | undefined) {
   const reach = useEndpoint(
@@ -52,6 +54,12 @@ export function SharePreview({ invite, sharing: { reach, message, setMessage } }
           title={STATE_CHIPS[invite.state].label}
           message="Nobody new can join by this link."
           actions={[{ label: 'See the link', onPress: () => router.push(`/invite/${invite.id}`) }]}
+        />
+      )}
+      {ON_THIS_COMPUTER.test(invite.url) && (
+        <Notice
+          tone="caution"
+          message="This link opens only on this computer. Buyers can open it once the server has a public address."
         />
       )}
       <QueryView query={reach} skeleton={<Skeleton className="h-36 rounded-card" />}>

@@ -1,4 +1,4 @@
-import { getMediaLink } from '@offmarket/shared/api/media'
+import { getMediaLink, getMediaLinkAs } from '@offmarket/shared/api/media'
 import { absoluteUrl, api } from '@/services/api'
 import { openLink } from '@/services/files'
 import { toast } from '@/services/toast'
@@ -6,16 +6,19 @@ import { toast } from '@/services/toast'
 /** The server may know itself by another name than the one that this device reaches it by. */
 export const onThisServer = (url: string) => absoluteUrl(url.replace(/^https?:\/\/[^/]+/, ''))
 
-export async function freshLink(id: string) {
-  const { url } = await api.call(getMediaLink, { params: { id } })
+/** With `investorId`, the link gives the copy that this investor gets. */
+export async function freshLink(id: string, investorId?: string) {
+  const { url } = await (investorId
+    ? api.call(getMediaLinkAs, { params: { id, investorId } })
+    : api.call(getMediaLink, { params: { id } }))
   return onThisServer(url)
 }
 
 /** Asks for a new link each time, so that none has expired. */
-export async function openDocument(id: string) {
+export async function openDocument(id: string, investorId?: string) {
   try {
-    await openLink(await freshLink(id))
+    await openLink(await freshLink(id, investorId))
   } catch (error) {
-    toast.failure(error, () => void openDocument(id))
+    toast.failure(error, () => void openDocument(id, investorId))
   }
 }

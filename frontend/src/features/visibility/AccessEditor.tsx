@@ -114,8 +114,8 @@ function Editor({ access }: { access: ListingAccess }) {
         {preview.data ? previewInBrief(preview.data) : 'Not saved yet'}
       </Text>
       <ButtonRow>
-        <Button kind="outline" label="Undo" onPress={draft.reset} />
-        <Button className="grow" label="Review and save" disabled={!online} onPress={review} />
+        <Button kind="outline" className="grow" label="Undo" onPress={draft.reset} />
+        <Button className="grow-[4]" label="Review and save" disabled={!online} onPress={review} />
       </ButtonRow>
     </>
   )
@@ -125,7 +125,7 @@ function Editor({ access }: { access: ListingAccess }) {
       title={TITLE}
       subtitle={listingName(access.title)}
       backTo={`/listing/${listingId}`}
-      offlineMessage="You're offline. Changing who sees a listing needs a connection."
+      offlineMessage="Changing who sees a listing needs a connection."
       footer={footer}
     >
       <NobodyNotice access={access} onChoose={() => setSheet('only')} />

@@ -33,7 +33,7 @@ export function AudienceLine({ visibility, status, count }: AudienceLineProps) {
 const NEXT_STEPS: Record<Visibility, string> = {
   private: 'Share its link. An investor asks to see it, and your answer opens it.',
   followers: 'Share its link. Investors who join by it follow you and see it.',
-  link_only: 'Share its link. It opens for each verified investor who follows the link.',
+  link_only: 'Share its link. Each verified investor who opens the link sees it.',
 }
 
 /** Says so when a live listing has no audience, with the step that would give it one. */
@@ -47,7 +47,7 @@ export function NobodyNotice({ access, onChoose }: { access: ListingAccess; onCh
       title="Nobody can see this listing"
       message={
         access.only
-          ? '“Only these people” is on, and none of those you chose is admitted yet.'
+          ? '“Only these people” is on, and it is not open to anyone you chose yet.'
           : NEXT_STEPS[access.visibility]
       }
       actions={access.only ? [{ label: 'Choose people', onPress: onChoose }, share] : [share]}
@@ -58,7 +58,7 @@ export function NobodyNotice({ access, onChoose }: { access: ListingAccess; onCh
 function restrictions({ only, except, address, watermark }: ListingAccess) {
   return [
     only && 'only people you chose',
-    except.investorIds.length + except.listIds.length > 0 && 'some people excepted',
+    except.investorIds.length + except.listIds.length > 0 && 'hidden from some people',
     address === 'approved' && 'address on approval',
     watermark && 'watermarked',
   ]

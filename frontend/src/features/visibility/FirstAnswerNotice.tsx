@@ -72,6 +72,14 @@ function ChoiceSheet({ investorId, answer, onClose }: ChoiceSheetProps) {
         />
       }
     >
+      {answer.listings.length > 2 && (
+        <Button
+          kind="outline"
+          size="small"
+          label={hidden.length > 0 ? 'Tick all' : 'Untick all'}
+          onPress={() => setHidden(hidden.length > 0 ? [] : answer.listings.map(({ id }) => id))}
+        />
+      )}
       {answer.listings.map(({ id, title }) => (
         <CheckRow
           key={id}

@@ -43,8 +43,8 @@ function Identity({ investor }: { investor: InvestorSheet }) {
       )}
       <Text variant="caption" className="max-w-80 text-center">
         {verified
-          ? 'The operator checked who they are. That is not proof of funds.'
-          : 'They see nothing of yours unless the operator verifies them.'}
+          ? 'This service checked who they are. That is not proof of funds.'
+          : 'They see nothing of yours until this service verifies them.'}
       </Text>
       {conversationId && (
         <Button
@@ -134,9 +134,9 @@ function Details({ investor, asFollower }: { investor: InvestorSheet; asFollower
           actions={[{ label: 'Unblock', onPress: unblock }]}
         />
       )}
+      {investor.followedAt && asFollower}
       <InvestorListings investor={investor} />
       <Origin investor={investor} />
-      {investor.followedAt && asFollower}
       {!investor.blocked && (
         <Button
           kind="danger"

@@ -5,23 +5,29 @@ import {
   type InvestorSheet,
   type ListingStanding,
 } from '@offmarket/shared/api/investor-sheet'
-import { Chip, ListRow, QueryView, RowGroup, Section, showMenu, SwitchRow } from '@/components/ui'
+import { ListRow, QueryView, RowGroup, Section, showMenu, SwitchRow } from '@/components/ui'
 import { useEndpointMutation, useEndpointPages } from '@/services/api'
-import { FRESH, ShowMore } from './parts'
+import { FRESH, ShowMore, SightChip } from './parts'
 import { openAccess, openLog, openViewAs } from './routes'
 import { useApproval } from './useApproval'
 import { listingName, whyHidden } from './wording'
 
+const SHOWN_AT_FIRST = 8
+
 function standingInWords(listing: ListingStanding) {
   if (listing.hiddenReason) return whyHidden(listing.hiddenReason, listing)
   if (listing.approval === 'approved') return 'Approved for the address and documents'
-  if (!listing.needsApproval) return 'With the address'
-  return listing.approval === 'asked' ? 'Asked for the address' : 'Without the address'
+  if (!listing.needsApproval) return 'Sees the address'
+  return listing.approval === 'asked' ? 'Asked for the address' : 'Does not see the address'
 }
 
 export function InvestorListings({ investor }: { investor: InvestorSheet }) {
   const params = { id: investor.id }
-  const standings = useEndpointPages(listInvestorStandings, { params, query: { limit: 20 } }, FRESH)
+  const standings = useEndpointPages(
+    listInvestorStandings,
+    { params, query: { limit: SHOWN_AT_FIRST } },
+    FRESH,
+  )
   const { decide } = useApproval()
   const save = useEndpointMutation(setInvestorAccess, { invalidates: ['listings'] })
   const change = (body: InvestorAccessChange) => save.mutate({ params, body })
@@ -63,13 +69,7 @@ export function InvestorListings({ investor }: { investor: InvestorSheet }) {
                 key={listing.id}
                 title={listingName(listing.title)}
                 subtitle={standingInWords(listing)}
-                trailing={
-                  listing.hiddenReason ? (
-                    <Chip label="Hidden" />
-                  ) : (
-                    <Chip label="Sees it" tone="good" />
-                  )
-                }
+                trailing={<SightChip hidden={listing.hiddenReason !== null} />}
                 onPress={() => offerActions(listing)}
               />
             ))}

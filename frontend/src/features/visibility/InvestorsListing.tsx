@@ -66,8 +66,13 @@ const WITHHELD = {
   declined: 'You are not sharing the street address with them.',
 }
 
+interface InvestorsListingProps {
+  listing: InvestorListing
+  onOpenFile(fileId: string): void
+}
+
 /** Draws the record that the investor's own request returns, and nothing else. */
-export function InvestorsListing({ listing }: { listing: InvestorListing }) {
+export function InvestorsListing({ listing, onOpenFile }: InvestorsListingProps) {
   const { addressLine, approval, media, sellerStanding } = listing
   const area = areaOf(listing)
   const files = media.filter((file) => file.kind !== 'photo')
@@ -126,6 +131,7 @@ export function InvestorsListing({ listing }: { listing: InvestorListing }) {
                 icon={file.kind === 'video' ? 'video' : 'fileText'}
                 title={file.fileName}
                 subtitle={`${fileLabel(file)} · ${fileFacts(file)}`}
+                onPress={() => onOpenFile(file.id)}
               />
             ))}
           </RowGroup>

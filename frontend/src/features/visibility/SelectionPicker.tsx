@@ -1,6 +1,7 @@
 import { listContacts, type Person, type Selection } from '@offmarket/shared/api/audience'
 import { listFollowerLists } from '@offmarket/shared/api/followers'
 import { MAX_PAGE_SIZE } from '@offmarket/shared/api/page'
+import type { Visibility } from '@offmarket/shared/vocabulary'
 import { useMemo, useState } from 'react'
 import { View } from 'react-native'
 import { Avatar, Button, CheckRow, PagedList, Sheet, Text } from '@/components/ui'
@@ -11,17 +12,22 @@ import { people } from './wording'
 
 export const NOBODY: Selection = { investorIds: [], listIds: [] }
 
-const WORDS = {
-  only: {
-    title: 'Only these people',
-    description:
-      'Nobody else will see it. Those you tick must still be admitted by its visibility.',
-  },
-  except: {
-    title: 'Except these people',
-    description: 'Those you tick will not see it, whatever else is set.',
-  },
+const STILL_NEEDED: Record<Visibility, string> = {
+  private: 'once you have answered them in chat',
+  followers: 'if they follow you',
+  link_only: 'once they open its link',
 }
+
+const wordsFor = (mode: 'only' | 'except', visibility: Visibility) =>
+  mode === 'only'
+    ? {
+        title: 'Only these people',
+        description: `Those you tick see it ${STILL_NEEDED[visibility]}. Nobody else does.`,
+      }
+    : {
+        title: 'Except these people',
+        description: 'Those you tick will not see it, whatever else is set.',
+      }
 
 interface SelectionPickerProps {
   mode: 'only' | 'except'
@@ -73,7 +79,7 @@ export function SelectionPicker({ mode, draft: { shown, edit }, onClose }: Selec
 
   return (
     <Sheet
-      {...WORDS[mode]}
+      {...wordsFor(mode, shown.visibility)}
       scroll={false}
       onClose={onClose}
       footer={<Button label="Done" onPress={onClose} />}

@@ -1,8 +1,8 @@
 import { getListingAccess, listContacts, viewListingAs } from '@offmarket/shared/api/audience'
-import { Chip, EmptyState, Notice, PagedList, QueryView, Screen, Text } from '@/components/ui'
+import { EmptyState, Notice, PagedList, QueryView, Screen, Text } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { InvestorsListing } from './InvestorsListing'
-import { FRESH, NoPeople, PersonRow, usePeopleSearch } from './parts'
+import { FRESH, NoPeople, PersonRow, SightChip, usePeopleSearch } from './parts'
 import { openInvestor, openViewAs } from './routes'
 import { listingName, whyHidden } from './wording'
 
@@ -37,7 +37,7 @@ export function ViewerPicker({ listingId }: { listingId: string }) {
           <PersonRow
             person={person}
             subtitle={hiddenReason && access ? whyHidden(hiddenReason, access) : undefined}
-            trailing={hiddenReason ? <Chip label="Hidden" /> : <Chip label="Sees it" tone="good" />}
+            trailing={<SightChip hidden={hiddenReason !== null} />}
             onPress={() => openViewAs(listingId, person.investorId)}
           />
         )}
@@ -46,7 +46,13 @@ export function ViewerPicker({ listingId }: { listingId: string }) {
   )
 }
 
-export function ViewAs({ listingId, investorId }: { listingId: string; investorId: string }) {
+interface ViewAsProps {
+  listingId: string
+  investorId: string
+  onOpenFile(fileId: string): void
+}
+
+export function ViewAs({ listingId, investorId, onOpenFile }: ViewAsProps) {
   const { data: access } = useEndpoint(getListingAccess, { params: { id: listingId } })
   const view = useEndpoint(
     viewListingAs,
@@ -65,9 +71,9 @@ export function ViewAs({ listingId, investorId }: { listingId: string; investorI
             <>
               <Notice
                 icon="eye"
-                message={`This is all that ${displayName} gets. Your look is not logged.`}
+                message="This is all that they get. They are not told, and nothing goes in the access log."
               />
-              <InvestorsListing listing={listing} />
+              <InvestorsListing listing={listing} onOpenFile={onOpenFile} />
             </>
           ) : (
             <EmptyState

@@ -1,6 +1,6 @@
 export { AccessEditor } from './AccessEditor'
 export { AccessLog, PersonLog } from './AccessLog'
-export { AddressRequests } from './AddressRequests'
+export { AddressRequestQueue, AddressRequests, AddressRequestsBanner } from './AddressRequests'
 export { AudienceLine, AudienceSummary } from './AudienceSummary'
 export { DefaultVisibilitySetting } from './DefaultVisibilitySetting'
 export { FirstAnswerNotice } from './FirstAnswerNotice'

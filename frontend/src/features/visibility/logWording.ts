@@ -6,7 +6,7 @@ import { AUDIENCE_REASONS, crowdInWords, FILE_AUDIENCE_WORDS } from './wording'
 
 const STATUS_CHANGES: Record<ListingStatus, string> = {
   draft: 'You made it a draft again',
-  active: 'You put it on offer',
+  active: 'You made it active',
   under_contract: 'You marked it under contract',
   sold: 'You marked it sold',
   withdrawn: 'You withdrew it',
@@ -15,8 +15,8 @@ const STATUS_CHANGES: Record<ListingStatus, string> = {
 const LOSSES: Record<HiddenReason, string> = {
   unverified: 'Verification was removed',
   blocked: 'Blocked by you',
-  not_on_offer: 'The listing is no longer on offer',
-  not_admitted: 'No longer admitted by its visibility or by a live link',
+  not_on_offer: 'The listing was sold or withdrawn',
+  not_admitted: 'Its visibility changed, or their follow or link ended',
   excepted: 'Hidden by you',
   kept_private: 'You keep new private listings from them',
   not_chosen: 'Not among the people you chose',

@@ -1,6 +1,14 @@
 import type { Person } from '@offmarket/shared/api/audience'
 import { useState, type ComponentProps } from 'react'
-import { Avatar, Button, EmptyState, ListRow, SearchField, useDebounced } from '@/components/ui'
+import {
+  Avatar,
+  Button,
+  Chip,
+  EmptyState,
+  ListRow,
+  SearchField,
+  useDebounced,
+} from '@/components/ui'
 
 /** Who sees what must not be read from an answer of half a minute ago. */
 export const FRESH = { staleTime: 0 }
@@ -14,6 +22,9 @@ export const PersonRow = ({ person, ...row }: { person: Person } & RowProps) => 
     {...row}
   />
 )
+
+export const SightChip = ({ hidden }: { hidden: boolean }) =>
+  hidden ? <Chip label="Hidden" /> : <Chip label="Sees it" tone="good" />
 
 export function usePeopleSearch() {
   const [typed, setTyped] = useState('')

@@ -49,7 +49,8 @@ export function BuyerImport({ listingId }: { listingId?: string }) {
     )
   return (
     <Screen
-      title="Bring a buyer list"
+      title="Import a buyer list"
+      backTo="/followers"
       footer={<Button label="Preview" disabled={!pasted.trim()} onPress={() => read(pasted)} />}
     >
       <Text tone="muted">

@@ -70,7 +70,13 @@ export function ImportPreview({
   useEffect(() => {
     if (done) onImported()
   }, [done, onImported])
-  if (done) return <ImportResult links={links} listingId={listingId} />
+  const opens = reach && <ReachCard reach={reach} title="What each link opens" />
+  if (done)
+    return (
+      <ImportResult links={links} listingId={listingId}>
+        {opens}
+      </ImportResult>
+    )
 
   const options = (Object.keys(GROUPS) as Group[])
     .map((value) => ({ value, label: GROUPS[value], count: groups[value].length }))
@@ -105,6 +111,7 @@ export function ImportPreview({
     >
       <FlashList<Buyer | SkippedRow>
         key={group}
+        tabIndex={0}
         data={groups[group]}
         renderItem={renderRow}
         ItemSeparatorComponent={Divider}
@@ -112,13 +119,13 @@ export function ImportPreview({
         ListHeaderComponent={
           <View className="py-2">
             {group === 'ready' ? (
-              reach && <ReachCard reach={reach} title="What each link opens" />
+              opens
             ) : (
               <Notice
                 tone={group === 'bad' ? 'caution' : 'muted'}
                 message={
                   group === 'bad'
-                    ? 'These rows are left out. You can fix them and bring the list again: nobody gets a second link.'
+                    ? 'These rows are left out. You can fix them and import the list again: nobody gets a second link.'
                     : 'Each address gets one link, so these rows are left out.'
                 }
               />

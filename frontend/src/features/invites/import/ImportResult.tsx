@@ -2,24 +2,32 @@ import type { ImportedLink } from '@offmarket/shared/api/invites'
 import { linksAsCsv } from '@offmarket/shared/invites/buyer-list'
 import { listOfNames } from '@offmarket/shared/invites/wording'
 import { router } from 'expo-router'
-import { Button, EmptyState, FigureStrip, Notice, Screen } from '@/components/ui'
+import type { ReactNode } from 'react'
+import { Button, Notice, Screen } from '@/components/ui'
 import { countOf } from '@/services/format'
 import { saveFile } from '@/services/sharing'
 import { toast } from '@/services/toast'
 
 const NAMES_SHOWN = 5
 
-export function ImportResult({ links, listingId }: { links: ImportedLink[]; listingId?: string }) {
+interface ImportResultProps {
+  links: ImportedLink[]
+  listingId?: string
+  children: ReactNode
+}
+
+export function ImportResult({ links, listingId, children }: ImportResultProps) {
   const having = (outcome: ImportedLink['outcome']) =>
     links.filter((link) => link.outcome === outcome)
   const ended = having('ended')
+  const reused = having('existing').length
   const save = () =>
     saveFile({ name: 'personal-links', kind: 'csv', content: linksAsCsv(links) }).catch(
       (error: Error) => toast.failure(error),
     )
   return (
     <Screen
-      title="Bring a buyer list"
+      title="Import a buyer list"
       footer={
         <>
           <Button label="Save the links as CSV" icon="download" onPress={save} />
@@ -27,21 +35,15 @@ export function ImportResult({ links, listingId }: { links: ImportedLink[]; list
             kind="ghost"
             size="small"
             label="See the links"
-            onPress={() => router.replace({ pathname: '/invites', params: { listingId } })}
+            onPress={() => router.push({ pathname: '/invites', params: { listingId } })}
           />
         </>
       }
     >
-      <EmptyState
-        icon="circleCheck"
+      <Notice
+        tone="good"
         title={`${countOf(links.length - ended.length, 'personal link')} ready`}
-        message="Save the spreadsheet and send each buyer their link, for example by mail merge. Bringing the same list again gives the same links."
-      />
-      <FigureStrip
-        figures={[
-          { label: 'New', value: having('created').length.toLocaleString('en-US') },
-          { label: 'Already had one', value: having('existing').length.toLocaleString('en-US') },
-        ]}
+        message={`${reused > 0 ? `${countOf(reused, 'buyer')} had one already. ` : ''}Nothing has been sent. Save the spreadsheet and send each buyer their link, for example by mail merge.`}
       />
       {ended.length > 0 && (
         <Notice
@@ -50,6 +52,7 @@ export function ImportResult({ links, listingId }: { links: ImportedLink[]; list
           message={`Their link was revoked or has expired: ${listOfNames({ count: ended.length, first: ended.slice(0, NAMES_SHOWN).map((link) => link.email) })}. To let one back in, make them a new personal link.`}
         />
       )}
+      {children}
     </Screen>
   )
 }

@@ -1,0 +1,1 @@
+export { AddressRequestsScreen as default } from '@/screens/AccessScreens'
