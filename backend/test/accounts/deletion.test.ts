@@ -1,7 +1,8 @@
 import { addConversationMedia, addProfilePhoto } from '@offmarket/shared/api/media'
+import { eq } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { afterAll, beforeAll, expect, test } from 'vitest'
-import { reviews, tasks } from '../../src/db/schema'
+import { sellers } from '../../src/db/schema'
 import { nextEvent, PASSWORD, startTestServer, type TestServer } from '../support'
 import { answeredConversation } from '../support/chat'
 import { publishedListing, soldListing } from '../support/listings'
@@ -39,18 +40,29 @@ test('deleting an account leaves nothing of it in any table or file but the conv
   })
   const investor = await server.verifiedInvestor()
   const listing = await publishedListing(seller, { title: mark, addressLine: `1 ${mark} St` })
-  await soldListing(seller, { description: mark })
+  const sold = await soldListing(seller, { description: mark })
   await uploadDocument(seller, listing.id, { fileName: `${mark}.pdf` })
   await seller.request('POST', '/invites', { target: 'profile', label: mark })
   const conversation = await answeredConversation(seller, investor)
   await uploadPhoto(seller, null, { endpoint: addProfilePhoto, fileName: `${mark}.jpg` })
   await uploadPhoto(seller, conversation.id, { endpoint: addConversationMedia })
   await seller.request('POST', '/follower-lists', { name: mark })
-  const own = { sellerId: seller.id, createdAt: new Date().toISOString() }
-  await server.ctx.db.insert(tasks).values({ ...own, id: randomUUID(), title: mark })
-  await server.ctx.db
-    .insert(reviews)
-    .values({ ...own, investorId: investor.id, rating: 5, text: mark })
+  const must = async (who, method, path, body?) => {
+    const answer = await who.request(method, path, body)
+    expect(answer.status, path).toBeLessThan(300)
+    return answer.body
+  }
+  const thread = `/conversations/${conversation.id}`
+  await must(seller, 'PUT', `/tasks/${randomUUID()}`, { title: mark })
+  await must(seller, 'POST', `${thread}/review-request`)
+  await must(seller, 'POST', `${thread}/report`, { reason: mark })
+  await must(investor, 'POST', `/investor${thread}/report`, { reason: 'Theirs to keep' })
+  await must(seller, 'PATCH', `/listings/${sold.id}/sale`, { buyerId: investor.id })
+  await must(investor, 'POST', `/investor/listings/${sold.id}/confirm-purchase`)
+  const written = { sellerId: seller.id, rating: 5, text: mark }
+  const review = await must(investor, 'POST', '/investor/reviews', written)
+  await must(seller, 'POST', `/reviews/${review.id}/report`, { reason: mark })
+  for (const kind of ['reviews', 'followers']) await must(seller, 'POST', '/me/news/seen', { kind })
   const seen = async () =>
     (await investor.request('GET', `/investor/listings/${listing.id}`)).status
   expect(await seen()).toBe(200)
@@ -74,6 +86,15 @@ test('deleting an account leaves nothing of it in any table or file but the conv
     'public.sellers',
   ])
   expect(await storedFiles()).toEqual([])
+  expect(await tablesHolding('Theirs to keep')).toEqual(['public.reports'])
+  const [row] = await server.ctx.db.select().from(sellers).where(eq(sellers.id, seller.id))
+  expect(row).toMatchObject({
+    reviewCount: 0,
+    dealsConfirmed: 0,
+    lastActiveAt: null,
+    reviewsSeenAt: null,
+    followersSeenAt: null,
+  })
 
   await investor.renew()
   const [kept] = (await investor.request('GET', '/investor/conversations')).body.items

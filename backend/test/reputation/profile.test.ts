@@ -12,6 +12,7 @@ import {
 } from '@offmarket/shared/api/reviews'
 import { getReviewReport } from '@offmarket/shared/api/review-reports'
 import { getNews, markNewsSeen } from '@offmarket/shared/api/reputation'
+import { HOW_COMPUTED } from '@offmarket/shared/reputation/wording'
 import { sql } from 'drizzle-orm'
 import { expect, test, vi } from 'vitest'
 import { chatLine, startedConversation } from '../support/chat'
@@ -290,6 +291,31 @@ test('new reviews and followers reach the open app, and count until they are see
   expect(await mark('reviews')).toMatchObject({ reviews: 0, followers: 1 })
 })
 
+test('each change of the follower count makes the open app read its profile again', async () => {
+  const [seller, investor] = await pair()
+  const line = await chatLine(seller)
+  const told = () =>
+    line.received('records:changed').filter(({ subjects }) => subjects.includes(getMe.subject))
+      .length
+  const person = `/investors/${investor.id}`
+  for (const [followerCount, change] of [
+    [1, () => startedConversation(seller, investor)],
+    [0, () => seller.request('POST', `${person}/block`)],
+    [1, () => seller.request('DELETE', `${person}/block`)],
+    [0, () => server.unverify(investor.id)],
+    [1, () => server.verify(investor.id)],
+    [0, () => seller.request('DELETE', `/followers/${investor.id}`)],
+  ]) {
+    // A refusal comes after every earlier event on this socket.
+    await line.send(seller.id, '')
+    const before = told()
+    await change()
+    await vi.waitFor(() => expect(told(), String(change)).toBeGreaterThan(before), 10_000)
+    expect(await seller.call(getMe)).toMatchObject({ followerCount })
+    expect(await seller.call(previewProfile)).toMatchObject({ followerCount })
+  }
+})
+
 test('answer figures count what is answered, declined or a day old, for 90 days', async () => {
   const seller = await server.signUpSeller()
   const people = await investors(7)
@@ -327,7 +353,7 @@ test('answer figures count what is answered, declined or a day old, for 90 days'
   expect(await after(89 * 24)).toEqual({ conversations: 0, rate: null, hours: null })
 })
 
-test("a busy seller's answer figures are at most ten minutes old", async () => {
+test("a busy seller's answer figures are reused on every route, for as long as is said", async () => {
   const [seller, investor] = await pair()
   const now = server.clock.now().toISOString()
   await server.ctx.db.execute(sql`insert into conversations
@@ -337,9 +363,18 @@ test("a busy seller's answer figures are at most ten minutes old", async () => {
   const measured = { conversations: 200, rate: 100, medianSeconds: 201 }
   expect((await figuresOf(seller)).answers).toEqual(measured)
   await answered(seller, investor)
-  expect((await figuresOf(seller)).answers).toEqual(measured)
+  const onEveryRoute = async () =>
+    [
+      await investor.call(getSellerProfile, { params: { id: seller.id } }),
+      await seller.call(previewProfile),
+      await figuresOf(seller),
+    ].map(({ answers }) => answers)
+  expect(await onEveryRoute()).toEqual([measured, measured, measured])
   server.clock.advance(HOUR / 6)
-  expect((await figuresOf(seller)).answers.conversations).toBe(201)
+  expect((await onEveryRoute()).map(({ conversations }) => conversations)).toEqual([201, 201, 201])
+  for (const words of [HOW_COMPUTED.answerRate, HOW_COMPUTED.answerTime]) {
+    expect(words).toMatch(/200 conversations.* 10 minutes/)
+  }
 })
 
 test('last active follows the seller, to the hour, and not their readers', async () => {

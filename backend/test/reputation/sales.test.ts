@@ -149,6 +149,22 @@ test('self-declared sales earn no level, and one confirmation then does', async 
   expect((await figuresOf(seller)).level).toBe('established')
 })
 
+test("a seller's own investor account can neither be their buyer nor review them", async () => {
+  const seller = await server.signUpSeller()
+  const self = await server.verifiedInvestor({ email: seller.email })
+  const listing = await publishedListing(seller)
+  await answered(seller, self, listing.id)
+  await sell(seller, listing)
+  await expect.soft(name(seller, listing, { buyerId: self.id })).rejects.toMatchObject({
+    status: 400,
+    details: { buyerId: 'You cannot name yourself as the buyer.' },
+  })
+  expect(await review(self, seller, { listingId: listing.id })).toMatchObject({
+    status: 403,
+    body: { error: { message: 'You cannot review yourself.' } },
+  })
+})
+
 test('relisting and deleting neither allow a second review nor shed the first', async () => {
   const [seller, investor] = await Promise.all([server.signUpSeller(), server.verifiedInvestor()])
   const { id: listingId } = await publishedListing(seller)

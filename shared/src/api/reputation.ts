@@ -27,6 +27,7 @@ export const reputationSchema = standingSchema.extend({
   reviewerRating: z.number(),
   /** Twelve UTC months as `YYYY-MM`, ending with the present one. Deals go by when they were sold. */
   months: z.array(z.object({ month: z.string(), reviews: z.int(), deals: z.int() })),
+  /** A busy seller's are reused for a few minutes: see `BUSY_CONVERSATIONS`. */
   answers: z.object({
     /** How many count so far. Below three, the two figures are null. */
     conversations: z.int(),

@@ -1,7 +1,16 @@
 /** The words for each figure, so that sellers and investors are told the same. */
 import type { Standing } from '../api/reputation'
-import { ANSWER_HOURS, ANSWER_WINDOW_DAYS, MIN_CONVERSATIONS, MONTHS_SHOWN } from './figures'
+import {
+  ANSWER_HOURS,
+  ANSWER_WINDOW_DAYS,
+  BUSY_CONVERSATIONS,
+  KEPT_MINUTES,
+  MIN_CONVERSATIONS,
+  MONTHS_SHOWN,
+} from './figures'
 import { counted } from './levels'
+
+const WHEN_BUSY = `From ${BUSY_CONVERSATIONS} conversations on, it can be up to ${KEPT_MINUTES} minutes old.`
 
 export const HOW_COMPUTED = {
   rating:
@@ -13,11 +22,12 @@ export const HOW_COMPUTED = {
   answerRate:
     `The share of new conversations answered or declined within ${ANSWER_HOURS} hours, over the ` +
     `last ${ANSWER_WINDOW_DAYS} days. Each counts once it is answered, declined or ` +
-    `${ANSWER_HOURS} hours old. Those blocked in that time are left out. It is shown from ` +
-    `${MIN_CONVERSATIONS} conversations.`,
+    `${ANSWER_HOURS} hours old. Left out are those blocked in that time, those in which the ` +
+    'seller wrote first, and investors who are no longer verified. It is shown from ' +
+    `${MIN_CONVERSATIONS} conversations. ${WHEN_BUSY}`,
   answerTime:
     'The median time from an investor’s first message to the seller’s first answer or decline, ' +
-    `among the answered conversations of the last ${ANSWER_WINDOW_DAYS} days.`,
+    `among the answered conversations of the last ${ANSWER_WINDOW_DAYS} days. ${WHEN_BUSY}`,
   memberSince: 'When the account was created.',
   lastActive: 'When the seller last used the app while signed in.',
   level:

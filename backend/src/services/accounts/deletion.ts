@@ -5,6 +5,7 @@ import {
   conversations,
   listings,
   privateLimits,
+  reports,
   reputationMonths,
   reviewRequests,
   reviews,
@@ -33,6 +34,7 @@ export const eraseSellerJob = defineJob<{ sellerId: string; email: string }>({
       await removeSellerMedia(tx, sellerId)
       await eraseInvitesAndFollowers(tx, sellerId)
       await eraseSketches(tx, sellerId)
+      await tx.db.delete(reports).where(eq(reports.reporterId, sellerId))
       for (const table of [
         tasks,
         reviews,
@@ -68,6 +70,8 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
         ...NO_REPUTATION,
         keptAnswers: null,
         lastActiveAt: null,
+        reviewsSeenAt: null,
+        followersSeenAt: null,
         mailUnreadMessages: false,
         deletedAt: tx.clock.now().toISOString(),
       })

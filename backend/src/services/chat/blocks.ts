@@ -3,6 +3,7 @@ import { blocks, conversations } from '../../db/schema'
 import { changingAudience } from '../access/changes'
 import { isVerified } from '../access/policy'
 import type { Context } from '../context'
+import { followingChanged } from '../invites/changes'
 import { asSeller, requireConversation } from './parties'
 import { conversationForSeller } from './records'
 
@@ -31,7 +32,8 @@ export function setBlocked(ctx: Context, sellerId: string, investorId: string, b
     for (const thread of threads) {
       tx.events.emit(parties, 'conversation:blocked', { ...thread, blocked })
     }
-    tx.events.changed(parties, ['conversations', 'followers', 'invites', 'reputation'])
+    tx.events.changed(parties, ['conversations'])
+    followingChanged(tx, parties)
   })
 }
 

@@ -2,6 +2,8 @@ import type { Reputation } from '@offmarket/shared/api/reputation'
 import {
   ANSWER_HOURS,
   ANSWER_WINDOW_DAYS,
+  BUSY_CONVERSATIONS,
+  KEPT_MINUTES,
   MIN_CONVERSATIONS,
 } from '@offmarket/shared/reputation/figures'
 import { and, count, eq, gte, isNull, lt, or, sql } from 'drizzle-orm'
@@ -10,9 +12,6 @@ import { found } from '../../core/errors'
 import { blocks, conversations, sellers, type SellerRow } from '../../db/schema'
 import { isVerified } from '../access/policy'
 import type { Context } from '../context'
-
-const BUSY_CONVERSATIONS = 200
-const KEPT_MINUTES = 10
 
 /** Investors are told no more than the hour, so no more is kept. */
 export const hourOf = (time: string) => `${time.slice(0, 'YYYY-MM-DDTHH'.length)}:00:00.000Z`

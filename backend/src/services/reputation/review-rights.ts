@@ -14,6 +14,12 @@ export const hasConfirmedPurchase = (seller: Party, investor: Party, about: Abou
     and r_l.buyer_id = ${investor} and r_l.buyer_confirmed_at is not null
     and ${isAbout('r_l.id', about)})`})`
 
+/** One address may have both kinds of account. Its holder cannot vouch for themselves. */
+export const isSamePerson = (seller: Party, investor: Party) =>
+  sql<boolean>`(${sql`exists (select from sellers r_s join accounts r_a on r_a.id = r_s.auth_id,
+    investors r_i join accounts r_b on r_b.id = r_i.auth_id
+    where r_s.id = ${seller} and r_i.id = ${investor} and r_a.email = r_b.email)`})`
+
 /** Naming a buyer vouches for them as an answer does. */
 const mayReview = (seller: Party, investor: Party, about: About) =>
   sql`exists (select from conversations r_c where r_c.seller_id = ${seller}

@@ -5,7 +5,7 @@ import { conversations, listings, reviews, sellers } from '../../db/schema'
 import type { Context } from '../context'
 import { investorReader, sellerReader } from './readers'
 import { requireReview } from './review-lists'
-import { hasConfirmedPurchase, reviewState } from './review-rights'
+import { hasConfirmedPurchase, isSamePerson, reviewState } from './review-rights'
 import { addToCounters, lockSeller, tallyingReview } from './tally'
 
 /** The listing's id if it still exists. It then cannot be deleted before the commit. */
@@ -27,12 +27,14 @@ export const addReview = (ctx: Context, investorId: string, input: ReviewInput) 
       .select({
         state: reviewState(sellerId, investorId, listingKey),
         confirmedBuyer: hasConfirmedPurchase(sellerId, investorId, listingKey),
+        isSelf: isSamePerson(sellerId, investorId),
       })
       .from(sellers)
       .where(eq(sellers.id, sellerId))
     if (!seller || !right || right.state === 'unanswered') {
       throw forbidden('no_conversation', 'You can write a review once the seller has answered you.')
     }
+    if (right.isSelf) throw forbidden('own_profile', 'You cannot review yourself.')
     if (right.state !== 'open') {
       throw conflict('already_reviewed', 'You have already written this review.')
     }

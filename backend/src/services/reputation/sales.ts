@@ -7,6 +7,7 @@ import { asSeller, isShownTo } from '../chat/parties'
 import type { Context } from '../context'
 import { tellInvestor } from '../invites/notices'
 import { ownListing, requireOwnListing } from '../listings/own'
+import { isSamePerson } from './review-rights'
 import { addToCounters, addToMonth } from './tally'
 
 const notSold = () => conflict('not_sold', 'This listing has not been marked sold.')
@@ -14,9 +15,13 @@ const notSold = () => conflict('not_sold', 'This listing has not been marked sol
 async function nameBuyer(tx: Context, listing: ListingRow, investorId: string) {
   const { id, sellerId, mailedBuyerIds } = listing
   const shared = and(isShownTo(asSeller(sellerId)), eq(conversations.investorId, investorId))
-  if ((await tx.db.$count(conversations, shared)) === 0) {
-    throw invalidField('buyerId', 'Choose the buyer from your conversations.')
-  }
+  const [partner] = await tx.db
+    .select({ isSelf: isSamePerson(sellerId, investorId) })
+    .from(conversations)
+    .where(shared)
+    .limit(1)
+  if (!partner) throw invalidField('buyerId', 'Choose the buyer from your conversations.')
+  if (partner.isSelf) throw invalidField('buyerId', 'You cannot name yourself as the buyer.')
   if (mailedBuyerIds.includes(investorId)) return
   await tx.db
     .update(listings)
