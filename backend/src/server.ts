@@ -19,7 +19,7 @@ import { acceptSockets } from './routers/sockets'
 import { createContext, MAIL_QUEUE } from './services/create-context'
 
 /** Parts to use in place of those that the settings name. Whoever passes a database closes it. */
-interface Parts {
+export interface Parts {
   database?: Database
   files?: FileStore
   mailer?: Mailer

@@ -4,14 +4,16 @@ import { listListings } from '@offmarket/shared/api/listings'
 import { getReputation } from '@offmarket/shared/api/reputation'
 import { expect, onTestFinished, test } from 'vitest'
 import { SAMPLE_SELLER } from '../src/cli/demo/samples'
-import { seedOnce } from '../src/cli/demo/seed'
+import { sampleLink, seedOnce } from '../src/cli/demo/seed'
 import { startTestServer } from './support'
 
-test('the sample data is made once, and its printed sign-in works', async () => {
+test('the sample data is made once, and its printed sign-in and link work', async () => {
   const server = await startTestServer()
   onTestFinished(() => server.stop())
   await seedOnce(server)
   await seedOnce(server)
+
+  expect(await (await fetch(await sampleLink(server))).text()).toContain(SAMPLE_SELLER.displayName)
 
   const { email, password } = SAMPLE_SELLER
   const seller = server.clientWith(

@@ -22,8 +22,11 @@ export function Notice({ tone = 'accent', icon: Icon = ICONS[tone], children }: 
   if (!children) return null
   return (
     // The tint lies on a card's colour, since it turns muddy on the light ground.
-    <div role={tone === 'bad' ? 'alert' : 'status'} className="rounded-field bg-card">
-      <div className={clsx('flex gap-2.5 rounded-field p-3 text-left text-small', TONES[tone])}>
+    <div
+      role={tone === 'bad' ? 'alert' : 'status'}
+      className="overflow-hidden rounded-field border border-outline bg-card"
+    >
+      <div className={clsx('flex gap-2.5 p-3 text-left text-small', TONES[tone])}>
         <Icon size={18} className="mt-0.5 shrink-0" />
         <div className="min-w-0 flex-1 text-body">{children}</div>
       </div>

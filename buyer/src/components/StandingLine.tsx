@@ -8,7 +8,7 @@ export function StandingLine({ standing }: { standing: Standing }) {
   return (
     <div className="flex flex-col gap-1 text-small text-muted">
       <p className="flex items-center gap-2">
-        <Star size={16} className={reviewed ? 'shrink-0 fill-caution text-caution' : 'shrink-0'} />
+        <Star size={16} className={reviewed ? 'shrink-0 fill-star text-star' : 'shrink-0'} />
         {reviewed && (
           <strong className="font-mono text-heading">{standing.ratingAvg.toFixed(1)}</strong>
         )}

@@ -20,7 +20,11 @@ export function MonthChart({ months }: Pick<Reputation, 'months'>) {
   )
   return (
     <Card>
-      <div role="img" aria-label={summary.join('. ')} className="flex flex-col gap-2">
+      <div
+        role="img"
+        aria-label={summary.join('. ')}
+        className="flex flex-col gap-2 whitespace-nowrap"
+      >
         {SERIES.map(({ key, label, color }) => (
           <div key={key}>
             <p className="text-small font-semibold text-heading">
@@ -39,9 +43,10 @@ export function MonthChart({ months }: Pick<Reputation, 'months'>) {
             </div>
           </div>
         ))}
-        <div className="grid grid-cols-12 gap-1 text-center text-label text-muted">
-          {months.map(({ month }) => (
-            <span key={month}>{describeMonth(month, 'short')}</span>
+        {/* Every other month is named, since twelve names do not fit a small phone. */}
+        <div className="grid grid-cols-12 justify-items-center gap-1 text-label text-muted">
+          {months.map(({ month }, index) => (
+            <span key={month}>{index % 2 === 1 && describeMonth(month, 'short')}</span>
           ))}
         </div>
       </div>

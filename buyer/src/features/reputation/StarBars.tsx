@@ -18,10 +18,10 @@ export function StarBars({ reputation }: { reputation: Reputation }) {
               className="flex items-center gap-2"
             >
               {stars}
-              <Star size={14} className="fill-caution text-caution" />
+              <Star size={14} className="fill-star text-star" />
               <div className="h-2 flex-1 overflow-hidden rounded-full bg-divider">
                 <div
-                  className="h-full rounded-full bg-caution"
+                  className="h-full rounded-full bg-star"
                   style={{ width: `${(100 * count) / reputation.reviewCount}%` }}
                 />
               </div>

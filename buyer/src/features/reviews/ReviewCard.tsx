@@ -28,7 +28,7 @@ export function ReviewCard({ review }: { review: PublicReview }) {
             <Star
               key={star}
               size={16}
-              className={star <= review.rating ? 'fill-caution text-caution' : 'text-muted'}
+              className={star <= review.rating ? 'fill-star text-star' : 'text-muted'}
             />
           ))}
         </span>

@@ -46,7 +46,7 @@ export function useReviewForm({ sellerId, sellerName, listingId }: Reviewed) {
               />
               <Star
                 size={30}
-                className={star <= rating.field.value ? 'fill-caution text-caution' : 'text-muted'}
+                className={star <= rating.field.value ? 'fill-star text-star' : 'text-muted'}
               />
             </label>
           ))}
