@@ -3,6 +3,7 @@ import { gzipSync } from 'node:zlib'
 import type { Page } from '@playwright/test'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
+import { followedSeller } from '../backend/test/access/scene'
 import { BROWSER, publish } from '../backend/test/invites/support'
 import { expect, test as base } from './support'
 
@@ -67,7 +68,7 @@ test('a profile link leads from the share screen to a follower, and to its repla
 }) => {
   const app = await shareScreen('Dana Reyes')
   await expect(heading(app, 'What this link opens')).toBeVisible()
-  await expect(app.getByText('This link opens only on this computer')).toBeVisible()
+  await expect(app.getByText('Links open only on this computer')).toBeVisible()
   const url = await share(app)
 
   await button(app, 'Show QR code').click()
@@ -237,4 +238,24 @@ test("a private listing's link tells a stranger nothing, loads under 150 KB, and
   await expect(app.getByText('Link replaced')).toBeVisible()
   await ann.goto(url)
   await expect(heading(ann, 'This link was turned off')).toBeVisible()
+})
+
+test('a new list takes every follower that a search finds, also past the first page', async ({
+  product,
+  openApp,
+}) => {
+  const { seller } = await followedSeller(product, 'Ann Garcia', 'Bo Garcia', 'Cy Garcia', 'Di Lee')
+  const app = await openApp(seller, '/followers')
+  await app.route(/\/followers\?.*q=/, (route) =>
+    route.continue({ url: `${route.request().url()}&limit=1` }),
+  )
+  await button(app, 'Follower actions').click()
+  await button(app, 'New list').click()
+  await app.getByLabel('Name', { exact: true }).fill('Family')
+  await button(app, 'Create list').click()
+  await app.getByRole('dialog').getByRole('searchbox').fill('garcia')
+  await button(app, 'Tick all 3').click()
+  await expect(app.getByRole('checkbox', { checked: true })).toHaveCount(3)
+  await button(app, 'Save').click()
+  await expect(app.getByRole('radio', { name: 'Family, 3' })).toBeChecked()
 })

@@ -57,7 +57,7 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   await expect(app.getByText('You took back approval from Ann Archer').last()).toBeVisible()
 })
 
-test('a first answer says what it opens, and the seller keeps one listing hidden', async ({
+test('a first answer says what it opens, and the seller keeps the other listings hidden', async ({
   product,
   openApp,
 }) => {
@@ -67,16 +67,19 @@ test('a first answer says what it opens, and the seller keeps one listing hidden
   ])
   const asked = await publish(seller, { title: 'Corner duplex' })
   const other = await publish(seller, { title: 'Lake cabin' })
+  await publish(seller, { title: 'Mill lot' })
   const conversation = await ask(ann, asked)
 
   const app = await openApp(seller, `/listing/${other.id}/access`)
   await expect(app.getByText('Nobody can see this listing')).toBeVisible()
   await app.goto(`/conversation/${conversation.id}`)
   await expect(
-    app.getByText('Your first answer opens 2 private listings to Ann Archer'),
+    app.getByText('Your first answer opens 3 private listings to Ann Archer: Corner duplex,'),
   ).toBeVisible()
   await button(app, 'Choose what opens').click()
   await app.getByRole('checkbox', { name: 'Lake cabin' }).click()
+  await expect(app.getByRole('checkbox', { checked: true })).toHaveCount(2)
+  await button(app, 'Only this one').click()
   await button(app, 'Save').click()
   await expect(app.getByText('opens 1 private listing to Ann Archer: Corner duplex')).toBeVisible()
 

@@ -17,10 +17,13 @@ interface View {
 }
 
 async function show(page: Page, { size, colorScheme, textScale = 1 }: View) {
+  await page.evaluate(scaleText, textScale)
   await Promise.all([page.setViewportSize(size), page.emulateMedia({ colorScheme })])
   await page.evaluate(settle)
+  if (textScale === 1) return
+  // Lists draw more rows when the window grows.
   await page.evaluate(scaleText, textScale)
-  if (textScale !== 1) await page.evaluate(settle)
+  await page.evaluate(settle)
 }
 
 async function seriousViolations(page: Page) {

@@ -36,6 +36,15 @@ describe('the inbox', () => {
       total: 2,
       byListing: { [elm.listing.id]: 2 },
     })
+
+    expect(await ids({ unanswered: true })).toEqual([elm.id])
+    const params = { id: elm.id }
+    await seller.call(api.blockConversation, { params })
+    expect(await ids({ unanswered: true })).toEqual([])
+    await seller.call(api.unblockConversation, { params })
+    expect(await ids({ unanswered: true, search: 'roof' })).toEqual([elm.id])
+    await seller.call(api.declineConversation, { params, body: {} })
+    expect(await ids({ unanswered: true })).toEqual([])
   })
 
   it('keeps the history of a deleted listing, labelled and apart from the general one', async () => {

@@ -62,7 +62,7 @@ const OpenConversation = memo(function OpenConversation({
       actions={
         <IconButton label="More" icon="ellipsisVertical" onPress={() => openMenu([askForReview])} />
       }
-      offlineMessage="You're offline. Messages are sent when you're back."
+      offlineMessage="Messages are sent when you're back."
       footer={
         blocked ? <BlockedBar conversation={conversation} /> : <Reply conversation={conversation} />
       }

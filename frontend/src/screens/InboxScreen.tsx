@@ -3,12 +3,12 @@ import { Screen } from '@/components/ui'
 import { useUnsentByConversation } from '@/features/chat'
 import { InboxFilters, InboxList, useInboxFilter, useRecentConversations } from '@/features/inbox'
 import { RequestsBanner } from '@/features/invites'
-import { AddressRequests } from '@/features/visibility'
+import { AddressRequestsBanner } from '@/features/visibility'
 
 const REQUESTS = (
   <>
     <RequestsBanner />
-    <AddressRequests />
+    <AddressRequestsBanner />
   </>
 )
 

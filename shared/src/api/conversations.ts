@@ -58,6 +58,8 @@ const inboxQuery = pageQuery.extend({
   /** Part of the investor's name, the listing's title or any message. */
   search: text(200).optional(),
   unread: queryFlag.optional(),
+  /** Those that the seller has never answered, declined or blocked. */
+  unanswered: queryFlag.optional(),
   listingId: id.optional(),
   investorId: id.optional(),
 })

@@ -122,7 +122,9 @@ export const renameFollowerList = defineEndpoint({
   response: followerListSchema,
 })
 
-const members = z.array(id).max(1000).default([])
+export const MAX_MEMBERS_AT_ONCE = 1000
+
+const members = z.array(id).max(MAX_MEMBERS_AT_ONCE).default([])
 
 export const changeListMembers = defineEndpoint({
   ...asSeller,

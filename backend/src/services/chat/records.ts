@@ -42,6 +42,9 @@ const threadFields = {
   createdAt: conversations.createdAt,
 }
 
+const awaitsFirstAnswer = sql`${conversations.answeredAt} is null
+  and ${conversations.declinedAt} is null and not ${threadFields.blocked}`
+
 function byLastMessage(query: PageQuery) {
   const paging = newestFirst(query, conversations.lastMessageAt, conversations.id)
   return { ...paging, orderBy: [desc(conversations.activeMinute), ...paging.orderBy] }
@@ -112,12 +115,13 @@ function pageOfHits(
 export async function listForSeller(
   ctx: Context,
   sellerId: string,
-  { search, unread, listingId, investorId, ...query }: InboxQuery,
+  { search, unread, unanswered, listingId, investorId, ...query }: InboxQuery,
 ): Promise<Page<Conversation>> {
   const paging = byLastMessage(query)
   const where = and(
     paging.where,
     unread ? gt(conversations.sellerUnread, 0) : undefined,
+    unanswered ? awaitsFirstAnswer : undefined,
     listingId ? eq(conversations.listingId, listingId) : undefined,
     investorId ? eq(conversations.investorId, investorId) : undefined,
   )

@@ -147,7 +147,10 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
         )}
         header={
           list ? (
-            <Section title={list.name} action={{ label: 'Edit list', onPress: openListMenu }} />
+            <Section
+              title={`${list.name} · ${list.memberCount}`}
+              action={{ label: 'Edit list', onPress: openListMenu }}
+            />
           ) : (
             banner
           )

@@ -2,9 +2,11 @@ import {
   changeListMembers,
   createFollowerList,
   deleteFollowerList,
+  MAX_MEMBERS_AT_ONCE,
   renameFollowerList,
   type FollowerList,
 } from '@offmarket/shared/api/followers'
+import { itemsOf } from '@offmarket/shared/api/queries'
 import { useState } from 'react'
 import { View } from 'react-native'
 import {
@@ -20,6 +22,7 @@ import {
   useZodForm,
 } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
+import { toast } from '@/services/toast'
 import { noteInBrief } from './describe'
 import { useFollowerSearch } from './useFollowerSearch'
 
@@ -84,11 +87,16 @@ export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: (
     invalidates: ['access', 'listings'],
     onSuccess: onClose,
   })
-  const tickFound = () =>
-    setTicks({
-      ...ticks,
-      ...Object.fromEntries(followers.items.map(({ investorId }) => [investorId, true])),
-    })
+  const found = followers.data?.pages[0]?.total ?? 0
+  async function tickFound() {
+    let read: Awaited<ReturnType<typeof followers.fetchNextPage>> = followers
+    while (read.hasNextPage) {
+      read = await followers.fetchNextPage()
+      if (read.error) return toast.failure(read.error)
+    }
+    const all = itemsOf(read.data).map(({ investorId }) => [investorId, true] as const)
+    setTicks((earlier) => ({ ...earlier, ...Object.fromEntries(all) }))
+  }
   const changed = Object.keys(ticks)
   const save = () =>
     change.mutate({
@@ -113,11 +121,13 @@ export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: (
         keyOf={(follower) => follower.investorId}
         header={
           q &&
-          followers.items.length > 1 && (
+          found > 1 &&
+          found <= MAX_MEMBERS_AT_ONCE && (
             <Button
               kind="outline"
               size="small"
-              label={`Tick these ${followers.items.length}`}
+              label={`Tick all ${found}`}
+              loading={followers.isFetchingNextPage || followers.isPlaceholderData}
               onPress={tickFound}
             />
           )

@@ -70,7 +70,11 @@ export const ConversationRow = memo(function ConversationRow({
             {investorName}
           </Text>
           <VerifiedBadge verifiedAt={investorVerifiedAt} />
-          <Text variant="caption" tone={unread > 0 ? 'accent' : 'muted'} className="ml-auto pl-2">
+          <Text
+            variant="caption"
+            tone={unread > 0 ? 'accent' : 'muted'}
+            className="ml-auto shrink-0 pl-2"
+          >
             {when}
           </Text>
         </View>

@@ -6,18 +6,19 @@ import type { InboxNarrowing } from './useConversations'
 
 interface Filter {
   search: string
-  unread: boolean
+  show: 'all' | 'unread' | 'unanswered'
   listing: ListingChoice | null
 }
 
-const EVERYTHING: Filter = { search: '', unread: false, listing: null }
+const EVERYTHING: Filter = { search: '', show: 'all', listing: null }
 
 export function useInboxFilter() {
   const [filter, setFilter] = useState(EVERYTHING)
   const search = useDebounced(filter.search.trim())
   const query: InboxNarrowing = {
     search: (filter.search && search) || undefined,
-    unread: filter.unread || undefined,
+    unread: filter.show === 'unread' || undefined,
+    unanswered: filter.show === 'unanswered' || undefined,
     listingId: filter.listing?.id,
   }
   return {
@@ -34,12 +35,11 @@ export function InboxFilters({
 }: Pick<ReturnType<typeof useInboxFilter>, 'filter' | 'change'>) {
   const [choosing, setChoosing] = useState(false)
   const counts = useUnreadCounts()
-  const { search, unread, listing } = filter
-  const shown = listing ? 'listing' : unread ? 'unread' : 'all'
+  const { search, show, listing } = filter
 
   function choose(chosen: ListingChoice | null) {
     setChoosing(false)
-    change({ listing: chosen, unread: false })
+    change({ listing: chosen, show: 'all' })
   }
 
   return (
@@ -50,23 +50,22 @@ export function InboxFilters({
         value={search}
         onChangeText={(text) => change({ search: text })}
       />
-      <FilterPills
+      <FilterPills<Filter['show'] | 'listing'>
         label="Show"
-        value={shown}
+        value={listing ? 'listing' : show}
         options={[
           { value: 'all', label: 'All' },
           { value: 'unread', label: 'Unread', count: counts?.total },
-          { value: 'listing', label: listing?.title ?? 'By listing', icon: 'house' },
+          { value: 'unanswered', label: 'Unanswered' },
+          { value: 'listing', label: listing?.title ?? 'By listing' },
         ]}
         onChange={(value) =>
-          value === 'listing'
-            ? setChoosing(true)
-            : change({ unread: value === 'unread', listing: null })
+          value === 'listing' ? setChoosing(true) : change({ show: value, listing: null })
         }
       />
       {choosing && (
         <ListingSheet
-          title="Show conversations about"
+          title="Which listing?"
           noneLabel="Any listing"
           trailing={(id) => <Badge count={counts?.byListing[id] ?? 0} />}
           onChoose={choose}

@@ -35,10 +35,10 @@ function Empty({ query, onClearFilters }: Pick<InboxListProps, 'query' | 'onClea
     kind: 'outline',
     onPress: onClearFilters,
   } as const
-  if (query.unread && !query.search)
-    return (
-      <EmptyState icon="checkCheck" tone="good" title="You have read everything" action={action} />
-    )
+  if ((query.unread || query.unanswered) && !query.search) {
+    const title = query.unread ? 'You have read everything' : 'You have answered everyone'
+    return <EmptyState icon="checkCheck" tone="good" title={title} action={action} />
+  }
   return (
     <EmptyState
       icon="search"

@@ -1,7 +1,7 @@
 import { listConversations, type InboxQuery } from '@offmarket/shared/api/conversations'
 import { useEndpointPages } from '@/services/api'
 
-export type InboxNarrowing = Pick<InboxQuery, 'search' | 'unread' | 'listingId'>
+export type InboxNarrowing = Pick<InboxQuery, 'search' | 'unread' | 'unanswered' | 'listingId'>
 
 export const isNarrowed = (query: InboxNarrowing) => Object.values(query).some(Boolean)
 

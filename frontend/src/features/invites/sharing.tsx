@@ -19,10 +19,9 @@ import { copyText } from '@/services/clipboard'
 import { shareText } from '@/services/sharing'
 import { toast } from '@/services/toast'
 import { guardsOf, STATE_CHIPS } from './describe'
+import { LocalLinkNotice } from './LocalLinkNotice'
 import { QrSheet } from './QrSheet'
 import { ReachCard } from './ReachCard'
-
-const ON_THIS_COMPUTER = /^https?:\/\/(localhost|127(\.\d+){3}|\[::1\])[:/]/
 
 /** What `SharePreview` and `ShareButtons` have in common, for a link to the profile or a listing. */
 export function useSharing(listingId: string | null | undefined) {
@@ -56,12 +55,7 @@ export function SharePreview({ invite, sharing: { reach, message, setMessage } }
           actions={[{ label: 'See the link', onPress: () => router.push(`/invite/${invite.id}`) }]}
         />
       )}
-      {ON_THIS_COMPUTER.test(invite.url) && (
-        <Notice
-          tone="caution"
-          message="This link opens only on this computer. Buyers can open it once the server has a public address."
-        />
-      )}
+      <LocalLinkNotice url={invite.url} />
       <QueryView query={reach} skeleton={<Skeleton className="h-36 rounded-card" />}>
         {(data) => <ReachCard reach={data} guards={guardsOf(invite)} />}
       </QueryView>

@@ -9,7 +9,16 @@ import {
   type FirstAnswer,
 } from '@offmarket/shared/api/investor-sheet'
 import { useState } from 'react'
-import { Button, CheckRow, confirm, Divider, Notice, Sheet, SwitchRow } from '@/components/ui'
+import {
+  Button,
+  ButtonRow,
+  CheckRow,
+  confirm,
+  Divider,
+  Notice,
+  Sheet,
+  SwitchRow,
+} from '@/components/ui'
 import { setEndpointData, useEndpoint, useEndpointMutation } from '@/services/api'
 import { countOf } from '@/services/format'
 import { useOnline } from '@/services/network'
@@ -31,14 +40,27 @@ function whatItOpens(name: string, answer: FirstAnswer | undefined) {
     : `Your answer opens no listing now, but ${name} will see private ones you publish later.`
 }
 
+/** Puts the listing that the conversation is about before the others. */
+const leadingWith = (listingId: string | null, answer: FirstAnswer): FirstAnswer => ({
+  ...answer,
+  listings: [...answer.listings].sort(
+    (a, b) => Number(b.id === listingId) - Number(a.id === listingId),
+  ),
+})
+
+const SHORTCUT = { kind: 'outline', size: 'small', className: 'grow' } as const
+
 interface ChoiceSheetProps {
+  listingId: string | null
   investorId: string
   answer: FirstAnswer
   onClose(): void
 }
 
 /** Stays open until the server has the choice, so that no answer can overtake it. */
-function ChoiceSheet({ investorId, answer, onClose }: ChoiceSheetProps) {
+function ChoiceSheet({ investorId, listingId, answer, onClose }: ChoiceSheetProps) {
+  const ids = answer.listings.map(({ id }) => id)
+  const others = ids.filter((id) => id !== listingId)
   const idsWhere = (hidden: boolean) =>
     answer.listings.filter((listing) => listing.hidden === hidden).map(({ id }) => id)
   const [hidden, setHidden] = useState(() => idsWhere(true))
@@ -72,19 +94,22 @@ function ChoiceSheet({ investorId, answer, onClose }: ChoiceSheetProps) {
         />
       }
     >
-      {answer.listings.length > 2 && (
-        <Button
-          kind="outline"
-          size="small"
-          label={hidden.length > 0 ? 'Tick all' : 'Untick all'}
-          onPress={() => setHidden(hidden.length > 0 ? [] : answer.listings.map(({ id }) => id))}
-        />
+      {ids.length > 2 && (
+        <ButtonRow>
+          <Button {...SHORTCUT} label="All" onPress={() => setHidden([])} />
+          <Button
+            {...SHORTCUT}
+            label={others.length < ids.length ? 'Only this one' : 'None'}
+            onPress={() => setHidden(others)}
+          />
+        </ButtonRow>
       )}
       {answer.listings.map(({ id, title }) => (
         <CheckRow
           key={id}
           icon="house"
           title={listingName(title)}
+          subtitle={id === listingId ? 'The one they wrote about' : undefined}
           value={!hidden.includes(id)}
           onChange={(ticked) => setHidden(toggled(hidden, id, !ticked))}
         />
@@ -101,13 +126,15 @@ function ChoiceSheet({ investorId, answer, onClose }: ChoiceSheetProps) {
 }
 
 export function FirstAnswerNotice({ conversation }: { conversation: Conversation }) {
-  const { id, investorId, investorName, inConversation, blocked, declined } = conversation
+  const { id, listingId, investorId, investorName, inConversation, blocked, declined } =
+    conversation
   const due = !inConversation && !blocked
-  const { data: answer } = useEndpoint(
+  const { data } = useEndpoint(
     getFirstAnswer,
     { params: { id: investorId } },
     { ...FRESH, enabled: due },
   )
+  const answer = data && leadingWith(listingId, data)
   const [choosing, setChoosing] = useState(false)
   const decline = useEndpointMutation(declineConversation)
   if (!due || answer?.answered) return null
@@ -132,7 +159,12 @@ export function FirstAnswerNotice({ conversation }: { conversation: Conversation
         ]}
       />
       {choosing && answer && (
-        <ChoiceSheet investorId={investorId} answer={answer} onClose={() => setChoosing(false)} />
+        <ChoiceSheet
+          investorId={investorId}
+          listingId={listingId}
+          answer={answer}
+          onClose={() => setChoosing(false)}
+        />
       )}
     </>
   )

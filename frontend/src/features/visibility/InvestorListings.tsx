@@ -7,7 +7,7 @@ import {
 } from '@offmarket/shared/api/investor-sheet'
 import { ListRow, QueryView, RowGroup, Section, showMenu, SwitchRow } from '@/components/ui'
 import { useEndpointMutation, useEndpointPages } from '@/services/api'
-import { FRESH, ShowMore, SightChip } from './parts'
+import { FRESH, ShowMore, SightIcon } from './parts'
 import { openAccess, openLog, openViewAs } from './routes'
 import { useApproval } from './useApproval'
 import { listingName, whyHidden } from './wording'
@@ -15,10 +15,12 @@ import { listingName, whyHidden } from './wording'
 const SHOWN_AT_FIRST = 8
 
 function standingInWords(listing: ListingStanding) {
-  if (listing.hiddenReason) return whyHidden(listing.hiddenReason, listing)
-  if (listing.approval === 'approved') return 'Approved for the address and documents'
-  if (!listing.needsApproval) return 'Sees the address'
-  return listing.approval === 'asked' ? 'Asked for the address' : 'Does not see the address'
+  if (listing.hiddenReason) return `Hidden · ${whyHidden(listing.hiddenReason, listing)}`
+  if (listing.approval === 'approved') return 'Sees it, approved for the address and documents'
+  if (!listing.needsApproval) return 'Sees it, with the address'
+  return listing.approval === 'asked'
+    ? 'Sees it, and asked for the address'
+    : 'Sees it, without the address'
 }
 
 export function InvestorListings({ investor }: { investor: InvestorSheet }) {
@@ -69,7 +71,7 @@ export function InvestorListings({ investor }: { investor: InvestorSheet }) {
                 key={listing.id}
                 title={listingName(listing.title)}
                 subtitle={standingInWords(listing)}
-                trailing={<SightChip hidden={listing.hiddenReason !== null} />}
+                leading={<SightIcon hidden={listing.hiddenReason !== null} />}
                 onPress={() => offerActions(listing)}
               />
             ))}

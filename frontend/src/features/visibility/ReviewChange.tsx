@@ -1,10 +1,12 @@
 import type { AccessChange, AccessPreview, Crowd } from '@offmarket/shared/api/audience'
 import { VISIBILITY_WORDS } from '@offmarket/shared/vocabulary'
+import { useState } from 'react'
 import { View } from 'react-native'
 import { Notice, Text, type IconName } from '@/components/ui'
 import type { Tone } from '@/theme'
 import { crowdInWords, FILE_AUDIENCE_WORDS, people } from './wording'
 
+const NAMED_AT_FIRST = 8
 const MOST_NAMED = 100
 
 const verb = ({ count }: Crowd, plural: string) =>
@@ -28,14 +30,19 @@ interface ShiftProps {
   icon: IconName
 }
 
-const Shift = ({ crowd, does, what, ...look }: ShiftProps) =>
-  crowd.count > 0 ? (
+function Shift({ crowd, does, what, ...look }: ShiftProps) {
+  const [most, setMost] = useState(NAMED_AT_FIRST)
+  if (crowd.count === 0) return null
+  const showMore = { label: 'Show more names', onPress: () => setMost(MOST_NAMED) }
+  return (
     <Notice
       {...look}
       title={`${verb(crowd, does)} ${what}`}
-      message={crowdInWords(crowd, MOST_NAMED)}
+      message={crowdInWords(crowd, most)}
+      actions={crowd.count > most && most < MOST_NAMED ? [showMore] : []}
     />
-  ) : null
+  )
+}
 
 function settingsInWords(change: AccessChange, { documents }: AccessPreview) {
   const { visibility, only, except, address, watermark } = change

@@ -2,7 +2,7 @@ import { getListingAccess, listContacts, viewListingAs } from '@offmarket/shared
 import { EmptyState, Notice, PagedList, QueryView, Screen, Text } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { InvestorsListing } from './InvestorsListing'
-import { FRESH, NoPeople, PersonRow, SightChip, usePeopleSearch } from './parts'
+import { FRESH, NoPeople, PersonRow, SightIcon, usePeopleSearch } from './parts'
 import { openInvestor, openViewAs } from './routes'
 import { listingName, whyHidden } from './wording'
 
@@ -36,8 +36,10 @@ export function ViewerPicker({ listingId }: { listingId: string }) {
         renderItem={({ hiddenReason, ...person }) => (
           <PersonRow
             person={person}
-            subtitle={hiddenReason && access ? whyHidden(hiddenReason, access) : undefined}
-            trailing={<SightChip hidden={hiddenReason !== null} />}
+            subtitle={
+              hiddenReason ? access && `Hidden · ${whyHidden(hiddenReason, access)}` : 'Sees it'
+            }
+            trailing={<SightIcon hidden={hiddenReason !== null} />}
             onPress={() => openViewAs(listingId, person.investorId)}
           />
         )}

@@ -3,8 +3,8 @@ import { useState, type ComponentProps } from 'react'
 import {
   Avatar,
   Button,
-  Chip,
   EmptyState,
+  Icon,
   ListRow,
   SearchField,
   useDebounced,
@@ -23,8 +23,8 @@ export const PersonRow = ({ person, ...row }: { person: Person } & RowProps) => 
   />
 )
 
-export const SightChip = ({ hidden }: { hidden: boolean }) =>
-  hidden ? <Chip label="Hidden" /> : <Chip label="Sees it" tone="good" />
+export const SightIcon = ({ hidden }: { hidden: boolean }) =>
+  hidden ? <Icon name="eyeOff" tone="muted" /> : <Icon name="eye" tone="good" />
 
 export function usePeopleSearch() {
   const [typed, setTyped] = useState('')

@@ -7,6 +7,7 @@ import { Button, Notice, Screen } from '@/components/ui'
 import { countOf } from '@/services/format'
 import { saveFile } from '@/services/sharing'
 import { toast } from '@/services/toast'
+import { LocalLinkNotice } from '../LocalLinkNotice'
 
 const NAMES_SHOWN = 5
 
@@ -52,6 +53,7 @@ export function ImportResult({ links, listingId, children }: ImportResultProps) 
           message={`Their link was revoked or has expired: ${listOfNames({ count: ended.length, first: ended.slice(0, NAMES_SHOWN).map((link) => link.email) })}. To let one back in, make them a new personal link.`}
         />
       )}
+      <LocalLinkNotice url={links.find((link) => link.url)?.url ?? ''} />
       {children}
     </Screen>
   )
