@@ -1,5 +1,6 @@
 import { getMe } from '@offmarket/shared/api/accounts'
-import { QueryView, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui'
+import { router } from 'expo-router'
+import { ListRow, QueryView, RowGroup, Screen, Section, SkeletonRows } from '@/components/ui'
 import {
   DeleteAccountRow,
   SignOutRow,
@@ -37,6 +38,11 @@ export function SettingsScreen() {
       </QueryView>
       <Section title="Account" description={me.data?.email}>
         <RowGroup>
+          <ListRow
+            icon="lock"
+            title="Change password"
+            onPress={() => router.push('/new-password?change=1')}
+          />
           <SignOutRow />
           <DeleteAccountRow />
         </RowGroup>

@@ -65,10 +65,16 @@ export function TaskScreen() {
       footer={
         task && (
           <ButtonRow>
-            <Button label="Edit" icon="pencil" kind="outline" onPress={() => setEditing(true)} />
+            <Button
+              label="Edit"
+              icon="pencil"
+              kind="outline"
+              className="grow"
+              onPress={() => setEditing(true)}
+            />
             <Button
               label={task.status === 'done' ? 'Reopen' : 'Mark done'}
-              className="grow"
+              className="grow-[4]"
               onPress={() => toggleDone(task)}
             />
           </ButtonRow>

@@ -14,7 +14,7 @@ export function WelcomeScreen() {
       <Brand />
       <View className="gap-2">
         <Text variant="display">
-          Sell privately, to{' '}
+          Sell privately, to{'\n'}
           <Text variant="display" tone="accent">
             buyers you choose.
           </Text>
@@ -23,6 +23,18 @@ export function WelcomeScreen() {
           Your property stays off the public listings. Only verified investors you let in can see
           it.
         </Text>
+        <View className="-mb-3 flex-row flex-wrap items-center gap-x-2">
+          <Text variant="small" tone="muted">
+            New here?
+          </Text>
+          <Button
+            kind="ghost"
+            size="small"
+            label="Create an account"
+            className="px-0"
+            onPress={() => router.push('/sign-up')}
+          />
+        </View>
       </View>
       {endedBy === 'expired' && (
         <Notice
@@ -35,18 +47,6 @@ export function WelcomeScreen() {
       <Card>
         <SignInForm />
       </Card>
-      <View className="-mt-3 flex-row flex-wrap items-center justify-center">
-        <Text variant="small" tone="muted">
-          New here?
-        </Text>
-        <Button
-          kind="ghost"
-          size="small"
-          label="Create an account"
-          className="px-2"
-          onPress={() => router.push('/sign-up')}
-        />
-      </View>
     </Screen>
   )
 }

@@ -11,7 +11,7 @@ export const TONE_TINTS: Record<Tone, string> = {
   muted: 'bg-muted/10',
   accent: 'bg-accent/10',
   good: 'bg-good/10',
-  caution: 'bg-caution/10',
+  caution: 'bg-star/15',
   bad: 'bg-bad/10',
 }
 
@@ -19,7 +19,7 @@ export const TONE_FILLS: Record<Tone, string> = {
   muted: 'bg-muted',
   accent: 'bg-accent',
   good: 'bg-good',
-  caution: 'bg-caution',
+  caution: 'bg-star',
   bad: 'bg-bad',
 }
 

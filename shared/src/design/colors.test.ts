@@ -14,7 +14,8 @@ function contrast(first, second) {
   return (lighter + 0.05) / (darker + 0.05)
 }
 
-const tint = (color, ground) => color.map((channel, i) => channel * 0.1 + ground[i] * 0.9)
+const tint = (color, ground, share = 0.1) =>
+  color.map((channel, i) => channel * share + ground[i] * (1 - share))
 
 describe.each(['dark', 'light'])('the %s palette meets WCAG AA', (scheme) => {
   const color = (token) => channelsOf(PALETTES[scheme][token])
@@ -25,6 +26,11 @@ describe.each(['dark', 'light'])('the %s palette meets WCAG AA', (scheme) => {
       expect(contrast(color(text), ground)).toBeGreaterThanOrEqual(4.5)
       expect(contrast(color(text), tint(color(text), ground))).toBeGreaterThanOrEqual(4.5)
     }
+  })
+
+  it.each(['caution', 'accent', 'muted'])('%s text on the tint of caution', (text) => {
+    const ground = tint(color('star'), color('screen'), 0.15)
+    expect(contrast(color(text), ground)).toBeGreaterThanOrEqual(4.5)
   })
 
   it('stars on a card', () => {

@@ -13,7 +13,7 @@ const dark = {
   good: '#34D399',
   caution: '#FBBF24',
   bad: '#F87171',
-  /** Rating stars and bars. Too light for text. */
+  /** Rating stars, and the fills and tints of caution. Too light for text. */
   star: '#FBBF24',
   /** The edge of a field or an outline button. */
   border: '#334155',

@@ -10,7 +10,7 @@ const LOOKS: Record<Tone, { icon: IconName; border: string }> = {
   muted: { icon: 'info', border: 'border-muted/20' },
   accent: { icon: 'info', border: 'border-accent/25' },
   good: { icon: 'circleCheck', border: 'border-good/25' },
-  caution: { icon: 'triangleAlert', border: 'border-caution/25' },
+  caution: { icon: 'triangleAlert', border: 'border-star/30' },
   bad: { icon: 'circleAlert', border: 'border-bad/25' },
 }
 

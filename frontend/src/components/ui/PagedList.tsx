@@ -4,6 +4,7 @@ import { RefreshControl, View } from 'react-native'
 import { useColors } from '@/theme'
 import { Button, Spinner } from './Button'
 import { Divider } from './Card'
+import { KEYBOARD_SCROLLS } from './scrolling'
 import { Pending, type Read } from './states'
 
 interface PagedRead<Item> extends Read<unknown> {
@@ -70,6 +71,7 @@ export function PagedList<Row>(props: PagedListProps<Row>) {
   return (
     <FlashList
       {...list}
+      {...KEYBOARD_SCROLLS}
       data={items ?? (query.items as readonly Row[])}
       renderItem={renderRow}
       keyExtractor={keyOf}

@@ -11,6 +11,7 @@ import { goBack } from '@/services/navigation'
 import { cn } from '@/theme'
 import { IconButton } from './Button'
 import { OfflineBanner } from './OfflineBanner'
+import { KEYBOARD_SCROLLS } from './scrolling'
 import { Text } from './Text'
 
 interface HeaderProps {
@@ -31,12 +32,15 @@ function Header({ title, subtitle, titleContent, tab, backTo, onBack, actions }:
   if (title === undefined && !titleContent) return null
   return (
     <View
-      className={cn('min-h-14 flex-row items-center gap-1', tab ? 'px-4 pb-1 pt-3' : 'pl-1 pr-2')}
+      className={cn(
+        'min-h-14 flex-row items-center gap-1',
+        tab ? 'flex-wrap px-4 pb-1 pt-3' : 'py-1 pl-1 pr-2',
+      )}
     >
       {!tab && (
         <IconButton label="Back" icon="arrowLeft" onPress={onBack ?? (() => goBack(backTo))} />
       )}
-      <View className="flex-1">
+      <View className={tab ? 'grow' : 'flex-1'}>
         {titleContent ??
           (title ? (
             <Text
@@ -49,7 +53,7 @@ function Header({ title, subtitle, titleContent, tab, backTo, onBack, actions }:
             </Text>
           ) : null)}
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1}>
+          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {subtitle}
           </Text>
         ) : null}
@@ -113,6 +117,7 @@ export function Screen({
           {scroll ? (
             <>
               <KeyboardAwareScrollView
+                {...KEYBOARD_SCROLLS}
                 bottomOffset={(footer ? footerHeight : 0) + CARET_CLEARANCE}
                 keyboardShouldPersistTaps="handled"
                 style={styles.fill}

@@ -23,7 +23,7 @@ interface SectionProps {
 export function Section({ title, description, action, className, children }: SectionProps) {
   return (
     <View className={cn('gap-2.5 pt-2', className)}>
-      <View className="flex-row items-center justify-between gap-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
         <Text variant="label" heading={2} className="shrink">
           {title}
         </Text>

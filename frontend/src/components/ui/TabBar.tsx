@@ -36,7 +36,7 @@ export function TabBar({ tabs, current, onSelect }: TabBarProps) {
             >
               <View>
                 <Icon name={icon} tone={tone} size={22} />
-                <View aria-hidden className="absolute -top-1.5 left-3.5 w-12 flex-row">
+                <View aria-hidden className="absolute -top-1.5 left-3.5 w-9 flex-row">
                   <Badge count={badge} className="min-h-[18px] min-w-[18px] px-1" />
                 </View>
               </View>

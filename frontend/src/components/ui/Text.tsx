@@ -26,8 +26,8 @@ const TONES = {
   'on-scrim': 'text-on-scrim',
 }
 
-/** A browser would let one long word widen the text past its row. A phone breaks the word. */
-const FITS = 'web:min-w-0 web:max-w-full'
+/** A phone's layout, also in a browser: text shrinks only when asked to, and then breaks long words. */
+const FITS = 'min-w-0 max-w-full shrink-0'
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS

@@ -46,7 +46,7 @@ export function Input(props: InputProps) {
           input.onBlur?.(event)
         }}
         className={cn(
-          'min-w-0 flex-1 self-stretch px-3 py-3 text-[16px] text-heading web:outline-none',
+          'min-w-0 flex-1 self-stretch px-3 py-3 text-[16px] text-heading web:outline-none web:placeholder:text-muted',
           mono ? 'font-mono' : 'font-body',
           leading && 'pl-2',
           inputClassName,

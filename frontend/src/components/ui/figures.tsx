@@ -21,10 +21,16 @@ export function FigureStrip({ figures }: { figures: Figure[] }) {
         <Card
           key={label}
           accessible
-          className={cn('grow gap-1 p-3', stacked ? 'basis-full' : 'basis-[45%]')}
+          className={cn('grow gap-1 p-3 web:min-w-min', stacked ? 'basis-full' : 'basis-[45%]')}
         >
           <Text variant="label">{label}</Text>
-          <Text variant="figure" tone={tone} className={cn(value.length > 10 && 'text-subtitle')}>
+          <Text
+            variant="figure"
+            tone={tone}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            className={cn(value.length > 10 && 'text-subtitle')}
+          >
             {value}
           </Text>
           {caption ? <Text variant="caption">{caption}</Text> : null}
@@ -47,11 +53,11 @@ export function FactsLine({ facts }: { facts: Fact[] }) {
     <View className="flex-row flex-wrap items-baseline gap-x-1.5">
       {known.map(({ label, value }, index) => (
         <Text key={label} variant="label" className="leading-5">
-          {index > 0 && '·  '}
           {label}{' '}
           <Text variant="mono" tone="heading" className="tracking-normal">
             {value?.toLocaleString('en-US')}
           </Text>
+          {index < known.length - 1 && '  ·'}
         </Text>
       ))}
     </View>

@@ -66,7 +66,11 @@ function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
         icon="mailCheck"
         className="grow-0 pb-4"
         title={confirming ? 'Confirm your e-mail address' : 'Your link is ready'}
-        message="It works once, on the device where you press the button."
+        message={
+          confirming
+            ? 'Then we can tell you when a buyer writes.'
+            : 'It works once, and signs you in on this device.'
+        }
       />
       {confirming && !signedIn && (
         <TextField

@@ -3,19 +3,21 @@ import { router } from 'expo-router'
 import { useState } from 'react'
 import { Button, FormField, Text, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
-import { HOME } from '@/services/navigation'
+import { goBack, HOME } from '@/services/navigation'
 import { toast } from '@/services/toast'
 import { CURRENT_PASSWORD, NEW_PASSWORD } from './passwordInputs'
 
-export function NewPasswordForm() {
+/** `changing` is for a seller who knows the current password, and has not come by a mailed link. */
+export function NewPasswordForm({ changing }: { changing: boolean }) {
   const form = useZodForm(setPassword.body, { password: '' })
   // The server waives the current password only for a while after a link sign-in.
-  const [needsCurrent, setNeedsCurrent] = useState(false)
+  const [needsCurrent, setNeedsCurrent] = useState(changing)
   const save = useEndpointMutation(setPassword, {
     form,
     onSuccess() {
       toast.success('Password saved')
-      router.replace(HOME)
+      if (changing) goBack('/settings')
+      else router.replace(HOME)
     },
     onRefused({ message, details }) {
       if (details.currentPassword) setNeedsCurrent(true)

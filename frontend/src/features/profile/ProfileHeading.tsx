@@ -19,7 +19,11 @@ export const ProfileHeading = ({ seller, badge, children }: ProfileHeadingProps)
     <View className="flex-row items-center gap-4">
       <Avatar name={seller.displayName} photoUrl={seller.photoUrl} size={72} />
       <View className="flex-1 gap-1">
-        <Text variant={seller.displayName.length > LONG_NAME ? 'section' : 'title'} heading={2}>
+        <Text
+          variant={seller.displayName.length > LONG_NAME ? 'section' : 'title'}
+          heading={2}
+          maxFontSizeMultiplier={1.5}
+        >
           {seller.displayName}
         </Text>
         <View className="flex-row flex-wrap gap-x-2">

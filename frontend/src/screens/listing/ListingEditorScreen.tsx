@@ -111,7 +111,7 @@ function Editor({
       title={isDraft && isNew ? 'New listing' : 'Edit listing'}
       subtitle={editSummary(copy) ?? (exists ? 'All changes saved' : 'Saves as you type')}
       onBack={leave}
-      offlineMessage="You are offline. Your changes are kept on this device."
+      offlineMessage="Your changes are kept on this device."
       actions={
         !listing &&
         edit && <IconButton label="Delete listing" icon="trash" tone="muted" onPress={remove} />

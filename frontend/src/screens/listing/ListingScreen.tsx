@@ -86,12 +86,12 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const [next] = transitions
   const mainButton =
     status === 'active' ? (
-      <ShareListingButton listingId={id} className="grow" />
+      <ShareListingButton listingId={id} className="grow-[4]" />
     ) : (
       next && (
         <Button
           label={ACTIONS[next.action].label}
-          className="grow"
+          className="grow-[4]"
           loading={change.isPending}
           onPress={() => take(next)}
         />
@@ -109,7 +109,7 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
       footer={
         editable && (
           <ButtonRow>
-            <Button label="Edit" icon="pencil" kind="outline" onPress={edit} />
+            <Button label="Edit" icon="pencil" kind="outline" className="grow" onPress={edit} />
             {mainButton}
           </ButtonRow>
         )

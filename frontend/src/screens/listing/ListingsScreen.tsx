@@ -84,7 +84,7 @@ export function ListingsScreen() {
       tab
       title="Listings"
       scroll={false}
-      offlineMessage="You are offline. You can still create and edit listings."
+      offlineMessage="You can still create and edit listings."
       actions={
         <Button
           label="New listing"
@@ -110,10 +110,11 @@ export function ListingsScreen() {
           !filter.isNarrowed && (
             <>
               <RequestsBanner />
-              <UnconfirmedAddressNotice />
+              {!isFirstVisit && <UnconfirmedAddressNotice />}
             </>
           )
         }
+        footer={isFirstVisit && <UnconfirmedAddressNotice />}
         empty={
           isFirstVisit ? (
             <FirstListing />

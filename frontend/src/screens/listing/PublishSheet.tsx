@@ -1,7 +1,8 @@
 import { getMe } from '@offmarket/shared/api/accounts'
 import { PUBLISH_REMINDERS } from '@offmarket/shared/listings/publishing'
 import { useEffect, useState } from 'react'
-import { Button, EmptyState, Notice, Sheet, SkeletonRows } from '@/components/ui'
+import { View } from 'react-native'
+import { Button, ListRow, Notice, Sheet, SkeletonRows } from '@/components/ui'
 import { syncNow, type WorkingCopy } from '@/features/drafts'
 import { PublishMailChoice } from '@/features/followers'
 import { openShare, useStatusChange } from '@/features/listings'
@@ -63,13 +64,27 @@ export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) 
           </>
         }
       >
-        <EmptyState
-          icon="circleCheck"
+        <Notice
           tone="good"
           title="Your listing is active"
-          message="Its link is ready. Send it to the buyers you have in mind."
-          className="py-4"
+          message="Nobody can search for it, so send its link to the buyers you have in mind."
         />
+        <View>
+          <ListRow
+            icon="badgeCheck"
+            title="Buyers need no app"
+            subtitle="They sign in by e-mail. Someone new sees nothing until they have been verified."
+          />
+          <ListRow
+            icon="messageCircle"
+            title="Their messages come to your Inbox"
+            subtitle={
+              listing?.visibility === 'private'
+                ? 'They see this listing once you answer.'
+                : undefined
+            }
+          />
+        </View>
       </Sheet>
     )
   }

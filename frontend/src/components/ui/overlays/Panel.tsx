@@ -3,6 +3,7 @@ import { Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { cn } from '@/theme'
 import { IconButton } from '../Button'
+import { KEYBOARD_SCROLLS } from '../scrolling'
 import { Text } from '../Text'
 import { useFieldInView } from './useFieldInView'
 
@@ -49,11 +50,11 @@ export function Panel({
       >
         <View className="flex-row items-start gap-2 pl-4 pr-2 pt-2">
           <View className="flex-1 gap-1 py-2.5">
-            <Text variant="section" heading={2} numberOfLines={2}>
+            <Text variant="section" heading={2} numberOfLines={3} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             {description ? (
-              <Text variant="small" tone="muted">
+              <Text variant="small" tone="muted" maxFontSizeMultiplier={1.5}>
                 {description}
               </Text>
             ) : null}
@@ -61,7 +62,12 @@ export function Panel({
           <IconButton label="Close" icon="x" tone="muted" onPress={onClose} />
         </View>
         {scroll ? (
-          <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" className="grow-0">
+          <ScrollView
+            {...KEYBOARD_SCROLLS}
+            ref={scroller}
+            keyboardShouldPersistTaps="handled"
+            className="grow-0"
+          >
             <View ref={content} collapsable={false} className="gap-4 px-4 pb-4 pt-1">
               {children}
             </View>

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { AccessibilityInfo, Platform, View } from 'react-native'
 import FlashMessage from 'react-native-flash-message'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { toast, useCurrentToast, type Toast } from '@/services/toast'
@@ -75,6 +75,8 @@ export function ToastView() {
     <FlashMessage
       ref={flash}
       position="top"
+      // Its animation asks for a native driver, which a browser lacks.
+      animated={Platform.OS !== 'web'}
       autoHide={false}
       canRegisterAsDefault={false}
       MessageComponent={ToastCard}

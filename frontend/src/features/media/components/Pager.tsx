@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
-import { IconButton, Text } from '@/components/ui'
+import { IconButton, KEYBOARD_SCROLLS, Text } from '@/components/ui'
 import { cn } from '@/theme'
 
 interface PagerProps<Item> {
@@ -29,6 +29,7 @@ export function Pager<Item extends { id: string }>(props: PagerProps<Item>) {
     <View className={className} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {size.width > 0 && (
         <ScrollView
+          {...KEYBOARD_SCROLLS}
           ref={scroller}
           horizontal
           pagingEnabled

@@ -16,7 +16,8 @@ export function Explained({ title, methods, children }: ExplainedProps) {
       title={title}
       action={{
         label: `${title}: how it’s computed`,
-        text: 'How it’s computed',
+        text: 'Explain',
+        icon: 'info',
         onPress: () => setOpen(true),
       }}
     >
