@@ -16,7 +16,7 @@ export function FirstListing() {
         <ListRow
           icon="camera"
           title="1. Describe it"
-          subtitle="An address, a price and one photo are enough."
+          subtitle="A title, an address, a price and one photo are enough."
         />
         <ListRow
           icon="lock"

@@ -140,8 +140,20 @@ export function ListingFormFields({
           hint="Type it your way: 250000, 250,000 or 250k."
         />
         <Row>
-          <Entry form={form} name="repairEstimate" {...PRICE} className={HALF} />
-          <Entry form={form} name="arv" {...PRICE} className={HALF} />
+          <Entry
+            form={form}
+            name="repairEstimate"
+            {...PRICE}
+            hint="Optional. What the work would cost."
+            className={HALF}
+          />
+          <Entry
+            form={form}
+            name="arv"
+            {...PRICE}
+            hint="Optional. Its price once fixed up."
+            className={HALF}
+          />
         </Row>
         <Spread fields={fields} />
       </Section>

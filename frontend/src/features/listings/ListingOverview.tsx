@@ -55,6 +55,7 @@ export function ProgressRail({ status }: { status: ListingStatus }) {
             tone={at === reached ? 'heading' : 'muted'}
             strong={at === reached}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
           >
             {LISTING_STATUS_LABELS[stage]}
           </Text>

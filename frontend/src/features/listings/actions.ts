@@ -38,7 +38,7 @@ export const ACTIONS: Record<
 export const STATUS_MEANINGS: Record<ListingStatus, string> = {
   draft: 'Only you can see a draft.',
   active: 'On offer, and never on a public listing system.',
-  under_contract: 'A buyer has signed. Its audience still sees it.',
+  under_contract: 'A buyer has signed. Those who could see it still do.',
   sold: 'Closed, and counted on your profile.',
   withdrawn: 'Hidden from everyone. Relist it or delete it.',
 }
