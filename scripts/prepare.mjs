@@ -7,8 +7,8 @@ const isGitDependency = /[\\/]git-clone[^\\/]*$/.test(root)
 
 // npm hands --global on to its install in that clone, which then gets none of the build tools.
 if (isGitDependency && process.env.npm_config_global === 'true') {
-  console.error(`npm cannot build a git URL with --global. Pack it first, then install the file:
-  npm pack <the git URL> && npm install --global ./offmarket-*.tgz`)
+  console.error(`npm cannot build a git URL with --global. In a clone, run:
+  npm ci && npm pack && npm install --global ./offmarket-*.tgz`)
   process.exit(1)
 }
 
