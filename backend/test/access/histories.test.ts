@@ -67,7 +67,14 @@ async function compareLists({ seller, people, properties }) {
         )
     }),
     ...existing.map(async (property) => {
-      const { items } = await seller.call(listAudience, { params: { id: property.id } })
+      const params = { id: property.id }
+      const { items, total } = await seller.call(listAudience, { params })
+      // Totals are worked out by subtraction, apart from the people listed.
+      expect(total).toBe(items.length)
+      if (['draft', 'withdrawn'].includes(property.status)) {
+        const supposed = await seller.call(listAudience, { params, query: { ifPublished: true } })
+        expect(supposed.total).toBe(supposed.items.length)
+      }
       for (const person of people)
         decide(
           'audience',
