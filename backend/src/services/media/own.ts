@@ -20,6 +20,10 @@ export async function requireOwnMedia(ctx: Context, sellerId: string, mediaId: s
 
 export type FileHome = Pick<MediaRow, 'sellerId' | 'listingId' | 'conversationId'>
 
+/** A file on no listing and in no conversation is a profile photo. */
+export const isProfilePhotoOf = (sellerId: string) =>
+  and(eq(media.sellerId, sellerId), isNull(media.listingId), isNull(media.conversationId))
+
 /** Makes other changes to the same listing's files, or the seller's other files, wait. */
 export async function lockHome(tx: Context, { sellerId, listingId }: FileHome) {
   if (listingId) return requireOwnListing(tx, sellerId, listingId, { lock: true })

@@ -1,9 +1,9 @@
 import { LIVE_STATUSES } from '@offmarket/shared/vocabulary'
-import { and, eq, isNull, lte, ne, type SQL } from 'drizzle-orm'
+import { and, eq, lte, ne, type SQL } from 'drizzle-orm'
 import { conflict } from '../../core/errors'
 import { listings, media, sellers, type ListingRow } from '../../db/schema'
 import { defineJob, type Context } from '../context'
-import { changingFiles, requireOwnMedia } from './own'
+import { changingFiles, isProfilePhotoOf, requireOwnMedia } from './own'
 import { IN_ORDER } from './records'
 import { objectKey } from './storage'
 
@@ -62,12 +62,7 @@ export async function replaceProfilePhoto(tx: Context, sellerId: string, mediaId
   await tx.db.update(sellers).set({ photoMediaId: mediaId }).where(eq(sellers.id, sellerId))
   await removeFiles(
     tx,
-    and(
-      eq(media.sellerId, sellerId),
-      isNull(media.listingId),
-      isNull(media.conversationId),
-      mediaId ? ne(media.id, mediaId) : undefined,
-    ),
+    and(isProfilePhotoOf(sellerId), mediaId ? ne(media.id, mediaId) : undefined),
   )
 }
 

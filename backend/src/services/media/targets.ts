@@ -3,7 +3,7 @@ import { ApiError } from '@offmarket/shared/api/errors'
 import type { NewMedia, UploadTarget } from '@offmarket/shared/api/media'
 import { claimedType, WRONG_TYPE } from '@offmarket/shared/media/formats'
 import { countProblem } from '@offmarket/shared/media/limits'
-import { and, count, eq, isNull, max, ne } from 'drizzle-orm'
+import { and, count, eq, max, ne } from 'drizzle-orm'
 import { randomUUID } from 'node:crypto'
 import { conflict, found, invalidField } from '../../core/errors'
 import {
@@ -16,7 +16,7 @@ import {
 import type { Context } from '../context'
 import { startingAudience } from './documents'
 import { uploadUrl } from './links'
-import { lockHome, type FileHome } from './own'
+import { isProfilePhotoOf, lockHome, type FileHome } from './own'
 import { toMedia } from './records'
 import { removeFiles, tidyOnceAbandoned } from './removal'
 
@@ -62,15 +62,7 @@ async function placeInConversation(tx: Context, sellerId: string, conversationId
 async function placeOnProfile(tx: Context, sellerId: string, file: NewMedia) {
   if (file.kind !== 'photo') throw invalidField('kind', WRONG_TYPE.photo)
   // The newest pick wins over any that has not finished.
-  await removeFiles(
-    tx,
-    and(
-      eq(media.sellerId, sellerId),
-      isNull(media.listingId),
-      isNull(media.conversationId),
-      ne(media.uploadState, 'ready'),
-    ),
-  )
+  await removeFiles(tx, and(isProfilePhotoOf(sellerId), ne(media.uploadState, 'ready')))
   return { audience: 'audience' as const }
 }
 

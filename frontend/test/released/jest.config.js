@@ -1,0 +1,8 @@
+const { projects, testTimeout } = require('../../jest.config')
+
+module.exports = {
+  ...projects[0],
+  rootDir: '../..',
+  testMatch: ['<rootDir>/test/released/write.tsx'],
+  testTimeout,
+}
