@@ -62,7 +62,6 @@ export const VISIBILITY_WORDS: Record<Visibility, { label: string; meaning: stri
 }
 
 export const ADDRESS_AUDIENCES = ['audience', 'approved'] as const
-export type AddressAudience = (typeof ADDRESS_AUDIENCES)[number]
 
 export const FILE_AUDIENCES = ['audience', 'approved', 'seller'] as const
 export type FileAudience = (typeof FILE_AUDIENCES)[number]

@@ -3,7 +3,7 @@ import { Server, type DefaultEventsMap, type Socket } from 'socket.io'
 import type { Logger } from '../core/logging'
 import { openBridge } from './bridge'
 
-export interface SocketData {
+interface SocketData {
   role: 'seller' | 'investor'
   /** The seller's or investor's id. The socket is in a room of this name, and of its session's. */
   partyId: string

@@ -86,7 +86,7 @@ function folderMailer(folder: string, from: string, print: (line: string) => voi
   }
 }
 
-export const mailFolderOf = (settings: Settings) => join(settings.dataDir, 'mail')
+const mailFolderOf = (settings: Settings) => join(settings.dataDir, 'mail')
 
 export const openMailer = (settings: Settings, print: (line: string) => void): Mailer =>
   settings.smtpUrl

@@ -16,8 +16,7 @@ const pageIn = (folder: string) =>
   readFile(join(folder, 'index.html'), 'utf8').catch(() => NOT_BUILT)
 
 const HTML_ESCAPES = /[&<>"']/g
-export const escapeHtml = (text: string) =>
-  text.replace(HTML_ESCAPES, (c) => `&#${c.charCodeAt(0)};`)
+const escapeHtml = (text: string) => text.replace(HTML_ESCAPES, (c) => `&#${c.charCodeAt(0)};`)
 
 export const sendHtml = (reply: FastifyReply, html: string) =>
   reply.type('text/html; charset=utf-8').header('Cache-Control', 'no-cache').send(html)

@@ -11,7 +11,7 @@ import type { Db } from '../db/database'
 import type { Prepare } from '../db/prepared'
 
 /** Inside a transaction, events wait for the commit and are dropped by a rollback. */
-export interface Events {
+interface Events {
   /** To every open socket of these sellers and investors, in any process, but `exceptSocketId`. */
   emit(partyIds: string[], event: string, payload: unknown, exceptSocketId?: string): void
   /** Sends `records:changed` with `{subjects}`, upon which clients refetch them. */

@@ -15,17 +15,17 @@ export interface Person {
   openPrivate?: Set<Property>
 }
 
-export interface Group {
+interface Group {
   id: string
   members: Set<Person>
 }
 
-export interface Named {
+interface Named {
   people: Set<Person>
   groups: Set<Group>
 }
 
-export interface Link {
+interface Link {
   id: string
   slug: string
   /** Without one it leads to the profile. */

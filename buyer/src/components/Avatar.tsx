@@ -1,3 +1,5 @@
+import { initialsOf } from '@offmarket/shared/initials'
+
 interface AvatarProps {
   name: string
   photoUrl?: string | null
@@ -5,7 +7,6 @@ interface AvatarProps {
 }
 
 export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
-  const initials = name.split(/\s+/, 2).map(([first]) => first)
   // The circle grows with large text, just enough to hold two letters.
   const across = `max(${size}px, 2em)`
   return (
@@ -17,7 +18,7 @@ export function Avatar({ name, photoUrl, size = 44 }: AvatarProps) {
       {photoUrl ? (
         <img src={photoUrl} alt="" className="size-full object-cover" />
       ) : (
-        initials.join('')
+        initialsOf(name)
       )}
     </span>
   )

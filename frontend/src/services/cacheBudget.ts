@@ -6,7 +6,7 @@ type SavedQuery = DehydratedState['queries'][number]
  * Android gives the app 6 MB of key-value storage in all and reads no entry over 2 MB. A character
  * takes three bytes at most, so this leaves over two thirds of the room to drafts and the outbox.
  */
-export const CACHE_BUDGET_CHARS = 600_000
+const CACHE_BUDGET_CHARS = 600_000
 const PAGES_KEPT = 2
 
 const isPaged = (data: unknown): data is { pages: unknown[]; pageParams: unknown[] } =>

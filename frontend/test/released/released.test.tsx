@@ -1,5 +1,5 @@
 /** Whatever a release left on a phone must open with today's code, without a network. */
-import { cleanup, waitFor } from '@testing-library/react-native'
+import { cleanupAsync, waitFor } from '@testing-library/react-native'
 import { readdirSync } from 'node:fs'
 import { useChatState } from '@/features/chat/client'
 import { useWorkingCopy } from '@/features/drafts/useWorkingCopy'
@@ -15,7 +15,7 @@ import { goOffline, restoreStorage } from './storage'
 const releases = readdirSync(__dirname).filter((name) => name.endsWith('.json'))
 
 afterEach(async () => {
-  cleanup()
+  await cleanupAsync()
   await endSession('expired')
 })
 

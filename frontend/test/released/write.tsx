@@ -1,6 +1,6 @@
 /** Writes this release's phone storage: a seller who did one of everything while offline. */
 import { blankValues } from '@offmarket/shared/listings/form'
-import { act, cleanup } from '@testing-library/react-native'
+import { act, cleanupAsync } from '@testing-library/react-native'
 import { File, Paths } from 'expo-file-system'
 import { randomUUID } from 'node:crypto'
 import { writeFileSync } from 'node:fs'
@@ -61,6 +61,6 @@ test(`writes the phone storage of release ${version}`, async () => {
   const holds = { credentials, draft, message: { id, ...message }, halfTyped, photo, task }
   const text = JSON.stringify({ holds, storage: await copyOfStorage() }, null, 2)
   writeFileSync(join(__dirname, `${version}.json`), `${text}\n`)
-  cleanup()
+  await cleanupAsync()
   await endSession('expired')
 })

@@ -9,20 +9,17 @@ export const MAIL_LINK_MINUTES = 15
 const TOO_SHORT = `Use at least ${MIN_PASSWORD_LENGTH} characters.`
 const TOO_LONG = 'Use at most 200 characters.'
 
-export const newPasswordField = z
-  .string(TOO_SHORT)
-  .min(MIN_PASSWORD_LENGTH, TOO_SHORT)
-  .max(200, TOO_LONG)
+const newPasswordField = z.string(TOO_SHORT).min(MIN_PASSWORD_LENGTH, TOO_SHORT).max(200, TOO_LONG)
 const passwordField = z
   .string('Enter your password.')
   .min(1, 'Enter your password.')
   .max(200, TOO_LONG)
 const tokenField = z.string('The token is missing.').min(1, 'The token is missing.').max(500)
 
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() })
+const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() })
 export type Tokens = z.infer<typeof tokensSchema>
 
-export const sellerSessionSchema = tokensSchema.extend({ seller: sellerSchema })
+const sellerSessionSchema = tokensSchema.extend({ seller: sellerSchema })
 export type SellerSession = z.infer<typeof sellerSessionSchema>
 
 const open = { method: 'POST', caller: 'public', subject: 'account' } as const
@@ -150,12 +147,11 @@ export const investorAccountSchema = investorSchema.extend({
 })
 export type InvestorAccount = z.infer<typeof investorAccountSchema>
 
-export const investorSessionSchema = tokensSchema.extend({
+const investorSessionSchema = tokensSchema.extend({
   investor: investorAccountSchema,
   /** The path given when this link was asked for. */
   returnTo: z.string().nullable(),
 })
-export type InvestorSession = z.infer<typeof investorSessionSchema>
 
 export const returnPathField = z
   .string()

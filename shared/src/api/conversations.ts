@@ -29,7 +29,7 @@ const threadSchema = z.object({
   createdAt: timestamp,
 })
 
-export const conversationSchema = threadSchema.extend({
+const conversationSchema = threadSchema.extend({
   investorName: z.string(),
   investorVerified: z.boolean(),
   investorVerifiedAt: timestamp.nullable(),
@@ -41,7 +41,7 @@ export const conversationSchema = threadSchema.extend({
 })
 export type Conversation = z.infer<typeof conversationSchema>
 
-export const investorConversationSchema = threadSchema.extend({
+const investorConversationSchema = threadSchema.extend({
   sellerName: z.string(),
   sellerDeleted: z.boolean(),
 })

@@ -1,7 +1,7 @@
 import type * as z from 'zod'
 
 /** `investor` admits one who still waits for verification; `verified` does not. */
-export type Caller = 'public' | 'seller' | 'investor' | 'verified' | 'operator'
+type Caller = 'public' | 'seller' | 'investor' | 'verified' | 'operator'
 
 /** A family of records. Clients refetch a subject's reads when the server says that it changed. */
 export type Subject =

@@ -7,7 +7,7 @@ import { investorSchema } from './people'
 
 export const MAX_FOLLOWER_LISTS = MAX_PAGE_SIZE
 
-export const followerSchema = investorSchema.omit({ id: true }).extend({
+const followerSchema = investorSchema.omit({ id: true }).extend({
   sellerId: id,
   investorId: id,
   inviteId: id.nullable(),
@@ -51,7 +51,7 @@ export const getFollower = defineEndpoint({
   response: followerSchema,
 })
 
-export const noteField = text(2000)
+const noteField = text(2000)
 
 export const updateFollower = defineEndpoint({
   ...asSeller,
@@ -85,7 +85,7 @@ export const removeFollower = defineEndpoint({
   query: z.object({ hide: queryFlag.default(false) }),
 })
 
-export const followerListSchema = z.object({
+const followerListSchema = z.object({
   id,
   name: z.string(),
   memberCount: z.int(),

@@ -14,7 +14,7 @@ const MAX_CAP = 100_000
 export const INVITE_STATES = ['live', 'full', 'sold', 'expired', 'revoked'] as const
 export type InviteState = (typeof INVITE_STATES)[number]
 
-export const inviteSchema = z.object({
+const inviteSchema = z.object({
   id,
   sellerId: id,
   target: z.enum(INVITE_TARGETS),
@@ -104,7 +104,7 @@ export const findInvite = defineEndpoint({
 
 const titles = z.object({ count: z.int(), first: z.array(z.string()) })
 
-export const reachSchema = z.object({
+const reachSchema = z.object({
   listing: z
     .object({
       title: z.string(),
@@ -134,7 +134,7 @@ export const getReach = defineEndpoint({
   response: reachSchema,
 })
 
-export const funnelSchema = z.object({
+const funnelSchema = z.object({
   opened: z.int(),
   waitingVerification: z.int(),
   waitingApproval: z.int(),
@@ -164,7 +164,7 @@ export const updateInvite = defineEndpoint({
 })
 
 /** The furthest that one person has come. */
-export const STAGES = [
+const STAGES = [
   'opened',
   'waiting_verification',
   'waiting_approval',
@@ -175,7 +175,7 @@ export const STAGES = [
 ] as const
 export type Stage = (typeof STAGES)[number]
 
-export const invitePersonSchema = z.object({
+const invitePersonSchema = z.object({
   /** For a person who waits or was declined, the id of their request. */
   id,
   investor: investorSchema,
@@ -201,7 +201,7 @@ const affected = z.object({
   people: z.array(z.object({ id, displayName: z.string(), inConversation: z.boolean() })),
 })
 
-export const revocationSchema = z.object({
+const revocationSchema = z.object({
   /** Those who would stop seeing the link's listing. */
   losing: affected,
   /** Those who became followers by this link. */
@@ -234,7 +234,7 @@ export const revokeInvite = defineEndpoint({
   response: inviteSchema.extend({ replacement: inviteSchema.nullable() }),
 })
 
-export const importedLinkSchema = z.object({
+const importedLinkSchema = z.object({
   name: z.string(),
   email: z.string(),
   /** A link that you revoked, or that expired, is not made again. */
@@ -257,7 +257,7 @@ export const importBuyers = defineEndpoint({
   response: z.object({ links: z.array(importedLinkSchema) }),
 })
 
-export const joinRequestSchema = z.object({
+const joinRequestSchema = z.object({
   id,
   investor: investorSchema,
   /** Why it needs the seller: `follow` is a request to follow, the others are joins. */

@@ -13,7 +13,7 @@ export const PREVIEW_PARAMETER = 'preview'
 /** `closed`: live for those who joined, and taking nobody new. */
 const LINK_STATES = ['live', 'full', 'closed', 'expired', 'revoked'] as const
 
-export const landingSchema = z.object({ sellerName: z.string(), state: z.enum(LINK_STATES) })
+const landingSchema = z.object({ sellerName: z.string(), state: z.enum(LINK_STATES) })
 export type Landing = z.infer<typeof landingSchema>
 
 export const getLanding = defineEndpoint({
@@ -39,7 +39,7 @@ export const countVisit = defineEndpoint({
   response: z.object({ ownInviteId: id.nullable() }),
 })
 
-export const ARRIVAL_STATES = [
+const ARRIVAL_STATES = [
   'expired',
   'revoked',
   'full',
@@ -54,10 +54,10 @@ export const ARRIVAL_STATES = [
 ] as const
 export type ArrivalState = (typeof ARRIVAL_STATES)[number]
 
-export const followStateSchema = z.enum(['none', 'asked', 'declined', 'following'])
+const followStateSchema = z.enum(['none', 'asked', 'declined', 'following'])
 export type FollowState = z.infer<typeof followStateSchema>
 
-export const arrivalSchema = z.object({
+const arrivalSchema = z.object({
   state: z.enum(ARRIVAL_STATES),
   sellerName: z.string(),
   /** Given once they may see the profile. */

@@ -9,7 +9,7 @@ import { pageOf, pageQuery } from './page'
 export const PIN_SOURCES = ['device', 'geocoder'] as const
 
 /** A listing as its seller sees it. */
-export const listingSchema = z.object({
+const listingSchema = z.object({
   id,
   sellerId: id,
   title: z.string(),

@@ -24,7 +24,7 @@ export const investorMediaSchema = z.object({
 })
 export type InvestorMedia = z.infer<typeof investorMediaSchema>
 
-export const mediaSchema = investorMediaSchema.extend({
+const mediaSchema = investorMediaSchema.extend({
   listingId: id.nullable(),
   conversationId: id.nullable(),
   audience: z.enum(FILE_AUDIENCES),
@@ -42,7 +42,7 @@ const docTypeField = z.enum(DOC_TYPES, 'Choose deal sheet, repair estimate or ot
 
 export const MAX_FILE_NAME_LENGTH = 255
 
-export const newMediaSchema = z
+const newMediaSchema = z
   .object({
     /** Made by the client, so that a retry makes no second file. */
     id: id.optional(),

@@ -39,4 +39,3 @@ export const investorSchema = z.object({
   verified: z.boolean(),
   verifiedAt: timestamp.nullable(),
 })
-export type Investor = z.infer<typeof investorSchema>

@@ -6,7 +6,7 @@ import { pageOf, pageQuery } from './page'
 
 export const MAX_OPEN_TASKS = 1000
 
-export const taskSchema = z.object({
+const taskSchema = z.object({
   id,
   sellerId: id,
   listingId: id.nullable(),

@@ -9,7 +9,7 @@ export const sendEventSchema = z.object({
   body: messageBody,
   mediaId: id.nullish(),
 })
-export type SendEvent = z.infer<typeof sendEventSchema>
+type SendEvent = z.infer<typeof sendEventSchema>
 
 export const readEventSchema = z.object({ conversationId: id, seq: seqField })
 export type ReadEvent = z.infer<typeof readEventSchema>

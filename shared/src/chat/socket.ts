@@ -9,7 +9,7 @@ const CONNECT_TIMEOUT_MS = 10_000
 /** A connection that lasts this long counts as a success, and resets the backoff. */
 const STEADY_AFTER_MS = 3000
 
-export interface ConnectionStatus {
+interface ConnectionStatus {
   /** The device has a network, whether or not the server answers. */
   online: boolean
   connected: boolean

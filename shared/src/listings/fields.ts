@@ -3,7 +3,7 @@ import { text } from '../fields'
 import { formatCount, MAX_PRICE_CENTS, PRICE_PROBLEMS } from '../money'
 import { PROPERTY_TYPES, VISIBILITIES } from '../vocabulary'
 
-export const MAX_DESCRIPTION_LENGTH = 5000
+const MAX_DESCRIPTION_LENGTH = 5000
 
 const price = z
   .number('Give the amount as a number of cents.')

@@ -13,7 +13,7 @@ const NEEDS = {
 
 export type PublishNeed = keyof typeof NEEDS
 
-export const PUBLISH_NEEDS = Object.keys(NEEDS) as PublishNeed[]
+const PUBLISH_NEEDS = Object.keys(NEEDS) as PublishNeed[]
 
 type Candidate = Pick<ListingFields, Exclude<PublishNeed, 'photos'>>
 

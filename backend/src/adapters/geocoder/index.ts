@@ -7,7 +7,7 @@ export interface Address {
   postalCode: string
 }
 
-export interface Place {
+interface Place {
   lat: number
   lng: number
   approximate: boolean

@@ -17,18 +17,16 @@ interface Pair {
 const limitOn = ({ sellerId, investorId }: Pair) =>
   and(eq(privateLimits.sellerId, sellerId), eq(privateLimits.investorId, investorId))
 
+const publishedPrivately = ({ sellerId }: Pair) =>
+  and(
+    eq(listings.sellerId, sellerId),
+    eq(listings.visibility, 'private'),
+    notInArray(listings.status, ['draft', 'withdrawn']),
+  )
+
 /** Whatever private listing is published by now stays open; a draft counts as a future one. */
 async function limitToPresentListings(ctx: Context, pair: Pair) {
-  const present = ctx.db
-    .select({ id: listings.id })
-    .from(listings)
-    .where(
-      and(
-        eq(listings.sellerId, pair.sellerId),
-        eq(listings.visibility, 'private'),
-        notInArray(listings.status, ['draft', 'withdrawn']),
-      ),
-    )
+  const present = ctx.db.select({ id: listings.id }).from(listings).where(publishedPrivately(pair))
   await ctx.db
     .insert(privateLimits)
     .values({ ...pair, openListingIds: sql`array${present}` })
@@ -42,12 +40,7 @@ async function liftLimit(ctx: Context, pair: Pair) {
     .from(listings)
     .innerJoin(privateLimits, limitOn(pair))
     .where(
-      and(
-        eq(listings.sellerId, pair.sellerId),
-        eq(listings.visibility, 'private'),
-        notInArray(listings.status, ['draft', 'withdrawn']),
-        sql`${listings.id} <> all (${privateLimits.openListingIds})`,
-      ),
+      and(publishedPrivately(pair), sql`${listings.id} <> all (${privateLimits.openListingIds})`),
     )
   await ctx.db.delete(privateLimits).where(limitOn(pair))
   await hideListings(

@@ -14,7 +14,7 @@ export interface Send {
   socketId?: string
 }
 
-export type Refusal =
+type Refusal =
   'not_found' | 'unverified' | 'blocked' | 'seller_deleted' | 'file_missing' | 'file_not_ready'
 
 export type Stored = [

@@ -1,15 +1,8 @@
+import { initialsOf } from '@offmarket/shared/initials'
 import { Image } from 'expo-image'
 import { StyleSheet, View } from 'react-native'
 import { absoluteUrl } from '@/services/api'
 import { Text } from './Text'
-
-function initialsOf(name: string) {
-  const [first = '', ...rest] = name.trim().split(/\s+/)
-  return [first, rest.at(-1) ?? '']
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase()
-}
 
 interface AvatarProps {
   name: string

@@ -48,11 +48,3 @@ export function TimelineRow({
     </View>
   )
 }
-
-export const Timeline = ({ events }: { events: TimelineEvent[] }) => (
-  <View>
-    {events.map((event, index) => (
-      <TimelineRow key={event.id} event={event} previousAt={events[index - 1]?.at} />
-    ))}
-  </View>
-)
