@@ -1,5 +1,5 @@
 import { getAnnouncement } from '@offmarket/shared/api/followers'
-import { ListRow, SwitchRow } from '@/components/ui'
+import { SwitchRow } from '@/components/ui'
 import { useEndpoint } from '@/services/api'
 import { countOf } from '@/services/format'
 
@@ -24,14 +24,7 @@ export function PublishMailChoice({
   ).data?.investorIds
   const left = new Set(unticked)
   const count = ids?.filter((id) => !left.has(id)).length
-  if (count === 0)
-    return (
-      <ListRow
-        icon="bellOff"
-        title="No e-mail goes out"
-        subtitle="No follower who can see this listing is waiting to hear of it."
-      />
-    )
+  if (count === 0) return null
   return (
     <SwitchRow
       icon={quiet ? 'bellOff' : 'mail'}

@@ -87,13 +87,15 @@ export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: (
     invalidates: ['access', 'listings'],
     onSuccess: onClose,
   })
-  const found = followers.data?.pages[0]?.total ?? 0
+  const found = followers.isPlaceholderData ? 0 : (followers.data?.pages[0]?.total ?? 0)
+  const [ticking, setTicking] = useState(false)
   async function tickFound() {
-    let read: Awaited<ReturnType<typeof followers.fetchNextPage>> = followers
-    while (read.hasNextPage) {
-      read = await followers.fetchNextPage()
-      if (read.error) return toast.failure(read.error)
-    }
+    setTicking(true)
+    let read
+    do read = await followers.fetchNextPage({ cancelRefetch: false })
+    while (read.hasNextPage && !read.error)
+    setTicking(false)
+    if (read.error) return toast.failure(read.error)
     const all = itemsOf(read.data).map(({ investorId }) => [investorId, true] as const)
     setTicks((earlier) => ({ ...earlier, ...Object.fromEntries(all) }))
   }
@@ -127,7 +129,7 @@ export function MembersSheet({ list, onClose }: { list: FollowerList; onClose: (
               kind="outline"
               size="small"
               label={`Tick all ${found}`}
-              loading={followers.isFetchingNextPage || followers.isPlaceholderData}
+              loading={ticking}
               onPress={tickFound}
             />
           )

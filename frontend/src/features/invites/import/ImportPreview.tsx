@@ -3,7 +3,16 @@ import type { Buyer, SkippedRow } from '@offmarket/shared/invites/buyer-list'
 import { FlashList } from '@shopify/flash-list'
 import { useEffect, useMemo, useState } from 'react'
 import { View } from 'react-native'
-import { Button, Divider, FilterPills, Notice, ProgressBar, Screen, Text } from '@/components/ui'
+import {
+  Button,
+  Divider,
+  FilterPills,
+  KEYBOARD_SCROLLS,
+  Notice,
+  ProgressBar,
+  Screen,
+  Text,
+} from '@/components/ui'
 import { useEndpoint } from '@/services/api'
 import { countOf } from '@/services/format'
 import { ReachCard } from '../ReachCard'
@@ -111,7 +120,7 @@ export function ImportPreview({
     >
       <FlashList<Buyer | SkippedRow>
         key={group}
-        tabIndex={0}
+        {...KEYBOARD_SCROLLS}
         data={groups[group]}
         renderItem={renderRow}
         ItemSeparatorComponent={Divider}
