@@ -1,4 +1,9 @@
-import * as api from '@offmarket/shared/api/conversations'
+import {
+  closeReport,
+  getReport,
+  listReports,
+  type ReportFile,
+} from '@offmarket/shared/api/conversation-reports'
 import { ApiError } from '@offmarket/shared/api/errors'
 import { MAX_PAGE_SIZE, type Page } from '@offmarket/shared/api/page'
 import * as reviewApi from '@offmarket/shared/api/review-reports'
@@ -6,12 +11,12 @@ import { attachmentLabel } from '@offmarket/shared/chat/message'
 import type { Command } from 'commander'
 import { connectAsOperator, printable } from './operator-client'
 
-const nameIn = (report: api.ReportFile, partyId: string) =>
+const nameIn = (report: ReportFile, partyId: string) =>
   partyId === report.sellerId
     ? `${report.sellerName} (seller)`
     : `${report.investorName} (investor)`
 
-function print(report: api.ReportFile) {
+function print(report: ReportFile) {
   const { id, createdAt, reporterId, sellerId, investorId, reason, closedAt, outcome } = report
   const reportedId = reporterId === sellerId ? investorId : sellerId
   const lines = [
@@ -56,7 +61,7 @@ async function list({ closed = false }: { closed?: boolean }) {
   const call = await connectAsOperator()
   const from = (cursor?: string) => ({ query: { closed, cursor, limit: MAX_PAGE_SIZE } })
   const printed =
-    (await printPages((cursor) => call(api.listReports, from(cursor)), print)) +
+    (await printPages((cursor) => call(listReports, from(cursor)), print)) +
     (await printPages((cursor) => call(reviewApi.listReviewReports, from(cursor)), printOfReview))
   if (printed === 0) console.log(`No ${closed ? 'closed' : 'open'} reports.`)
 }
@@ -72,7 +77,7 @@ async function show(id: string) {
   const call = await connectAsOperator()
   const ofReview = await unlessMissing(call(reviewApi.getReviewReport, { params: { id } }))
   if (ofReview) return printOfReview(ofReview)
-  const report = await call(api.getReport, { params: { id } })
+  const report = await call(getReport, { params: { id } })
   print(report)
   for (const { createdAt, senderId, body, attachment } of report.messages) {
     const file = attachment ? ` [${attachmentLabel(attachment)}]` : ''
@@ -85,7 +90,7 @@ async function close(id: string, { outcome }: { outcome: string }) {
   const request = { params: { id }, body: { outcome } }
   const ofReview = await unlessMissing(call(reviewApi.closeReviewReport, request))
   if (ofReview) printOfReview(ofReview)
-  else print(await call(api.closeReport, request))
+  else print(await call(closeReport, request))
 }
 
 async function removeReview(id: string, { reason }: { reason: string }) {

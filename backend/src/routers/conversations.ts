@@ -1,3 +1,4 @@
+import { closeReport, getReport, listReports } from '@offmarket/shared/api/conversation-reports'
 import * as api from '@offmarket/shared/api/conversations'
 import { setConversationBlocked } from '../services/chat/blocks'
 import { readHistory } from '../services/chat/history'
@@ -57,7 +58,7 @@ function investorRoutes(app: App) {
 export function conversationRoutes(app: App) {
   sellerRoutes(app)
   investorRoutes(app)
-  route(app, api.listReports, ({ ctx, query }) => pageOfReports(ctx, query))
-  route(app, api.getReport, ({ ctx, params }) => readReport(ctx, params.id))
-  route(app, api.closeReport, ({ ctx, params, body }) => settleReport(ctx, params.id, body.outcome))
+  route(app, listReports, ({ ctx, query }) => pageOfReports(ctx, query))
+  route(app, getReport, ({ ctx, params }) => readReport(ctx, params.id))
+  route(app, closeReport, ({ ctx, params, body }) => settleReport(ctx, params.id, body.outcome))
 }

@@ -1,4 +1,5 @@
 import * as invites from '@offmarket/shared/api/invites'
+import { answerRequest, listRequests } from '@offmarket/shared/api/join-requests'
 import * as landing from '@offmarket/shared/api/landing'
 import { ApiError } from '@offmarket/shared/api/errors'
 import { inviteWithFunnel, peopleOfLink } from '../services/invites/funnel'
@@ -43,8 +44,8 @@ export function inviteRoutes(app: App) {
   route(app, invites.importBuyers, async ({ ctx, sellerId, body }) => ({
     links: await importPersonalLinks(ctx, sellerId, body.listingId ?? null, body.buyers),
   }))
-  route(app, invites.listRequests, ({ ctx, sellerId, query }) => requestsFor(ctx, sellerId, query))
-  route(app, invites.answerRequest, ({ ctx, sellerId, params, body }) =>
+  route(app, listRequests, ({ ctx, sellerId, query }) => requestsFor(ctx, sellerId, query))
+  route(app, answerRequest, ({ ctx, sellerId, params, body }) =>
     answerWaiting(ctx, sellerId, params.id, body.approve),
   )
 

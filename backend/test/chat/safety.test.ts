@@ -1,4 +1,5 @@
 import { deleteAccount } from '@offmarket/shared/api/accounts'
+import { closeReport, getReport, listReports } from '@offmarket/shared/api/conversation-reports'
 import * as api from '@offmarket/shared/api/conversations'
 import { expect, it, vi } from 'vitest'
 import { chatScene } from './scene'
@@ -97,10 +98,10 @@ it('shows the operator what was said before a report, until it is closed', async
 
   const params = { id: report.id }
   const { operator } = server
-  expect((await operator.call(api.listReports)).items).toMatchObject([report])
-  expect((await operator.call(api.getReport, { params })).messages).toMatchObject([
+  expect((await operator.call(listReports)).items).toMatchObject([report])
+  expect((await operator.call(getReport, { params })).messages).toMatchObject([
     { body: 'Wire me the fee' },
   ])
-  await operator.call(api.closeReport, { params, body: { outcome: 'Warned' } })
-  expect((await operator.call(api.listReports)).items).toEqual([])
+  await operator.call(closeReport, { params, body: { outcome: 'Warned' } })
+  expect((await operator.call(listReports)).items).toEqual([])
 })

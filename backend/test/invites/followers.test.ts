@@ -11,7 +11,7 @@ import {
   updateFollower,
 } from '@offmarket/shared/api/followers'
 import { getMe } from '@offmarket/shared/api/accounts'
-import { listRequests } from '@offmarket/shared/api/invites'
+import { listRequests } from '@offmarket/shared/api/join-requests'
 import { getFollow, unfollow } from '@offmarket/shared/api/landing'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support'

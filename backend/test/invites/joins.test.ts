@@ -1,12 +1,11 @@
 import { listFollowers } from '@offmarket/shared/api/followers'
 import {
-  answerRequest,
   createInvite,
   getInvite,
   listInvitePeople,
-  listRequests,
   updateInvite,
 } from '@offmarket/shared/api/invites'
+import { answerRequest, listRequests } from '@offmarket/shared/api/join-requests'
 import { askToFollow, countVisit, getFollow, getLanding } from '@offmarket/shared/api/landing'
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support'

@@ -80,7 +80,7 @@ const historySchema = pageOf(messageSchema).extend({
 })
 export type History = z.infer<typeof historySchema>
 
-const reportSchema = z.object({
+export const reportSchema = z.object({
   id,
   reporterId: id,
   conversationId: id,
@@ -93,7 +93,6 @@ export const reportBody = z.object({ reason: requiredText(1000, 'Say what went w
 
 const asSeller = { caller: 'seller', subject: 'conversations' } as const
 const asInvestor = { caller: 'verified', subject: 'conversations' } as const
-const asOperator = { caller: 'operator', subject: 'conversations' } as const
 
 const history = {
   method: 'GET',
@@ -218,42 +217,4 @@ export const reportInvestorConversation = defineEndpoint({
   ...asInvestor,
   ...report,
   path: '/investor/conversations/:id/report',
-})
-
-const reportFileSchema = reportSchema.extend({
-  sellerId: id,
-  sellerName: z.string(),
-  investorId: id,
-  investorName: z.string(),
-  closedAt: timestamp.nullable(),
-  outcome: z.string().nullable(),
-})
-export type ReportFile = z.infer<typeof reportFileSchema>
-
-export const listReports = defineEndpoint({
-  ...asOperator,
-  method: 'GET',
-  path: '/operator/reports',
-  summary: 'Open reports, or closed ones, newest first.',
-  query: pageQuery.extend({ closed: queryFlag.default(false) }),
-  response: pageOf(reportFileSchema),
-})
-
-export const getReport = defineEndpoint({
-  ...asOperator,
-  method: 'GET',
-  path: '/operator/reports/:id',
-  summary: 'A report, with the last 200 messages sent before it was made.',
-  params: idParams,
-  response: reportFileSchema.extend({ messages: z.array(messageSchema) }),
-})
-
-export const closeReport = defineEndpoint({
-  ...asOperator,
-  method: 'POST',
-  path: '/operator/reports/:id/close',
-  summary: 'Close a report with its outcome.',
-  params: idParams,
-  body: z.object({ outcome: requiredText(1000, 'Say what was decided.') }),
-  response: reportFileSchema,
 })

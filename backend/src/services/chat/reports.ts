@@ -1,4 +1,5 @@
-import type { Report, ReportFile } from '@offmarket/shared/api/conversations'
+import type { ReportFile } from '@offmarket/shared/api/conversation-reports'
+import type { Report } from '@offmarket/shared/api/conversations'
 import type { Page, PageQuery } from '@offmarket/shared/api/page'
 import { and, desc, eq, isNotNull, isNull, lte, type SQL } from 'drizzle-orm'
 import { conflict, found } from '../../core/errors'

@@ -1,5 +1,5 @@
 /** The one queue of joins and requests to follow. */
-import type { JoinRequest } from '@offmarket/shared/api/invites'
+import type { JoinRequest } from '@offmarket/shared/api/join-requests'
 import { invitePath } from '@offmarket/shared/api/landing'
 import type { PageQuery } from '@offmarket/shared/api/page'
 import { isDead, makesFollowers } from '@offmarket/shared/invites/standing'

@@ -1,4 +1,4 @@
-import { answerRequest, listRequests, type JoinRequest } from '@offmarket/shared/api/invites'
+import { answerRequest, listRequests, type JoinRequest } from '@offmarket/shared/api/join-requests'
 import { router } from 'expo-router'
 import {
   Avatar,
