@@ -1,5 +1,8 @@
-import { ilike, type Column, type SQL } from 'drizzle-orm'
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
-/** Case-blind substring match in which `%` and `_` are ordinary characters. */
-export const contains = (column: Column, typed: string): SQL =>
-  ilike(column, `%${typed.replace(/[\\%_]/g, '\\$&')}%`)
+/**
+ * Case-blind substring match in which `%` and `_` are ordinary characters. It is what `ilike`
+ * does, except that the pattern is lowered once and not again for each row.
+ */
+export const contains = (text: SQLWrapper, typed: string): SQL =>
+  sql`lower(${text}) like lower(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`

@@ -7,7 +7,12 @@ import { ownReputation, requireSeller } from '../services/reputation/figures'
 import { markSeen, newsFor } from '../services/reputation/news'
 import { changeProfile, profileFor, requireSeenSeller } from '../services/reputation/profile'
 import { acceptPurchase, purchasesOf, rejectPurchase } from '../services/reputation/purchases'
-import { investorReader, previewReader, sellerReader } from '../services/reputation/readers'
+import {
+  investorReader,
+  previewReader,
+  sellerReader,
+  visitorReader,
+} from '../services/reputation/readers'
 import { reviewsOf } from '../services/reputation/review-lists'
 import {
   fileReviewReport,
@@ -30,7 +35,7 @@ function profileRoutes(app: App) {
   )
   route(app, getSellerProfile, async ({ ctx, investorId, params }) => {
     const seller = await requireSeenSeller(ctx, investorId, params.id)
-    return profileFor(ctx, investorReader(ctx, investorId), seller)
+    return profileFor(ctx, visitorReader(ctx, investorId, seller.id), seller)
   })
 }
 

@@ -6,7 +6,7 @@ import type { HiddenReason } from '@offmarket/shared/api/audience'
 import { LIVE_STATUSES } from '@offmarket/shared/vocabulary'
 import { inArray, sql, type SQL } from 'drizzle-orm'
 import { listings } from '../../db/schema'
-import { hiddenReason, isBlocked, refersToVerified, seesListing, type Party } from './policy'
+import { hiddenReason, isInGoodStanding, seesListing, type Party } from './policy'
 
 const namedAs = (mode: 'only' | 'except') =>
   sql`select a_n.investor_id as id from narrowed_people a_n
@@ -62,7 +62,7 @@ export const audienceOf = (now: Date, supposing: HiddenReason[] = []) =>
 export function audienceSize(sellerId: string, now: Date, supposing: HiddenReason[] = []) {
   const person = sql`a_p.id`
   const sizeOf = (group: SQL) => sql`(select count(*) from (${group}) a_p
-    where ${refersToVerified(person)} and not ${isBlocked(sellerId, person)})`
+    where ${isInGoodStanding(sellerId, person)})`
   const exceptions = sql`(select count(*) from (${namedAs('except')}
       union select a_k.investor_id from private_limits a_k
       where a_k.seller_id = ${sellerId} and ${listings.visibility} = 'private') a_p

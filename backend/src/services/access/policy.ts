@@ -36,6 +36,10 @@ export const isBlocked = (seller: Party, investor: Party) =>
   condition(sql`exists (select from blocks p_b
     where p_b.seller_id = ${seller} and p_b.investor_id = ${investor})`)
 
+/** Whether an investor named by a foreign key counts in a seller's own lists and totals. */
+export const isInGoodStanding = (seller: Party, investor: SQLWrapper) =>
+  condition(sql`${refersToVerified(investor)} and not ${isBlocked(seller, investor)}`)
+
 const isOpenAccount = (seller: Party) =>
   sql`exists (select from sellers p_s where p_s.id = ${seller} and p_s.deleted_at is null)`
 
@@ -57,12 +61,20 @@ export const inviteIsLive = (now: Date) =>
   condition(sql`${invites.revokedAt} is null
     and (${invites.expiresAt} is null or ${invites.expiresAt} > ${now.toISOString()})`)
 
-const holdsLiveLink = (investor: Party, now: Date, which: SQL) =>
-  condition(sql`exists (select from invite_joins p_j join ${invites} on ${invites.id} = p_j.invite_id
-    where p_j.investor_id = ${investor} and ${inviteIsLive(now)} and ${which})`)
+const liveLinksOf = (investor: Party, now: Date, which: SQL) =>
+  sql`(select ${invites.listingId} from invite_joins p_j
+    join ${invites} on ${invites.id} = p_j.invite_id
+    where p_j.investor_id = ${investor} and ${inviteIsLive(now)} and ${which})`
 
+/** With `in`, one investor's links are read once for any number of listings. */
 export const holdsListingLink = (investor: Party, now: Date) =>
-  holdsLiveLink(investor, now, sql`${invites.listingId} = ${listings.id} and p_j.state = 'joined'`)
+  condition(
+    sql`${listings.id} in ${liveLinksOf(
+      investor,
+      now,
+      sql`${invites.listingId} is not null and p_j.state = 'joined'`,
+    )}`,
+  )
 
 type NarrowingMode = 'only' | 'except'
 
@@ -81,10 +93,10 @@ const isOnOffer = (investor: Party) =>
     and exists (select from conversations p_c
       where p_c.listing_id = ${listings.id} and p_c.investor_id = ${investor})))`
 
-const isAdmitted = (investor: Party, now: Date) =>
+const isAdmitted = (seller: Party, investor: Party, now: Date) =>
   sql`case ${listings.visibility}
-    when 'private' then ${isInConversation(listings.sellerId, investor)}
-    when 'followers' then ${isFollower(listings.sellerId, investor)}
+    when 'private' then ${isInConversation(seller, investor)}
+    when 'followers' then ${isFollower(seller, investor)}
     when 'link_only' then ${holdsListingLink(investor, now)}
     else false end`
 
@@ -99,11 +111,15 @@ const isKeptPrivate = (investor: Party) =>
     and ${listings.id} <> all (p_p.open_listing_ids)))`
 
 /** The tests that an investor must all pass, each under the name of its failure. */
-const listingTests = (investor: Party, now: Date): Record<HiddenReason, SQL> => ({
+const listingTests = (
+  investor: Party,
+  now: Date,
+  seller: Party = listings.sellerId,
+): Record<HiddenReason, SQL> => ({
   unverified: isVerified(investor),
-  blocked: sql`not ${isBlocked(listings.sellerId, investor)}`,
-  not_on_offer: sql`(${isOpenAccount(listings.sellerId)} and ${isOnOffer(investor)})`,
-  not_admitted: isAdmitted(investor, now),
+  blocked: sql`not ${isBlocked(seller, investor)}`,
+  not_on_offer: sql`(${isOpenAccount(seller)} and ${isOnOffer(investor)})`,
+  not_admitted: isAdmitted(seller, investor, now),
   excepted: sql`not ${isNamedInPerson(investor, 'except')} and not ${isNamedByList(investor, 'except')}`,
   kept_private: sql`not ${isKeptPrivate(investor)}`,
   not_chosen: sql`(not ${listings.narrowed} or ${isNamedInPerson(investor, 'only')}
@@ -119,6 +135,13 @@ const testsBut = (waived: HiddenReason[], investor: Party, now: Date) =>
 export function seesListing(investor: Party, now: Date, supposing: HiddenReason[] = []) {
   const tests = testsBut(supposing, investor, now).map(([, test]) => test)
   return perRow(condition(sql.join(tests, sql` and `)))
+}
+
+/** For going through one seller's listings: what depends on the two people alone is asked once. */
+export function seesListingOf(sellerId: string, investorId: string, now: Date) {
+  const tests = Object.values(listingTests(investorId, now, sellerId))
+  return condition(sql`${listings.sellerId} = ${sellerId}
+    and ${perRow(condition(sql.join(tests, sql` and `)))}`)
 }
 
 /** The first test that fails, or null when they see the listing. For the seller's eyes. */
@@ -160,7 +183,7 @@ export const seesProfile = (seller: Party, investor: Party, now: Date) =>
   condition(sql`${mayDealWith(seller, investor)} and (${isFollower(seller, investor)}
     or exists (select from conversations p_c
       where p_c.seller_id = ${seller} and p_c.investor_id = ${investor})
-    or ${holdsLiveLink(
+    or exists ${liveLinksOf(
       investor,
       now,
       sql`${invites.sellerId} = ${seller} and p_j.state in ('opened', 'joined')`,

@@ -92,9 +92,18 @@ function pageOfHits(
     conversations
   // Under the table's own name, so that conditions on `conversations` read it.
   const sorted = ctx.db
-    .select({ id, investorId, listingId, lastSeq, sketchedSeq, activeMinute, lastMessageAt })
+    .select({
+      id,
+      sellerId: conversations.sellerId,
+      investorId,
+      listingId,
+      lastSeq,
+      sketchedSeq,
+      activeMinute,
+      lastMessageAt,
+    })
     .from(conversations)
-    .where(and(isShownTo(asSeller(sellerId)), where))
+    .where(and(eq(conversations.sellerId, sellerId), where))
     .orderBy(...paging.orderBy)
     .limit(SORT_FIRST)
     .as('conversations')
@@ -104,10 +113,11 @@ function pageOfHits(
     .where(and(eq(listings.sellerId, sellerId), contains(listings.title, search)))
   const named = sql`(select ${contains(investors.displayName, search)} from ${investors}
     where ${investors.id} = ${investorId})`
+  const isHit = or(inArray(listingId, titled), named, hasMatch(sellerId, search))
   return ctx.db
     .select({ id: sorted.id })
     .from(sorted)
-    .where(or(inArray(listingId, titled), named, hasMatch(sellerId, search)))
+    .where(sql`case when ${isHit} then ${isShownTo(asSeller(sellerId))} end`)
     .orderBy(...paging.orderBy)
     .limit(paging.limit)
 }

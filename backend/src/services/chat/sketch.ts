@@ -9,7 +9,7 @@ const SKETCH_BYTES = 1536
 const LONGEST_RUN = 4
 const MAX_PROBES = 24
 
-/** Joins every pair of letters that a database's `ilike` may, whatever its locale. */
+/** Joins every pair of letters that a database's `lower` may, whatever its locale. */
 const fold = (text: string) => text.toLowerCase().toUpperCase().replaceAll('\u0307', '')
 
 function eachRun(text: string, visit: (bit: number, length: number) => void) {

@@ -10,7 +10,7 @@ import {
   removedFollowers,
 } from '../../db/schema'
 import { exceptInvestors, isAmong } from '../access/narrowing'
-import { seesListing } from '../access/policy'
+import { seesListingOf } from '../access/policy'
 import type { Context } from '../context'
 import { changingFollowing, followingChanged } from '../invites/changes'
 import { leaveLists } from './lists'
@@ -70,9 +70,8 @@ export async function seenWithoutFollowing(ctx: Context, sellerId: string, inves
     .from(listings)
     .where(
       and(
-        eq(listings.sellerId, sellerId),
         ne(listings.visibility, 'followers'),
-        seesListing(investorId, ctx.clock.now()),
+        seesListingOf(sellerId, investorId, ctx.clock.now()),
       ),
     )
     .orderBy(desc(listings.createdAt))

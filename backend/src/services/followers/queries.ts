@@ -2,7 +2,7 @@ import type { Follower, FollowerFilter } from '@offmarket/shared/api/followers'
 import type { PageQuery } from '@offmarket/shared/api/page'
 import { toSpreadsheet } from '@offmarket/shared/invites/csv'
 import { nameOfLink } from '@offmarket/shared/invites/wording'
-import { and, count, eq, not, or, sql } from 'drizzle-orm'
+import { and, count, eq, or, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
 import {
@@ -16,13 +16,12 @@ import {
   listings,
 } from '../../db/schema'
 import { contains } from '../../db/search'
-import { isBlocked, refersToVerified, type Party } from '../access/policy'
+import { isInGoodStanding, type Party } from '../access/policy'
 import type { Context } from '../context'
 
 /** Reads the `follows` row of the query. The unverified and the blocked keep their row, unseen. */
 export const isShownFollowerOf = (seller: Party) =>
-  sql`(${follows.sellerId} = ${seller} and ${refersToVerified(follows.investorId)}
-    and ${not(isBlocked(follows.sellerId, follows.investorId))})`
+  sql`(${follows.sellerId} = ${seller} and ${isInGoodStanding(seller, follows.investorId)})`
 
 export const followerCount = (seller: Party) =>
   sql<number>`(${sql`select count(*)::int from ${follows} where ${isShownFollowerOf(seller)}`})`

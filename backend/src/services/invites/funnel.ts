@@ -38,17 +38,20 @@ const countWhere = (step: SQL) => sql<number>`(count(*) filter (where ${step})):
 export async function inviteWithFunnel(ctx: Context, sellerId: string, id: string) {
   const link = await requireOwnLink(ctx, sellerId, id)
   const steps = stepsOf(link)
+  const ofLink = eq(inviteJoins.inviteId, id)
+  // As a `where`, a step that reads another table is one join; as a `filter`, a look-up per person.
+  const countApart = (step: SQL) => ctx.db.$count(inviteJoins, and(ofLink, step))
   const [row] = await ctx.db
     .select({
       opened: countWhere(steps.opened),
       waitingVerification: countWhere(steps.waitingVerification),
       waitingApproval: countWhere(steps.waitingApproval),
       joined: countWhere(steps.joined),
-      wrote: countWhere(steps.wrote),
-      bought: countWhere(steps.bought),
+      wrote: countApart(steps.wrote),
+      bought: countApart(steps.bought),
     })
     .from(inviteJoins)
-    .where(eq(inviteJoins.inviteId, id))
+    .where(ofLink)
   const people = found(row, 'link')
   const unnamed = await ctx.db.$count(
     inviteVisits,

@@ -16,7 +16,7 @@ import {
   removedFollowers,
 } from '../../db/schema'
 import { changingAudience } from '../access/changes'
-import { inviteIsLive, mayDealWith } from '../access/policy'
+import { inviteIsLive, isInGoodStanding, mayDealWith } from '../access/policy'
 import type { Context } from '../context'
 import { startFollowing } from '../followers/following'
 import { followingChanged, lockFollowing } from './changes'
@@ -35,14 +35,17 @@ const waitingFor = (sellerId: string, now: Date) =>
 
 export async function requestsFor(ctx: Context, sellerId: string, query: PageQuery) {
   const waiting = waitingFor(sellerId, ctx.clock.now())
-  const isAsker = sql`${investors.id} = waiting.investor_id and ${mayDealWith(sellerId, investors.id)}`
+  const isShown = isInGoodStanding(sellerId, sql`waiting.investor_id`)
   const paging = newestFirst(query, sql`waiting.asked_at`, sql`waiting.id`)
+  // Cut before the joins, so that only those on the page are looked up.
+  const page = sql`(select * from ${waiting} where ${and(isShown, paging.where)}
+    order by ${sql.join(paging.orderBy, sql`, `)} limit ${paging.limit}) as waiting`
   const { id, displayName, verified, verifiedAt } = investors
   const rows = await ctx.db
     .select({
       id: sql<string>`waiting.id`,
       createdAt: sql`waiting.asked_at`.mapWith(followRequests.createdAt),
-      total: sql<number>`(select count(*)::int from ${waiting} where ${mayDealWith(sellerId, sql`waiting.investor_id`)})`,
+      total: sql<number>`(select count(*)::int from ${waiting} where ${isShown})`,
       investor: { id, displayName, verified, verifiedAt },
       inviteId: invites.id,
       linkLabel: sql<string | null>`coalesce(${invites.label}, ${invites.email})`,
@@ -53,7 +56,7 @@ export async function requestsFor(ctx: Context, sellerId: string, query: PageQue
         when ${removedFollowers.investorId} is not null then 'removed_before' else 'approval_link' end`,
     })
     .from(investors)
-    .innerJoin(waiting, isAsker)
+    .innerJoin(page, sql`${investors.id} = waiting.investor_id`)
     .innerJoin(accounts, eq(accounts.id, investors.authId))
     .leftJoin(invites, sql`${invites.id} = waiting.invite_id`)
     .leftJoin(listings, eq(listings.id, invites.listingId))
@@ -61,9 +64,7 @@ export async function requestsFor(ctx: Context, sellerId: string, query: PageQue
       removedFollowers,
       and(eq(removedFollowers.sellerId, sellerId), eq(removedFollowers.investorId, investors.id)),
     )
-    .where(paging.where)
     .orderBy(...paging.orderBy)
-    .limit(paging.limit)
   const requests = rows.map((row): JoinRequest => ({
     ...row,
     grants: makesFollowers(row.visibility) ? 'follow' : 'listing',

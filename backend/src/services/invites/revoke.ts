@@ -7,7 +7,7 @@ import { follows, investors, inviteJoins, invites, listings } from '../../db/sch
 import { changingAudience, previewAudienceChange } from '../access/changes'
 import { watchExpiry } from '../access/expiry'
 import { isAmong } from '../access/narrowing'
-import { isInConversation, mayDealWith, seesListing } from '../access/policy'
+import { isInConversation, isInGoodStanding, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { dismissFollowers } from '../followers/leaving'
 import { followingChanged } from './changes'
@@ -32,19 +32,15 @@ function peopleWhere(ctx: Context, sellerId: string, which: SQL) {
       id: investors.id,
       displayName: investors.displayName,
       inConversation,
-      shown: mayDealWith(sellerId, investors.id),
+      shown: isInGoodStanding(sellerId, investors.id),
     })
     .from(investors)
     .where(which)
     .orderBy(desc(inConversation), investors.displayName)
 }
 
-const followersBy = (ctx: Context, { id, sellerId }: Link) =>
-  peopleWhere(
-    ctx,
-    sellerId,
-    sql`${investors.id} in (select ${follows.investorId} from ${follows} where ${follows.inviteId} = ${id})`,
-  )
+const followsBy = ({ id }: Link) =>
+  sql`${investors.id} in (select ${follows.investorId} from ${follows} where ${follows.inviteId} = ${id})`
 
 /** Those who joined by this link and see its listing now. */
 function viewersBy(ctx: Context, { id, sellerId, listingId }: Link) {
@@ -59,12 +55,35 @@ function viewersBy(ctx: Context, { id, sellerId, listingId }: Link) {
 
 type Person = Awaited<ReturnType<typeof peopleWhere>>[number]
 
-function summaryOf(everyone: Person[]): Revocation['losing'] {
-  const people = everyone.filter((person) => person.shown)
+async function summaryOf(
+  ctx: Context,
+  sellerId: string,
+  which: SQL,
+): Promise<Revocation['losing']> {
+  const shown = ctx.db
+    .select({
+      id: investors.id,
+      displayName: investors.displayName,
+      inConversation: isInConversation(sellerId, investors.id).as('in_conversation'),
+    })
+    .from(investors)
+    .where(and(which, isInGoodStanding(sellerId, investors.id)))
+    .as('shown')
+  const { id, displayName, inConversation } = shown
+  const rows = await ctx.db
+    .select({
+      person: { id, displayName, inConversation },
+      count: sql<number>`count(*) over ()`,
+      inConversation: sql<number>`count(*) filter (where ${inConversation}) over ()`,
+    })
+    .from(shown)
+    .orderBy(desc(inConversation), displayName)
+    .limit(NAMES_SHOWN)
+  const [totals = { count: 0, inConversation: 0 }] = rows
   return {
-    count: people.length,
-    inConversation: people.filter((person) => person.inConversation).length,
-    people: people.slice(0, NAMES_SHOWN),
+    count: totals.count,
+    inConversation: totals.inConversation,
+    people: rows.map(({ person }) => person),
   }
 }
 
@@ -81,8 +100,8 @@ export async function whoLosesAccess(
     : []
   const lost = changes.flatMap((change) => change.lost)
   return {
-    losing: summaryOf(await peopleWhere(ctx, sellerId, isAmong(investors.id, lost))),
-    followers: summaryOf(await followersBy(ctx, link)),
+    losing: await summaryOf(ctx, sellerId, isAmong(investors.id, lost)),
+    followers: await summaryOf(ctx, sellerId, followsBy(link)),
   }
 }
 
@@ -120,7 +139,7 @@ async function endLink(tx: Context, link: Link, { removeFollowers, keepConversat
       .where(and(eq(listings.id, link.listingId), eq(listings.shareSlug, link.slug)))
   }
   const stillSeeing = new Set((await viewersBy(tx, link)).map((person) => person.id))
-  const leaving = removeFollowers ? await followersBy(tx, link) : []
+  const leaving = removeFollowers ? await peopleWhere(tx, link.sellerId, followsBy(link)) : []
 
   const affected = [...seeing.filter((person) => !stillSeeing.has(person.id)), ...leaving]
   const kept = new Map(

@@ -2,7 +2,7 @@ import type { Listing, listListings } from '@offmarket/shared/api/listings'
 import type { ParsedRequest } from '@offmarket/shared/api/endpoint'
 import { SEARCHED_FIELDS, searchWords } from '@offmarket/shared/listings/search'
 import { LISTING_STATUSES, type ListingStatus } from '@offmarket/shared/vocabulary'
-import { and, count, eq, or } from 'drizzle-orm'
+import { and, count, eq, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
 import { listings, type ListingRow } from '../../db/schema'
@@ -32,12 +32,16 @@ export async function readListing(ctx: Context, sellerId: string, listingId: str
   return found(record, 'listing')
 }
 
+/** No search word holds a space, so none can match across two fields. */
+const searchedText = sql.join(
+  SEARCHED_FIELDS.map((field) => listings[field]),
+  sql` || ' ' || `,
+)
+
 const matching = (sellerId: string, search?: string) =>
   and(
     eq(listings.sellerId, sellerId),
-    ...searchWords(search).map((word) =>
-      or(...SEARCHED_FIELDS.map((field) => contains(listings[field], word))),
-    ),
+    ...searchWords(search).map((word) => contains(searchedText, word)),
   )
 
 export async function pageOfListings(

@@ -1,6 +1,6 @@
 import { eq, sql, type SQL } from 'drizzle-orm'
 import { listings } from '../../db/schema'
-import { seesListing } from '../access/policy'
+import { seesListing, seesListingOf } from '../access/policy'
 import { asInvestor, asSeller, type Participant } from '../chat/parties'
 import type { Context } from '../context'
 
@@ -21,6 +21,12 @@ export const sellerReader = (sellerId: string): Reader => ({
 export const investorReader = (ctx: Context, investorId: string): Reader => ({
   party: asInvestor(investorId),
   seesListing: seesListing(investorId, ctx.clock.now()),
+})
+
+/** An investor on one seller's profile, which counts all the listings that they see. */
+export const visitorReader = (ctx: Context, investorId: string, sellerId: string): Reader => ({
+  party: asInvestor(investorId),
+  seesListing: seesListingOf(sellerId, investorId, ctx.clock.now()),
 })
 
 /** The seller, reading as someone who follows them and whom no listing names. */
