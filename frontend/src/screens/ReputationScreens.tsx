@@ -26,7 +26,7 @@ function InvestorsView({ profile }: { profile: SellerProfile }) {
     <>
       <Notice
         icon="eye"
-        message="This is what a new follower gets. Each investor’s count of listings holds only those shared with them."
+        message="This is what a new follower sees. For each investor, “Active listings” counts only those they can see."
         actions={[{ label: 'Change what shows', onPress: () => router.push('/edit-profile') }]}
       />
       <ProfileHeading seller={profile} badge={<LevelChip level={profile.level} />} />

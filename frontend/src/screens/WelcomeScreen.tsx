@@ -13,9 +13,9 @@ export function WelcomeScreen() {
     >
       <Brand />
       <View className="gap-2">
-        <Text variant="display">
+        <Text variant="display" maxFontSizeMultiplier={1.4}>
           Sell privately, to{'\n'}
-          <Text variant="display" tone="accent">
+          <Text variant="display" maxFontSizeMultiplier={1.4} tone="accent">
             buyers you choose.
           </Text>
         </Text>

@@ -8,25 +8,24 @@ interface Figure {
   tone?: 'good' | 'bad'
 }
 
-const shown = (cents: number | null) => (cents === null ? '—' : formatMoney(cents))
-
-/** The strip of money at the head of a listing, the same for its seller and for investors. */
+/** The money at the head of a listing, for its seller and investors. What is not known is left out. */
 export function figuresOf(
   listing: Pick<Listing, 'askingPrice' | 'repairEstimate' | 'arv'>,
 ): Figure[] {
   const { askingPrice, repairEstimate, arv } = listing
   const spread =
     arv === null || askingPrice === null ? null : arv - askingPrice - (repairEstimate ?? 0)
+  const figure = (cents: number | null, words: Omit<Figure, 'value'>) =>
+    cents === null ? [] : [{ ...words, value: formatMoney(cents) }]
   return [
-    { label: 'Asking', value: shown(askingPrice) },
-    { label: 'Repairs', value: shown(repairEstimate) },
-    { label: 'After repair', value: shown(arv), caption: "Seller's estimate" },
-    {
+    ...figure(askingPrice, { label: 'Asking' }),
+    ...figure(repairEstimate, { label: 'Repairs' }),
+    ...figure(arv, { label: 'After repair', caption: "Seller's estimate" }),
+    ...figure(spread, {
       label: 'Spread',
-      value: shown(spread),
       caption: repairEstimate === null ? 'Before any repairs' : 'After price and repairs',
-      tone: spread === null ? undefined : spread < 0 ? 'bad' : 'good',
-    },
+      tone: (spread ?? 0) < 0 ? 'bad' : 'good',
+    }),
   ]
 }
 

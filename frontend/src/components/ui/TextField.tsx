@@ -46,7 +46,9 @@ export function Input(props: InputProps) {
           input.onBlur?.(event)
         }}
         className={cn(
-          'min-w-0 flex-1 self-stretch px-3 py-3 text-[16px] text-heading web:outline-none web:placeholder:text-muted',
+          'min-w-0 flex-1 self-stretch px-3 py-3 text-[16px] text-heading web:outline-none',
+          // The web build turns Tailwind's grey for placeholders into one for the whole empty input.
+          'web:placeholder-shown:text-muted',
           mono ? 'font-mono' : 'font-body',
           leading && 'pl-2',
           inputClassName,

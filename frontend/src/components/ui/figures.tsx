@@ -15,6 +15,7 @@ const LARGE_TEXT = 1.4
 /** Tiles of figures that wrap into rows, and into one column when the text is large. */
 export function FigureStrip({ figures }: { figures: Figure[] }) {
   const stacked = useWindowDimensions().fontScale > LARGE_TEXT
+  if (figures.length === 0) return null
   return (
     <View className="flex-row flex-wrap gap-2">
       {figures.map(({ label, value, caption, tone }) => (
@@ -57,7 +58,7 @@ export function FactsLine({ facts }: { facts: Fact[] }) {
           <Text variant="mono" tone="heading" className="tracking-normal">
             {value?.toLocaleString('en-US')}
           </Text>
-          {index < known.length - 1 && '  ·'}
+          {index < known.length - 1 && ' ·'}
         </Text>
       ))}
     </View>

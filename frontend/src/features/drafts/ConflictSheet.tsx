@@ -78,7 +78,7 @@ export function ConflictSheet({ edit, theirs, onClose }: ConflictSheetProps) {
   return (
     <Sheet
       title="Choose what to keep"
-      description="Every other change from both devices is kept."
+      description="Tap the version that you want. Every other change from both devices is kept."
       onClose={onClose}
       footer={
         <Button

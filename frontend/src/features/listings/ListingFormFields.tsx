@@ -34,7 +34,8 @@ const PRICE = {
 } as const
 const PLACE = { autoCapitalize: 'words', autoCorrect: false } as const
 const HALF = 'min-w-32 flex-1'
-const THIRD = 'min-w-20 flex-1'
+const MONEY = 'min-w-40 flex-1'
+const THIRD = 'min-w-24 flex-1'
 
 type EntryProps = { form: ListingForm; name: ListingField } & Partial<
   ComponentProps<typeof TextField>
@@ -145,14 +146,14 @@ export function ListingFormFields({
             name="repairEstimate"
             {...PRICE}
             hint="Optional. What the work would cost."
-            className={HALF}
+            className={MONEY}
           />
           <Entry
             form={form}
             name="arv"
             {...PRICE}
             hint="Optional. Its price once fixed up."
-            className={HALF}
+            className={MONEY}
           />
         </Row>
         <Spread fields={fields} />

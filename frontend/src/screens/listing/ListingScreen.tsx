@@ -67,8 +67,10 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const closeSheet = () => setSheet(undefined)
 
   async function take({ action, to }: Transition) {
-    if (action === 'publish' && missing.length > 0)
-      return toast.error(needs, { label: 'Edit', onPress: edit })
+    if (action === 'publish' && missing.length > 0) {
+      edit()
+      return toast.info(needs)
+    }
     if (action === 'publish' || action === 'mark_sold') return setSheet(action)
     if (action === 'withdraw' && copy.live && !(await confirmWithdrawal())) return
     change.mutate({ params: { id }, body: { status: to } })

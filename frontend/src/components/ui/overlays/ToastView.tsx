@@ -30,7 +30,7 @@ function ToastCard() {
         role="alert"
         pointerEvents={action ? 'auto' : 'none'}
         className={cn(
-          'min-h-12 max-w-md flex-row items-center rounded-card border border-border bg-raised pl-3.5',
+          'min-h-12 max-w-md flex-row items-center rounded-card border border-muted bg-raised pl-3.5',
           action ? 'w-full' : 'pr-4',
         )}
         style={{ boxShadow: `0 6px 24px ${scrim}55` }}

@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native'
 import { IconButton, Text } from '@/components/ui'
 import { countOf } from '@/services/format'
 import { usePendingUploads, useUploadsTo } from '../uploads/hooks'
-import { isReady, useListingMediaQuery } from '../useListingFiles'
+import { isReady, useListingFiles, useListingMediaQuery } from '../useListingFiles'
 import { AddFrame } from './AddFrame'
 import { MediaImage } from './MediaImage'
 import { MediaViewer } from './MediaViewer'
@@ -20,6 +20,7 @@ interface ListingGalleryProps {
 
 export function ListingGallery({ listingId, cover, onManage }: ListingGalleryProps) {
   const query = useListingMediaQuery(listingId)
+  const photos = useListingFiles(listingId, 'photo')
   const pending = usePendingUploads(listingId)
   const stuck = useUploadsTo({ type: 'listing', id: listingId }).filter(({ problem }) => problem)
   const [openId, setOpenId] = useState<string>()
@@ -41,7 +42,7 @@ export function ListingGallery({ listingId, cover, onManage }: ListingGalleryPro
         label="Add photos"
         icon="imagePlus"
         hint="A listing needs one photo to be published."
-        onPress={onManage}
+        onPress={photos.add}
         className="min-h-40"
       />
     )

@@ -11,7 +11,7 @@ export function describeBuyerOnly(buyer: Buyer | null, buyerOnly: boolean) {
   const whenOn = buyer ? 'No other investor sees it.' : 'With no buyer named, no investor sees it.'
   return {
     title: 'Only the buyer sees it',
-    subtitle: buyerOnly ? whenOn : 'For now, others who wrote about it can too.',
+    subtitle: buyerOnly ? whenOn : 'While this is off, others who wrote about it see it too.',
   }
 }
 
