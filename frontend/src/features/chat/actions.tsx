@@ -1,13 +1,13 @@
 import {
   blockConversation,
-  DECLINE_MESSAGE,
   declineConversation,
   getConversation,
   unblockConversation,
   type Conversation,
 } from '@offmarket/shared/api/conversations'
 import { router } from 'expo-router'
-import { confirm, Notice, showMenu, type MenuItem } from '@/components/ui'
+import { confirmBlock, confirmDecline, confirmUnblock } from '@/components/investorPrompts'
+import { Notice, showMenu, type MenuItem } from '@/components/ui'
 import { setEndpointData, useEndpointMutation } from '@/services/api'
 
 type Change = typeof blockConversation | typeof unblockConversation | typeof declineConversation
@@ -24,10 +24,7 @@ function useChange(endpoint: Change, id: string) {
 function useUnblock({ id, investorName }: Conversation) {
   const unblock = useChange(unblockConversation, id)
   return async () => {
-    const message =
-      'They can write again, and get back the listings, files and links that they had.'
-    if (await confirm({ title: `Unblock ${investorName}?`, message, confirmLabel: 'Unblock' }))
-      unblock()
+    if (await confirmUnblock(investorName)) unblock()
   }
 }
 
@@ -39,23 +36,11 @@ export function useConversationMenu(conversation: Conversation, onReport: () => 
   const askToUnblock = useUnblock(conversation)
 
   async function askToBlock() {
-    const message =
-      'Messages stop both ways in all your conversations, and your listings, files and links close to them. You can undo this.'
-    if (
-      await confirm({
-        title: `Block ${investorName}?`,
-        message,
-        confirmLabel: 'Block',
-        danger: true,
-      })
-    )
-      block()
+    if (await confirmBlock(investorName)) block()
   }
 
   async function askToDecline() {
-    const message = `They get this message, and it opens no listing: “${DECLINE_MESSAGE}”`
-    if (await confirm({ title: `Decline ${investorName}?`, message, confirmLabel: 'Decline' }))
-      decline()
+    if (await confirmDecline(investorName)) decline()
   }
 
   return (extras: (MenuItem | false)[] = []) =>

@@ -1,24 +1,12 @@
-import {
-  DECLINE_MESSAGE,
-  declineConversation,
-  type Conversation,
-} from '@offmarket/shared/api/conversations'
+import { declineConversation, type Conversation } from '@offmarket/shared/api/conversations'
 import {
   getFirstAnswer,
   setInvestorAccess,
   type FirstAnswer,
 } from '@offmarket/shared/api/investor-sheet'
 import { useState } from 'react'
-import {
-  Button,
-  ButtonRow,
-  CheckRow,
-  confirm,
-  Divider,
-  Notice,
-  Sheet,
-  SwitchRow,
-} from '@/components/ui'
+import { confirmDecline } from '@/components/investorPrompts'
+import { Button, ButtonRow, CheckRow, Divider, Notice, Sheet, SwitchRow } from '@/components/ui'
 import { setEndpointData, useEndpoint, useEndpointMutation } from '@/services/api'
 import { countOf } from '@/services/format'
 import { useOnline } from '@/services/network'
@@ -140,12 +128,7 @@ export function FirstAnswerNotice({ conversation }: { conversation: Conversation
   if (!due || answer?.answered) return null
 
   async function askToDecline() {
-    const sure = await confirm({
-      title: `Decline ${investorName}?`,
-      message: `This sends “${DECLINE_MESSAGE}” and opens no listing.`,
-      confirmLabel: 'Send and decline',
-    })
-    if (sure) decline.mutate({ params: { id }, body: {} })
+    if (await confirmDecline(investorName)) decline.mutate({ params: { id }, body: {} })
   }
 
   return (

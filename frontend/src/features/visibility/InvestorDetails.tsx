@@ -8,11 +8,11 @@ import {
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
+import { confirmBlock, confirmUnblock } from '@/components/investorPrompts'
 import {
   Avatar,
   Button,
   Chip,
-  confirm,
   ListRow,
   Notice,
   QueryView,
@@ -101,22 +101,10 @@ function useBlocking({ id, displayName }: InvestorSheet) {
   return {
     isPending: block.isPending,
     async block() {
-      const sure = await confirm({
-        title: `Block ${displayName}?`,
-        message:
-          'Messages stop both ways, and your listings, files and links close to them at once. You can unblock them later.',
-        confirmLabel: 'Block',
-        danger: true,
-      })
-      if (sure) block.mutate({ params: { id } })
+      if (await confirmBlock(displayName)) block.mutate({ params: { id } })
     },
     async unblock() {
-      const sure = await confirm({
-        title: `Unblock ${displayName}?`,
-        message: 'They get back the listings, files and conversations that they had.',
-        confirmLabel: 'Unblock',
-      })
-      if (sure) unblock.mutate({ params: { id } })
+      if (await confirmUnblock(displayName)) unblock.mutate({ params: { id } })
     },
   }
 }
