@@ -47,6 +47,20 @@ describe('the inbox', () => {
     expect(await ids({ unanswered: true })).toEqual([])
   })
 
+  it('fills the pages of a search past investors who lost their verification', async () => {
+    const first = await scene()
+    const { seller } = first
+    for (let n = 0; n < 2; n++) {
+      server.clock.advance(1000)
+      await server.unverify((await scene({ seller })).investor.id)
+    }
+    const query = { search: 'ivy', limit: 1 }
+    expect(await seller.call(api.listConversations, { query })).toMatchObject({
+      items: [{ id: first.id }],
+      nextCursor: null,
+    })
+  })
+
   it('keeps the history of a deleted listing, labelled and apart from the general one', async () => {
     const { seller, investor, id, listing, sellerLine, history } = await scene()
     const file = await uploadDocument(seller, listing.id, {

@@ -152,6 +152,27 @@ test('an approval link opens nothing until the seller approves, and then the inv
   expect(await seller.call(listRequests)).toMatchObject({ items: [], total: 0 })
 })
 
+test('requests are paged and counted without those who lost their verification', async () => {
+  const seller = await server.signUpSeller()
+  const link = await linkOf(seller, await publish(seller, 'link_only'), { needsApproval: true })
+  const askers = await Promise.all([1, 2, 3, 4].map(() => server.verifiedInvestor()))
+  for (const asker of askers) {
+    server.clock.advance(1000)
+    await open(asker, link)
+  }
+  await server.unverify(askers[3].id)
+
+  const pageAt = (cursor?) => seller.call(listRequests, { query: { limit: 2, cursor } })
+  const from = ({ id }) => ({ investor: { id } })
+  const first = await pageAt()
+  expect(first).toMatchObject({ total: 3, items: [from(askers[2]), from(askers[1])] })
+  expect(await pageAt(first.nextCursor)).toMatchObject({
+    total: 3,
+    items: [from(askers[0])],
+    nextCursor: null,
+  })
+})
+
 test('a personal link admits its address, and anyone else can only ask', async () => {
   const [seller, ann, bo] = await Promise.all([
     server.signUpSeller(),

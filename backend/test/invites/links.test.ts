@@ -37,6 +37,7 @@ test('revoking names who loses access, and can give those in a conversation a pe
   const { losing } = await seller.call(previewRevocation, { params: { id: link.id } })
   expect(losing).toMatchObject({
     count: 2,
+    inConversation: 1,
     people: [
       { displayName: 'Bo', inConversation: true },
       { displayName: 'Ann', inConversation: false },

@@ -22,7 +22,7 @@ afterAll(() => product.stop().then(() => rm(folder, { recursive: true })))
 
 test('a second server is refused the folder, which only its owner can read', async () => {
   await expect(startProduct(FROM_SOURCE, product.dataDir)).rejects.toThrow(
-    /exited with 1:\sAnother/,
+    /exited with 1:\sStarting the server…\sAnother/,
   )
   expect((await stat(product.dataDir)).mode & 0o077).toBe(0)
 })

@@ -79,10 +79,9 @@ async function summaryOf(
     .from(shown)
     .orderBy(desc(inConversation), displayName)
     .limit(NAMES_SHOWN)
-  const [totals = { count: 0, inConversation: 0 }] = rows
   return {
-    count: totals.count,
-    inConversation: totals.inConversation,
+    count: rows[0]?.count ?? 0,
+    inConversation: rows[0]?.inConversation ?? 0,
     people: rows.map(({ person }) => person),
   }
 }
