@@ -9,7 +9,9 @@ const onPhone = (platform) => ({
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/support/native.ts'],
   // The hashing library ships only as ES modules.
-  transformIgnorePatterns: transformIgnorePatterns.map((rule) => rule.replace('(?!(', '(?!(@noble|')),
+  transformIgnorePatterns: transformIgnorePatterns.map((rule) =>
+    rule.replace('(?!(', '(?!(@noble|'),
+  ),
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/stylesheet.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
