@@ -5,17 +5,28 @@ import {
   previewListingAccess,
 } from '@offmarket/shared/api/audience'
 import { listAccessLog } from '@offmarket/shared/api/access-log'
-import { createInvite } from '@offmarket/shared/api/invites'
+import { createInvite, updateInvite } from '@offmarket/shared/api/invites'
 import { listListings } from '@offmarket/shared/api/listings'
+import { getSellerProfile } from '@offmarket/shared/api/profile'
 import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
+import { open } from '../invites/support'
 import { nextEvent } from '../support'
-import { followedSeller, join, publish, server, titlesSeenBy, serveThisFile } from './support'
+import {
+  followedSeller,
+  join,
+  moveTo,
+  orNothing,
+  publish,
+  server,
+  titlesSeenBy,
+  serveThisFile,
+} from './support'
 
 await serveThisFile()
 
-const toldOfListings = (socket) =>
-  nextEvent(socket, 'records:changed', ({ subjects }) => subjects.includes('listings'))
+const toldOf = (socket, subject) =>
+  nextEvent(socket, 'records:changed', ({ subjects }) => subjects.includes(subject))
 
 test('an open page is told when it loses a listing, and one that never had it hears nothing', async () => {
   const {
@@ -28,7 +39,7 @@ test('an open page is told when it loses a listing, and one that never had it he
   const heardByBo = []
   bosPage.onAny((event) => heardByBo.push(event))
 
-  const told = toldOfListings(annsPage)
+  const told = toldOf(annsPage, 'listings')
   await seller.call(changeListingAccess, { params, body: { only: { investorIds: [] } } })
   await told
   expect(await titlesSeenBy(ann)).toEqual([])
@@ -44,13 +55,49 @@ test("a link's expiry reaches an open page and the access log", async () => {
     await seller.call(createInvite, { body: { target: 'listing', listingId: id, expiresAt } }),
   )
 
-  const told = toldOfListings(await ann.connect())
+  const told = toldOf(await ann.connect(), 'listings')
   server.clock.advance(60_000)
   expect(await titlesSeenBy(ann)).toEqual([])
   await server.runJobs()
   await told
   const { items } = await seller.call(listAccessLog, { params: { id } })
   expect(items[0]).toMatchObject({ kind: 'lost', who: { count: 1 } })
+})
+
+test('an open profile is told when the link that opened it ends, or comes back', async () => {
+  const [seller, ann] = await Promise.all([server.signUpSeller(), server.verifiedInvestor()])
+  const page = await ann.connect()
+  async function profileAfter(change) {
+    const told = toldOf(page, getSellerProfile.subject)
+    await change()
+    await told
+    return orNothing(ann.call(getSellerProfile, { params: { id: seller.id } }))
+  }
+
+  const unseen = await publish(seller, { visibility: 'private' })
+  expect(await profileAfter(() => join(ann, { slug: unseen.shareSlug }))).not.toBeNull()
+  expect(await profileAfter(() => moveTo(seller, unseen, 'withdrawn'))).toBeNull()
+
+  const expiresAt = new Date(server.clock.now().getTime() + 60_000).toISOString()
+  const link = await seller.call(createInvite, { body: { target: 'profile', expiresAt } })
+  expect(await profileAfter(() => open(ann, link))).not.toBeNull()
+  server.clock.advance(60_000)
+  expect(await profileAfter(() => server.runJobs())).toBeNull()
+  const extension = { params: { id: link.id }, body: { expiresAt: null } }
+  expect(await profileAfter(() => seller.call(updateInvite, extension))).not.toBeNull()
+})
+
+test('an open profile is told when its count of listings changes', async () => {
+  const {
+    seller,
+    followers: [ann],
+  } = await followedSeller(server, 'Ann')
+  const params = { id: (await publish(seller, { visibility: 'followers' })).id }
+  const told = toldOf(await ann.connect(), getSellerProfile.subject)
+  await seller.call(changeListingAccess, { params, body: { visibility: 'private' } })
+  await told
+  const profile = await ann.call(getSellerProfile, { params: { id: seller.id } })
+  expect(profile.activeListingCount).toBe(0)
 })
 
 test('5,000 followers take as many queries as one', async () => {

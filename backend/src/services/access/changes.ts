@@ -103,6 +103,9 @@ async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot, now = 
   const parties = [...before, ...after].flatMap(({ sellerId, viewers }) => [sellerId, ...viewers])
   if (scope.sellerId) parties.push(scope.sellerId)
   ctx.events.changed([...new Set(parties)], AFFECTED)
+  // The seller's profile counts the listings that its reader sees.
+  const moved = changes.flatMap(({ gained, lost }) => [...gained, ...lost])
+  ctx.events.changed([...new Set(moved)], ['reputation'])
 }
 
 /** The change under way in each transaction, so that one nested in it is not logged twice. */

@@ -1,6 +1,7 @@
 import { and, eq } from 'drizzle-orm'
 import { invites } from '../../db/schema'
 import { defineJob, type Context } from '../context'
+import { tellLinkHolders } from '../invites/holders'
 import { noticeChangeAt } from './changes'
 
 interface Expiry {
@@ -16,8 +17,11 @@ export const linkExpiredJob = defineJob<Expiry>({
       .select({ sellerId: invites.sellerId, listingId: invites.listingId })
       .from(invites)
       .where(and(eq(invites.id, inviteId), eq(invites.expiresAt, expiresAt)))
-    if (!link?.listingId) return
-    await noticeChangeAt(ctx, { ...link, listingId: link.listingId }, new Date(expiresAt))
+    if (!link) return
+    const { sellerId, listingId } = link
+    ctx.events.changed([sellerId], ['invites'])
+    await tellLinkHolders(ctx, eq(invites.id, inviteId))
+    if (listingId) await noticeChangeAt(ctx, { sellerId, listingId }, new Date(expiresAt))
   },
 })
 

@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto'
 import { and, eq, isNull, type SQL } from 'drizzle-orm'
 import { invites, listings } from '../../db/schema'
 import type { Context } from '../context'
+import { tellLinkHolders } from './holders'
 
 const SLUG_BYTES = 16
 
@@ -34,10 +35,12 @@ export async function createListingLink(tx: Context, listing: { id: string; sell
 }
 
 async function endLinks(tx: Context, which: SQL) {
+  const ending = and(which, isNull(invites.revokedAt))
+  await tellLinkHolders(tx, ending)
   const [ended] = await tx.db
     .update(invites)
     .set({ revokedAt: tx.clock.now().toISOString(), withdrawn: true })
-    .where(and(which, isNull(invites.revokedAt)))
+    .where(ending)
     .returning({ sellerId: invites.sellerId })
   if (ended) tx.events.changed([ended.sellerId], ['invites'])
 }

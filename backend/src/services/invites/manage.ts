@@ -11,6 +11,7 @@ import { watchExpiry } from '../access/expiry'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { lockFollowing } from './changes'
+import { tellLinkHolders } from './holders'
 import { createListingLink, linksTo, newLink } from './links'
 import { requireLink, requireOwnLink, selectLinks, toInvite, type Link } from './records'
 
@@ -117,6 +118,7 @@ export async function changeLink(ctx: Context, sellerId: string, id: string, opt
       .set({ id, ...checked(tx, options) })
       .where(eq(invites.id, id))
     await watchExpiry(tx, id, options.expiresAt)
+    if (hasExpired(link, tx.clock.now())) await tellLinkHolders(tx, eq(invites.id, id))
     tx.events.changed([sellerId], ['invites', 'followers'])
     return toInvite(tx, await requireOwnLink(tx, sellerId, id))
   }

@@ -11,6 +11,7 @@ import { isInConversation, isInGoodStanding, seesListing } from '../access/polic
 import type { Context } from '../context'
 import { dismissFollowers } from '../followers/leaving'
 import { followingChanged } from './changes'
+import { tellLinkHolders } from './holders'
 import { newLink } from './links'
 import { lockTarget, ownLinkTo } from './manage'
 import { tellInvestor } from './notices'
@@ -155,11 +156,8 @@ async function endLink(tx: Context, link: Link, { removeFollowers, keepConversat
     leaving.map((person) => person.id).filter((id) => !kept.has(id)),
   )
 
-  const holders = await tx.db
-    .select({ id: inviteJoins.investorId })
-    .from(inviteJoins)
-    .where(eq(inviteJoins.inviteId, link.id))
-  followingChanged(tx, [link.sellerId, ...holders.map((holder) => holder.id)])
+  followingChanged(tx, [link.sellerId])
+  await tellLinkHolders(tx, eq(invites.id, link.id))
 }
 
 type Choices = ParsedRequest<typeof revokeInvite>['body']
