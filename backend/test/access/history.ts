@@ -13,6 +13,7 @@ import {
   unblockInvestor,
 } from '@offmarket/shared/api/investor-sheet'
 import { createInvite, findInvite, revokeInvite } from '@offmarket/shared/api/invites'
+import { unfollow } from '@offmarket/shared/api/landing'
 import { deleteListing, getListing, saveListing } from '@offmarket/shared/api/listings'
 import { FILE_AUDIENCES, VISIBILITIES } from '@offmarket/shared/vocabulary'
 import { expect } from 'vitest'
@@ -229,10 +230,10 @@ export const STEPS = {
     await (person.verified ? server.unverify(person.id) : server.verify(person.id))
     person.verified = !person.verified
     for (const link of world.links) {
-      if (!link.waiting.has(person) || !inGoodStanding(person)) continue
+      if (!link.waiting.has(person) || !person.verified) continue
       link.waiting.delete(person)
       ;(link.met ??= new Set()).add(person)
-      if (!makesFollowers(link) || person.follows) admit(person, link)
+      if (!makesFollowers(link)) admit(person, link)
     }
   },
 
@@ -290,6 +291,12 @@ export const STEPS = {
     Object.assign(person, { follows: false, removed: true })
     for (const group of world.groups) leaveGroup(world, group, person)
     for (const link of world.links.filter(makesFollowers)) link.holders.delete(person)
+  },
+
+  async unfollow({ seller }, { person }) {
+    if (!person.follows || !inGoodStanding(person)) return
+    await person.client.call(unfollow, { params: { id: seller.id } })
+    person.follows = false
   },
 
   async withdraw(world, { property }) {

@@ -64,6 +64,9 @@ export const holdsLink = (person: Person, property: Property) =>
 const names = ({ people, groups }: Named, person: Person) =>
   people.has(person) || [...groups].some((group) => group.members.has(person))
 
+const chooses = (only: Named, person: Person) =>
+  person.follows ? names(only, person) : only.people.has(person)
+
 export function sees(person: Person, property: Property): boolean {
   const keepsSold =
     property.status === 'sold' &&
@@ -78,7 +81,7 @@ export function sees(person: Person, property: Property): boolean {
     inGoodStanding(person) &&
     (onOffer(property) || keepsSold) &&
     admitted &&
-    (!property.only || names(property.only, person)) &&
+    (!property.only || chooses(property.only, person)) &&
     !names(property.except, person)
   )
 }

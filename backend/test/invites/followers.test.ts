@@ -175,6 +175,21 @@ test('unfollowing and following again does not take someone off a list', async (
   expect(await sees(followers[0], later)).toBe(false)
 })
 
+test('a list in "only these" admits its members only while they follow', async () => {
+  const { seller, link, followers } = await sellerFollowedBy('In the list', 'Named')
+  const listing = await publish(seller, 'link_only')
+  const { id } = await listOf(seller, 'Cash', followers)
+  await narrow(seller, listing, { only: { investorIds: [followers[1].id], listIds: [id] } })
+  const seeing = () => Promise.all(followers.map((follower) => sees(follower, listing)))
+  for (const follower of followers) await open(follower, { slug: listing.shareSlug })
+  expect(await seeing()).toEqual([true, true])
+
+  for (const follower of followers) await follower.call(unfollow, { params: { id: seller.id } })
+  expect(await seeing()).toEqual([false, true])
+  await join(followers[0], link)
+  expect(await seeing()).toEqual([true, true])
+})
+
 test('publishing mails the followers who may see it once, without the address, until they turn it off', async () => {
   const {
     seller,

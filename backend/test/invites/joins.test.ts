@@ -1,8 +1,11 @@
+import { updateInvestorMe } from '@offmarket/shared/api/accounts'
 import { listFollowers } from '@offmarket/shared/api/followers'
+import { getInvestorSheet } from '@offmarket/shared/api/investor-sheet'
 import {
   createInvite,
   getInvite,
   listInvitePeople,
+  revokeInvite,
   updateInvite,
 } from '@offmarket/shared/api/invites'
 import { answerRequest, listRequests } from '@offmarket/shared/api/join-requests'
@@ -10,7 +13,7 @@ import { askToFollow, countVisit, getFollow, getLanding } from '@offmarket/share
 import { afterAll, beforeAll, expect, test } from 'vitest'
 import { startTestServer } from '../support'
 import { say } from '../support/chat'
-import { BROWSER, join, linkOf, open, publish, refusal, sees, write } from './support'
+import { BROWSER, join, linkOf, narrow, open, publish, refusal, sees, write } from './support'
 
 let server
 beforeAll(async () => {
@@ -22,6 +25,7 @@ const followerNames = async (seller) =>
   (await seller.call(listFollowers)).items.map((follower) => follower.displayName)
 const funnelOf = async (seller, { id }) => (await seller.call(getInvite, { params: { id } })).funnel
 const waitingFor = async (seller) => (await seller.call(listRequests)).items
+const revoke = (seller, { id }) => seller.call(revokeInvite, { params: { id }, body: {} })
 const decide = (seller, { id }, approve) =>
   seller.call(answerRequest, { params: { id }, body: { approve } })
 
@@ -41,6 +45,24 @@ test('a profile link makes a follower by its button, never by being opened', asy
   expect((await seller.call(listFollowers)).items).toMatchObject([
     { displayName: 'Ann', inviteId: link.id, cameBy: 'Profile link' },
   ])
+})
+
+test('a follower who opens a link is led on, and takes none of its places', async () => {
+  const [seller, ann] = await Promise.all([server.signUpSeller(), server.verifiedInvestor()])
+  await join(ann, await linkOf(seller))
+  const [shown, hidden] = [await publish(seller, 'followers'), await publish(seller, 'followers')]
+  await narrow(seller, hidden, { except: { investorIds: [ann.id] } })
+  for (const listing of [null, shown, hidden]) {
+    const link = await linkOf(seller, listing, { maxJoins: 1 })
+    expect(await open(ann, link)).toMatchObject({
+      state: 'joined',
+      listingId: listing === shown ? shown.id : null,
+    })
+    expect(await seller.call(getInvite, { params: { id: link.id } })).toMatchObject({
+      state: 'live',
+      funnel: { opened: 1, joined: 0 },
+    })
+  }
 })
 
 test("a link-only listing's link opens that listing alone, and its holder can ask to follow", async () => {
@@ -72,7 +94,11 @@ test("a link-only listing's link opens that listing alone, and its holder can as
   expect(request).toMatchObject({ reason: 'follow', investor: { id: ann.id } })
   await decide(seller, request, false)
   expect(await ann.call(askToFollow, { params })).toEqual({ state: 'declined' })
+  const onSheet = async () =>
+    (await seller.call(getInvestorSheet, { params: { id: ann.id } })).followRequest
+  expect(await onSheet()).toEqual({ id: request.id, declined: true })
   await decide(seller, request, true)
+  expect(await onSheet()).toBeNull()
   expect(await ann.call(getFollow, { params })).toEqual({ state: 'following' })
   expect(await sees(ann, forFollowers)).toBe(true)
 })
@@ -112,6 +138,40 @@ test('an unverified investor is remembered, and joins on being verified', async 
     waitingVerification: 0,
     joined: 1,
   })
+})
+
+test('the mail on being verified lists each link that they waited on and is still live', async () => {
+  const [dana, eli, ann] = await Promise.all([
+    server.signUpSeller({ displayName: 'Dana' }),
+    server.signUpSeller({ displayName: 'Eli' }),
+    server.signInInvestor(),
+  ])
+  const [first, second, dead] = [await linkOf(dana), await linkOf(eli), await linkOf(eli)]
+  for (const link of [first, second, dead]) {
+    await open(ann, link)
+    await ann.call(updateInvestorMe, { body: { returnTo: `/i/${link.slug}` } })
+  }
+  await revoke(eli, dead)
+  await server.verify(ann.id)
+
+  const { text } = server.lastMailTo(ann.email)
+  expect(text).toContain(`From Dana:\n${first.url}`)
+  expect(text).toContain(`From Eli:\n${second.url}`)
+  expect(text).not.toContain(dead.slug)
+})
+
+test('nobody is left waiting on a link that died during the wait', async () => {
+  const [seller, ann] = await Promise.all([server.signUpSeller(), server.signInInvestor()])
+  const link = await linkOf(seller)
+  await open(ann, link)
+  await revoke(seller, link)
+  expect(await funnelOf(seller, link)).toMatchObject({ opened: 1, waitingVerification: 0 })
+
+  await server.verify(ann.id)
+  const people = { params: { id: link.id }, query: { step: 'opened' } }
+  expect((await seller.call(listInvitePeople, people)).items).toMatchObject([{ stage: 'opened' }])
+  const sheet = await seller.call(getInvestorSheet, { params: { id: ann.id } })
+  expect(sheet).toMatchObject({ cameBy: { inviteId: link.id }, followedAt: null })
 })
 
 test('an approval link opens nothing until the seller approves, and then the investor is mailed', async () => {

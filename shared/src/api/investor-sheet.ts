@@ -13,6 +13,8 @@ const ofInvestor = { ...asSeller, params: idParams } as const
 const investorSheetSchema = investorSchema.extend({
   blocked: z.boolean(),
   followedAt: timestamp.nullable(),
+  /** Their request to follow, while `POST /requests/:id` can approve it. */
+  followRequest: z.object({ id, declined: z.boolean() }).nullable(),
   /** When the seller first answered them. */
   answeredAt: timestamp.nullable(),
   /** The most recent one. */

@@ -37,12 +37,11 @@ test('nothing an investor does by themselves passes a guard', () => {
   )
 })
 
-test('opening a link never makes a new follower', () => {
+test('a link that makes followers is never joined by opening it', () => {
   fc.assert(
     fc.property(
       visitors,
-      (visitor) =>
-        nextJoinState({ ...visitor, makesFollowers: true, following: false }, 'open') !== 'joined',
+      (visitor) => nextJoinState({ ...visitor, makesFollowers: true }, 'open') !== 'joined',
     ),
     SEEDED,
   )

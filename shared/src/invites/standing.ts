@@ -75,7 +75,7 @@ export function nextJoinState(visitor: Visitor, action: 'open' | 'join'): JoinSt
     case 'waiting_verification':
       return visitor.joinState === null ? 'waiting_verification' : null
     case 'may_follow':
-      return meansToJoin || visitor.following ? 'joined' : looking('opened')
+      return meansToJoin ? 'joined' : looking('opened')
     case 'may_ask':
       return meansToJoin ? 'waiting_approval' : looking('visited')
     case 'someone_elses':
@@ -83,6 +83,10 @@ export function nextJoinState(visitor: Visitor, action: 'open' | 'join'): JoinSt
     case 'full':
     case 'closed':
       return visitor.joinState === 'declined' ? null : looking('visited')
+    case 'expired':
+    case 'revoked':
+      // Their wait is over, though the link died during it.
+      return visitor.verified && visitor.joinState === 'waiting_verification' ? 'visited' : null
     default:
       return null
   }

@@ -3,7 +3,15 @@ import type { PageQuery } from '@offmarket/shared/api/page'
 import { and, desc, eq, min, ne, notInArray, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
-import { conversations, follows, investors, inviteJoins, invites, listings } from '../../db/schema'
+import {
+  conversations,
+  followRequests,
+  follows,
+  investors,
+  inviteJoins,
+  invites,
+  listings,
+} from '../../db/schema'
 import type { Context } from '../context'
 import { requireContact } from './people'
 import {
@@ -13,6 +21,7 @@ import {
   hiddenReason,
   isBlocked,
   isHiddenByName,
+  mayDealWith,
   seesListing,
 } from './policy'
 
@@ -64,11 +73,22 @@ export async function sheetOf(
     )
     .orderBy(inviteJoins.createdAt)
     .limit(1)
+  const [followRequest] = await ctx.db
+    .select({ id: followRequests.id, declined: followRequests.declined })
+    .from(followRequests)
+    .where(
+      and(
+        eq(followRequests.sellerId, sellerId),
+        eq(followRequests.investorId, investorId),
+        mayDealWith(sellerId, investorId),
+      ),
+    )
   const { followedAt, ...rest } = found(ties, 'investor')
   return {
     ...investor,
     ...rest,
     followedAt: investor.verified ? followedAt : null,
+    followRequest: followRequest ?? null,
     cameBy: cameBy ?? null,
   }
 }

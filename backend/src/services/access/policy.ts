@@ -122,8 +122,9 @@ const listingTests = (
   not_admitted: isAdmitted(seller, investor, now),
   excepted: sql`not ${isNamedInPerson(investor, 'except')} and not ${isNamedByList(investor, 'except')}`,
   kept_private: sql`not ${isKeptPrivate(investor)}`,
+  // Membership outlasts an unfollow so that "except" holds, but the seller no longer sees it.
   not_chosen: sql`(not ${listings.narrowed} or ${isNamedInPerson(investor, 'only')}
-    or ${isNamedByList(investor, 'only')})`,
+    or (${isNamedByList(investor, 'only')} and ${isFollower(seller, investor)}))`,
 })
 
 const testsBut = (waived: HiddenReason[], investor: Party, now: Date) =>

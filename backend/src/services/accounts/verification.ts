@@ -8,7 +8,7 @@ import { accounts, investors, sellers, verificationDecisions } from '../../db/sc
 import { changingAudience } from '../access/changes'
 import { sellersKnownBy } from '../access/policy'
 import type { Context } from '../context'
-import { resumeWaitingJoins } from '../invites/joins'
+import { resumeWaitingJoins, type AwaitedLink } from '../invites/joins'
 import { investorAccount, lockInvestor, selectInvestors } from './investors'
 import { countAttempt } from './throttle'
 
@@ -86,6 +86,15 @@ const OUTCOMES = {
   },
 }
 
+/** Each link that they waited on and that is still live, and any other page that they last had open. */
+function waysBack(origin: string, awaited: AwaitedLink[], lastPage: string | null) {
+  const ways = awaited
+    .filter(({ live }) => live)
+    .map(({ sellerName, path }) => `From ${sellerName}:\n${origin}${path}`)
+  if (lastPage && !awaited.some(({ path }) => path === lastPage)) ways.push(origin + lastPage)
+  return ways.join('\n\n') || `${origin}/buyer`
+}
+
 export async function decide(
   ctx: Context,
   investorId: string,
@@ -108,7 +117,7 @@ export async function decide(
         verifiedAt: verified ? (before.verifiedAt ?? decidedAt) : null,
       })
       .where(eq(investors.id, investorId))
-    if (verified) await resumeWaitingJoins(tx, investorId)
+    const awaited = verified ? await resumeWaitingJoins(tx, investorId) : []
 
     const known = await tx.db
       .select({ id: sellers.id })
@@ -129,8 +138,8 @@ export async function decide(
     )
     if (before.verification === decision) return
     const { subject, text } = OUTCOMES[decision]
-    const link = tx.settings.publicUrl + (before.returnTo ?? '/buyer')
-    await tx.mail.send({ to: before.email, subject, text: `${text}\n\n${link}\n` })
+    const links = waysBack(tx.settings.publicUrl, awaited, before.returnTo)
+    await tx.mail.send({ to: before.email, subject, text: `${text}\n\n${links}\n` })
   })
   const { items } = await listInvestors(ctx, { who: investorId, limit: 1 })
   return found(items[0], 'investor')

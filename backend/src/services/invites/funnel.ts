@@ -1,5 +1,6 @@
 import type { Funnel, InvitePerson, Stage } from '@offmarket/shared/api/invites'
 import type { PageQuery } from '@offmarket/shared/api/page'
+import { stateOfLink } from '@offmarket/shared/invites/standing'
 import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
@@ -9,7 +10,8 @@ import type { Context } from '../context'
 import { requireOwnLink, toInvite, type Link } from './records'
 
 /** Who counts in each step, as conditions on the `invite_joins` row of the query. */
-function stepsOf({ sellerId, listingId }: Link): Record<keyof Funnel, SQL> {
+function stepsOf(link: Link, now: Date): Record<keyof Funnel, SQL> {
+  const { sellerId, listingId } = link
   const { investorId, joinedAt, state } = inviteJoins
   const joined = isNotNull(joinedAt)
   // A listing's link answers for that listing; a profile link for whatever followed the join.
@@ -19,10 +21,15 @@ function stepsOf({ sellerId, listingId }: Link): Record<keyof Funnel, SQL> {
   const bought = listingId
     ? eq(listings.id, listingId)
     : sql`${listings.buyerConfirmedAt} >= ${joinedAt}`
+  // Nobody waits for a link that has ended, or for a listing that is sold.
+  const waiting = (step: SQL) =>
+    ['live', 'full'].includes(stateOfLink(link, now)) ? step : sql`false`
   return {
     opened: sql`true`,
-    waitingVerification: eq(state, 'waiting_verification'),
-    waitingApproval: sql`(${state} = 'waiting_approval' and ${mayDealWith(sellerId, investorId)})`,
+    waitingVerification: waiting(eq(state, 'waiting_verification')),
+    waitingApproval: waiting(
+      sql`(${state} = 'waiting_approval' and ${mayDealWith(sellerId, investorId)})`,
+    ),
     joined,
     wrote: sql`(${joined} and exists (select from ${conversations}
       where ${conversations.sellerId} = ${sellerId} and ${conversations.investorId} = ${investorId}
@@ -37,7 +44,7 @@ const countWhere = (step: SQL) => sql<number>`(count(*) filter (where ${step})):
 
 export async function inviteWithFunnel(ctx: Context, sellerId: string, id: string) {
   const link = await requireOwnLink(ctx, sellerId, id)
-  const steps = stepsOf(link)
+  const steps = stepsOf(link, ctx.clock.now())
   const ofLink = eq(inviteJoins.inviteId, id)
   // As a `where`, a step that reads another table is one join; as a `filter`, a look-up per person.
   const countApart = (step: SQL) => ctx.db.$count(inviteJoins, and(ofLink, step))
@@ -66,7 +73,7 @@ export async function peopleOfLink(
   id: string,
   query: PageQuery & { step: keyof Funnel },
 ) {
-  const steps = stepsOf(await requireOwnLink(ctx, sellerId, id))
+  const steps = stepsOf(await requireOwnLink(ctx, sellerId, id), ctx.clock.now())
   const paging = newestFirst(query, inviteJoins.createdAt, inviteJoins.id)
   const { displayName, verified, verifiedAt } = investors
   const rows: InvitePerson[] = await ctx.db
@@ -75,7 +82,9 @@ export async function peopleOfLink(
       createdAt: inviteJoins.createdAt,
       investor: { id: investors.id, displayName, verified, verifiedAt },
       stage: sql<Stage>`case
-        when ${inviteJoins.state} in ('waiting_verification', 'waiting_approval', 'declined') then ${inviteJoins.state}
+        when ${steps.waitingVerification} then 'waiting_verification'
+        when ${steps.waitingApproval} then 'waiting_approval'
+        when ${inviteJoins.state} = 'declined' then 'declined'
         when ${steps.bought} then 'bought' when ${steps.wrote} then 'wrote'
         when ${steps.joined} then 'joined' else 'opened' end`,
     })

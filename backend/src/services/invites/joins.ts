@@ -1,5 +1,5 @@
 /** An investor's way through a link. The rules themselves are in shared/invites/standing. */
-import type { Arrival } from '@offmarket/shared/api/landing'
+import { invitePath, type Arrival } from '@offmarket/shared/api/landing'
 import {
   isDead,
   makesFollowers,
@@ -142,7 +142,8 @@ async function arrivalAt(
   const standing = standingOf(visitor)
   // Someone who already has what the link offers is led there, whatever its cap or approval.
   const hasItAlready = link.listingId ? seen.seesListing : visitor.following && seen.seesProfile
-  const state = hasItAlready && !isDead(standing) ? 'joined' : standing
+  const nothingToPress = standing === 'may_follow' && visitor.following
+  const state = nothingToPress || (hasItAlready && !isDead(standing)) ? 'joined' : standing
   const mayAsk = link.visibility === 'private' && link.listingStatus !== 'sold'
   const listingAccess =
     state !== 'joined' ? 'none' : seen.seesListing ? 'open' : mayAsk ? 'ask' : 'none'
@@ -184,18 +185,30 @@ export async function joinLink(ctx: Context, slug: string, investorId: string) {
   return arrivalAt(ctx, link, investorId, visitor)
 }
 
-/** Opens the links that an investor came by while they were not verified. */
+export interface AwaitedLink {
+  sellerName: string
+  path: string
+  live: boolean
+}
+
+/** Opens the links that an investor came by while they were not verified, and returns them. */
 export function resumeWaitingJoins(ctx: Context, investorId: string) {
   return ctx.transaction(async (tx) => {
     const waiting = await tx.db
-      .select({ id: invites.id, sellerId: invites.sellerId })
+      .select({ id: invites.id, sellerId: invites.sellerId, sellerName: sellers.displayName })
       .from(inviteJoins)
       .innerJoin(invites, eq(invites.id, inviteJoins.inviteId))
+      .innerJoin(sellers, eq(sellers.id, invites.sellerId))
       .where(
         and(eq(inviteJoins.investorId, investorId), eq(inviteJoins.state, 'waiting_verification')),
       )
       // Locks are taken in one order, so two verifications cannot wait on each other.
       .orderBy(invites.sellerId, inviteJoins.createdAt)
-    for (const link of waiting) await advance(tx, link, investorId, 'open')
+    const resumed: AwaitedLink[] = []
+    for (const { sellerName, ...awaited } of waiting) {
+      const { link, visitor } = await advance(tx, awaited, investorId, 'open')
+      resumed.push({ sellerName, path: invitePath(link.slug), live: !isDead(standingOf(visitor)) })
+    }
+    return resumed
   })
 }
