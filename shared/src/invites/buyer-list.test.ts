@@ -39,6 +39,24 @@ describe('reads the same two buyers from', () => {
       'typed rows without a separator': 'Ann Lee ann@example.com\nBo Díaz bo@example.com',
       "a mail's To line": '"Ann Lee" <ann@example.com>; Bo Díaz <bo@example.com>',
       'a sheet with a million empty rows below': `Ann Lee,ann@example.com\nBo Díaz,bo@example.com${'\n,'.repeat(1_000_000)}`,
+      'a preferred and an alternate address':
+        'Name,Alternate Email,Preferred Email\nAnn Lee,a@example.org,ann@example.com\nBo Díaz,bo@example.com,',
+      'an alternate address beside one of no known kind':
+        'Name,Email 2,Acquisitions Email\nAnn Lee,a@example.org,ann@example.com\nBo Díaz,bo@example.com,',
+      'a title and no headings': 'Emails\nAnn Lee,ann@example.com\nBo Díaz,bo@example.com',
+      'a title over the addresses': 'Emails,\nann@example.com,Ann Lee\nbo@example.com,Bo Díaz',
+      'dates of contact':
+        'Name,Email,First Contact,Last Contact\nAnn Lee,ann@example.com,Jan 5,Feb 9\nBo Díaz,bo@example.com,1/5/26,2/9/26',
+      'names in parts':
+        'Buyer First,Name (Last),Email\nAnn,Lee,ann@example.com\nBo,Díaz,bo@example.com',
+      'numbered contacts':
+        'Contact #,Name,Email\nC-1,Ann Lee,ann@example.com\n2,Bo Díaz,bo@example.com',
+      'numbered buyers':
+        'Buyer #,Buyer,Email #1\nB-1,Ann Lee,ann@example.com\n2,Bo Díaz,bo@example.com',
+      'a yes or no under "Investor"':
+        'Investor?,Buyer Name,Email\nyes,Ann Lee,ann@example.com\nno,Bo Díaz,bo@example.com',
+      'phone numbers under "Contact"':
+        'Contact,Email\n555-0100,Ann Lee <ann@example.com>\n+1 (918) 555 0101,Bo Díaz <bo@example.com>',
       'two exports joined':
         'Name,Email\nAnn Lee,ann@example.com\nName,Email\nBo Díaz,bo@example.com',
     }),

@@ -2,7 +2,7 @@
 import { MAX_LABEL_LENGTH, type ImportedLink } from '../api/invites'
 import { email as emailField, isStorable } from '../fields'
 import { toSpreadsheet } from './csv'
-import { columnsOf, type Columns } from './headings'
+import { columnsOf, isTitle, type Columns } from './headings'
 import { rowsOf, UnreadableList, type Row } from './rows'
 
 export const MAX_BUYERS = 10_000
@@ -29,6 +29,7 @@ export type BuyerList = { buyers: Buyer[]; skipped: SkippedRow[] } | { refusal: 
 type Reading = { name: string; email: string } | { problem: string }
 
 const hasAddress = (cell: string) => cell.includes('@')
+const mayBeName = (cell: string) => !hasAddress(cell) && !/^[\d\s\p{P}+$]+$/u.test(cell)
 const shortened = (text: string) => (text.length > 60 ? `${text.slice(0, 60)}…` : text)
 const bad = (cell: string | undefined) => ({
   problem: cell ? `“${shortened(cell)}” is not an e-mail address` : 'No e-mail address',
@@ -62,13 +63,13 @@ function readByHeadings({ cells }: Row, columns: Columns): Reading[] {
         : bad(candidates[0]),
     ]
   }
-  const parts = [filled(columns.firstName)[0], filled(columns.lastName)[0]].filter(Boolean)
-  const fullName = filled(columns.fullName).find((cell) => !hasAddress(cell))
+  const nameIn = (indexes: number[]) => filled(indexes).find(mayBeName)
+  const parts = [nameIn(columns.firstName), nameIn(columns.lastName)].filter(Boolean)
   const name =
-    (parts.length === 2 ? '' : fullName) ||
+    (parts.length === 2 ? '' : nameIn(columns.fullName)) ||
     parts.join(' ') ||
     address.name ||
-    filled(columns.company)[0]
+    nameIn(columns.company)
   return [{ name: name ?? '', email: address.email }]
 }
 
@@ -98,6 +99,7 @@ function readWithoutHeadings({ cells }: Row): Reading[] {
 /** The row that names the most columns. A title above it may name one, as in "Buyers". */
 function headingsAmong(rows: Row[]) {
   const firstBuyer = rows.findIndex(({ cells }) => cells.some(addressIn))
+  const isWide = (cells: string[] = []) => cells.filter(Boolean).length > 1
   let best: { index: number; columns: Columns; score: number } | undefined
   for (const [index, { cells }] of rows.entries()) {
     if (cells.some(hasAddress)) continue
@@ -106,7 +108,7 @@ function headingsAmong(rows: Row[]) {
     const hasEmail = columns.emails.length > 0
     const plausible =
       index < firstBuyer || firstBuyer < 0
-        ? hasEmail || cells.filter(Boolean).length > 1
+        ? isWide(cells) || (hasEmail && !isWide(rows[firstBuyer]?.cells))
         : hasEmail && named > 1
     const score = plausible ? named + Number(hasEmail) : 0
     if (score > (best?.score ?? 0)) best = { index, columns, score }
@@ -120,6 +122,7 @@ function* readings(rows: Row[]): Generator<Reading & { line: number }> {
   for (const [index, row] of rows.entries()) {
     const { line, cells } = row
     if (!headings) {
+      if (isTitle(cells)) continue
       for (const reading of readWithoutHeadings(row)) yield { ...reading, line }
     } else if (index < headings.index) {
       if (cells.some(addressIn)) yield { line, problem: 'It stands above the column headings' }
