@@ -14,9 +14,7 @@ type AnyEvents = DefaultEventsMap
 export type SocketServer = Server<AnyEvents, AnyEvents, AnyEvents, SocketData>
 export type PartySocket = Socket<AnyEvents, AnyEvents, AnyEvents, SocketData>
 
-type Notice =
-  | { rooms: string[]; event: string; payload: unknown; except?: string }
-  | { endedSessions: string[] }
+type Notice = { rooms: string[]; packet: string; except?: string } | { endedSessions: string[] }
 
 /** Far above any message, so that a pasted document gets a refusal and not a closed socket. */
 const MAX_SOCKET_EVENT_BYTES = 1_000_000
@@ -25,9 +23,16 @@ const REMEMBER_ENDED_MS = 60_000
 
 const EVENT_PACKET = '2'
 
+/** A payload that is JSON already, so that what several events share is encoded once. */
+export class JsonText {
+  constructor(readonly text: string) {}
+}
+
 /** An event as socket.io's protocol writes it on the main namespace. */
-export const encodeEvent = (event: string, payload: unknown): string =>
-  EVENT_PACKET + JSON.stringify([event, payload])
+export function encodeEvent(event: string, payload: unknown): string {
+  const json = payload instanceof JsonText ? payload.text : JSON.stringify(payload)
+  return `${EVENT_PACKET}["${event}",${json}]`
+}
 
 /** Skips `emit`'s search for binary data and its broadcast set-up, which cost more than encoding. */
 export function writeEvent(socket: PartySocket, packet: string) {
@@ -52,11 +57,10 @@ export async function openEventHub(pool: pg.Pool | undefined, log: Logger) {
 
   function deliver(notice: Notice) {
     if ('rooms' in notice) {
-      let packet: string | undefined
       for (const room of notice.rooms.length > 1 ? new Set(notice.rooms) : notice.rooms) {
         for (const id of io.sockets.adapter.rooms.get(room) ?? []) {
           const socket = id !== notice.except && io.sockets.sockets.get(id)
-          if (socket) writeEvent(socket, (packet ??= encodeEvent(notice.event, notice.payload)))
+          if (socket) writeEvent(socket, notice.packet)
         }
       }
       return
@@ -83,7 +87,7 @@ export async function openEventHub(pool: pg.Pool | undefined, log: Logger) {
     hasEnded: (sessionId: string) => endedSessions.has(sessionId),
     close: () => io.close().finally(() => bridge?.close()),
     emit(rooms: string[], event: string, payload: unknown, except?: string) {
-      if (rooms.length > 0) publish({ rooms, event, payload, except })
+      if (rooms.length > 0) publish({ rooms, packet: encodeEvent(event, payload), except })
     },
     disconnect(sessionIds: string[]) {
       if (sessionIds.length > 0) publish({ endedSessions: sessionIds })

@@ -1,6 +1,6 @@
 import { fillPlaceholders, type SQL } from 'drizzle-orm'
 import { PgDialect } from 'drizzle-orm/pg-core'
-import pg from 'pg'
+import type pg from 'pg'
 import type { Engine } from './engine'
 
 /** Plans a statement once, and runs it outside any transaction. It must return one row. */
@@ -23,13 +23,13 @@ const PLANNER = [
 
 const UNKNOWN_STATEMENT = '26000'
 
-const compile = (statement: SQL) => new PgDialect().sqlToQuery(statement)
+const dialect = new PgDialect()
 
 /** `pool` must serve nothing else, since its connections keep the planner settings. */
 export function prepareOnPool(pool: pg.Pool): Prepare {
   const tuned = new WeakSet<pg.PoolClient>()
   return (name, statement) => {
-    const { sql: text, params } = compile(statement)
+    const { sql: text, params } = dialect.sqlToQuery(statement)
     return async (placeholders) => {
       const client = await pool.connect()
       try {
@@ -48,11 +48,12 @@ export function prepareOnPool(pool: pg.Pool): Prepare {
 export function prepareOnEmbedded(database: Engine): Prepare {
   const settings = PLANNER.map((rule) => `set local ${rule};`).join('')
   return <Row>(name: string, statement: SQL) => {
-    const { sql: text, params } = compile(statement)
+    const { sql: text, params } = dialect.sqlToQuery(statement)
     let preparing: Promise<unknown> | undefined
     return async (placeholders: Record<string, string>) => {
+      // Doubling quotes is all it takes: this PostgreSQL has only standard-conforming strings.
       const values = fillPlaceholders(params, placeholders).map((value) =>
-        pg.escapeLiteral(String(value)),
+        dialect.escapeString(String(value)),
       )
       const execute = () => database.exec(`${settings} execute ${name}(${values.join()})`)
       // The statement is unknown at first, and again after the engine has restarted.

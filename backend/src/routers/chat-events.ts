@@ -6,7 +6,7 @@ import {
   type SendRefusal,
 } from '@offmarket/shared/chat/events'
 import { LRUCache } from 'lru-cache'
-import { encodeEvent, writeEvent, type PartySocket } from '../adapters/events'
+import { encodeEvent, writeEvent, type JsonText, type PartySocket } from '../adapters/events'
 import { markRead } from '../services/chat/history'
 import { createSendQueue } from '../services/chat/queue'
 import { invalidEvent, REFUSALS } from '../services/chat/refusals'
@@ -62,8 +62,8 @@ export function chatEvents(ctx: Context) {
     let reading: Promise<unknown> = Promise.resolve()
 
     socket.on('message:send', (payload: unknown, callback: unknown) => {
-      const answer = (ack: SendAck) => {
-        writeEvent(socket, encodeEvent('message:ack', ack))
+      const answer = (ack: SendAck, encoded?: JsonText) => {
+        writeEvent(socket, encodeEvent('message:ack', encoded ?? ack))
         if (typeof callback === 'function') callback(ack)
       }
       if (pending >= MAX_PENDING_SENDS || !allowed()) {
@@ -81,9 +81,9 @@ export function chatEvents(ctx: Context) {
         senderId: participant.id,
         answers: true,
         socketId: socket.id,
-        acknowledge(ack) {
+        acknowledge(ack, encoded) {
           pending -= 1
-          answer(ack)
+          answer(ack, encoded)
         },
       })
     })

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 import * as api from '@offmarket/shared/api/conversations'
 import { sql } from 'drizzle-orm'
+import fc from 'fast-check'
 import { describe, expect, it, vi } from 'vitest'
 import { sendAsSeller } from '../../src/services/chat/send'
 import { chatLine } from '../support/chat'
@@ -22,6 +23,34 @@ describe('sending', () => {
       expect(tablet.received('conversation:update')).toEqual([{ ...update, unread: 0 }])
     })
     expect(sellerLine.received('conversation:update')).toEqual([])
+  })
+
+  it('keeps any text as typed, in what is stored, acknowledged and delivered', async () => {
+    const { id, sellerLine, investorLine, history } = await scene()
+    const marks = fc.constantFrom(
+      "'",
+      '\\',
+      '"',
+      '$$',
+      '$&',
+      '\\u0000',
+      ');--',
+      '}]',
+      '\n',
+      '\u2028',
+    )
+    const text = fc.string({ unit: fc.oneof(marks, fc.string({ unit: 'grapheme' })) })
+    const bodies = fc.sample(text, { seed: 7, numRuns: 80 }).map((body) => `a${body}`)
+    const acks = await Promise.all(bodies.map((body) => investorLine.send(id, body)))
+
+    const stored = await history()
+    expect(stored.map(({ body }) => body)).toEqual(bodies)
+    expect(acks.map(({ message }) => message)).toEqual(stored)
+    await vi.waitFor(() =>
+      expect(
+        sellerLine.received('conversation:update').flatMap(({ messages }) => messages),
+      ).toEqual(stored),
+    )
   })
 
   it('numbers unacknowledged sends in order, also across the first answer', async () => {

@@ -1,5 +1,6 @@
 import type { SendAck } from '@offmarket/shared/chat/events'
 import { sql } from 'drizzle-orm'
+import type { JsonText } from '../../adapters/events'
 import type { Context } from '../context'
 import { REFUSALS } from './refusals'
 import { announce, answerRepeat, sendUnderLock } from './send'
@@ -15,7 +16,7 @@ const MAX_WAITING = 20_000
 
 export interface QueuedSend extends Send {
   /** Called exactly once. */
-  acknowledge(ack: SendAck): void
+  acknowledge(ack: SendAck, encoded?: JsonText): void
 }
 
 /**
@@ -34,8 +35,9 @@ export function createSendQueue(ctx: Context) {
   let scheduled = false
 
   function takeBatch() {
-    // One batch of everything would leave the database and this process idle by turns.
-    const size = Math.min(MAX_BATCH, Math.max(SMALL_BATCH, Math.ceil(waiting.length / 3)))
+    // One batch of everything would leave a database server and this process idle by turns.
+    const share = ctx.settings.databaseUrl ? Math.ceil(waiting.length / 3) : waiting.length
+    const size = Math.min(MAX_BATCH, Math.max(SMALL_BATCH, share))
     const batch: QueuedSend[] = []
     const ids = new Set<string>()
     const heldBack = new Set<string>()
@@ -94,17 +96,18 @@ export function createSendQueue(ctx: Context) {
     dispatch()
 
     const single = new Map<string, QueuedSend[]>()
-    const acks: [QueuedSend, SendAck][] = []
     batch.forEach((send, n) => {
       const { id, conversationId } = send
       const outcome = outcomes[n] ?? 'needs_lock'
       if (outcome === 'needs_lock') {
         single.set(conversationId, [...(single.get(conversationId) ?? []), send])
       } else if (outcome === 'repeat') void settle(send, answerRepeat(ctx, send))
-      else if (typeof outcome === 'string') acks.push([send, { id, error: REFUSALS[outcome] }])
-      else acks.push([send, { id, message: announce(ctx, send, outcome, now) }])
+      else if (typeof outcome === 'string') send.acknowledge({ id, error: REFUSALS[outcome] })
+      else {
+        const { ack, encoded } = announce(ctx, send, outcome, now)
+        send.acknowledge(ack, encoded)
+      }
     })
-    for (const [send, ack] of acks) send.acknowledge(ack)
 
     for (const { conversationId } of batch) {
       if (!single.has(conversationId)) busy.delete(conversationId)

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError } from '@offmarket/shared/api/errors'
-import type { ConversationUpdate, SendAck } from '@offmarket/shared/chat/events'
+import type { SendAck } from '@offmarket/shared/chat/events'
 import type { Message } from '@offmarket/shared/chat/message'
 import { and, eq, sql } from 'drizzle-orm'
+import { JsonText } from '../../adapters/events'
 import { conversations, messages } from '../../db/schema'
 import { changingAudience } from '../access/changes'
 import type { Context } from '../context'
@@ -14,8 +15,11 @@ import { encodeSends, sendStatement, type Outcome, type Send, type Stored } from
 
 type Settled = Exclude<Outcome, 'needs_lock'>
 
-/** Tells the recipient, the sender's other devices and the push channel of a stored message. */
-export function announce(ctx: Context, send: Send, stored: Stored, createdAt: string): Message {
+/**
+ * Tells the recipient, the sender's other devices and the push channel of a stored message, and
+ * returns its acknowledgement. The message is encoded once; around it go only ids, times and counts.
+ */
+export function announce(ctx: Context, send: Send, stored: Stored, createdAt: string) {
   const [seq, recipientId, recipientUnread, senderUnread, attachment] = stored
   const { id, conversationId, senderId, body, mediaId = null } = send
   const message: Message = {
@@ -29,18 +33,16 @@ export function announce(ctx: Context, send: Send, stored: Stored, createdAt: st
     state: 'sent',
     createdAt,
   }
-  const update = (unread: number): ConversationUpdate => ({
-    conversationId,
-    lastMessageAt: createdAt,
-    unread,
-    messages: [message],
-  })
+  const json = JSON.stringify(message)
+  const about = `"conversationId":"${conversationId}","lastMessageAt":"${createdAt}"`
+  const update = (unread: number) =>
+    new JsonText(`{${about},"unread":${unread},"messages":[${json}]}`)
   ctx.events.emit([recipientId], 'conversation:update', update(recipientUnread))
   ctx.events.emit([senderId], 'conversation:update', update(senderUnread), send.socketId)
   ctx.events.push({ recipientId, conversationId, messageId: id, unread: recipientUnread })
   // Sending a listing's document opens it to the investor.
   if (mediaId) ctx.events.changed([senderId, recipientId], ['listings', 'media'])
-  return message
+  return { ack: { id, message }, encoded: new JsonText(`{"id":"${id}","message":${json}}`) }
 }
 
 /** A repeated id gets the first answer, but only from the one who sent it. */
@@ -59,7 +61,7 @@ async function store(tx: Context, send: Send): Promise<SendAck> {
   const outcome = rows[0]?.outcomes[0] ?? 'not_found'
   if (outcome === 'repeat') return answerRepeat(tx, send)
   if (typeof outcome === 'string') return { id: send.id, error: REFUSALS[outcome] }
-  return { id: send.id, message: announce(tx, send, outcome, now) }
+  return announce(tx, send, outcome, now).ack
 }
 
 /** One send in a transaction of its own, or the one under way, that waits for its conversation. */
