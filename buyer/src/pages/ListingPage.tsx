@@ -11,6 +11,7 @@ import { DocumentRow, Gallery } from '@/features/media'
 import { LevelChip } from '@/features/reputation'
 import { PurchasePrompts } from '@/features/reviews'
 import { useEndpoint } from '@/services/api'
+import { usePageVisible } from '@/services/visibility'
 
 function Details({ listing }: { listing: InvestorListing }) {
   const documents = listing.media.filter(({ kind }) => kind === 'document')
@@ -69,8 +70,9 @@ function Details({ listing }: { listing: InvestorListing }) {
 }
 
 function Listing({ id }: { id: string }) {
-  // Asked again at each visit, so that the seller's access log has it.
-  const query = useEndpoint(getInvestorListing, { params: { id } }, { staleTime: 0 })
+  // The seller's access log takes this read for a view: one at each visit, none from a hidden tab.
+  const enabled = usePageVisible()
+  const query = useEndpoint(getInvestorListing, { params: { id } }, { staleTime: 0, enabled })
   const footer = query.data && <MessageSellerButton sellerId={query.data.sellerId} listingId={id} />
   return (
     <Page back="/buyer" footer={footer}>

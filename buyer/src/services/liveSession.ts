@@ -20,6 +20,7 @@ export function openLiveSession(investorId: string) {
   })
 
   // A page that is not open must not flash what has since been taken away when it is next opened.
+  // A read that is turned off, as a listing's is in a hidden tab, is inactive too.
   const forgetClosedPages = () => queryClient.removeQueries({ type: 'inactive' })
   // The server closes or refuses the socket when verification or the sign-in has ended.
   const checkAccount = () => void invalidateSubjects(queryClient, ['account'])
