@@ -47,19 +47,28 @@ test('every step from a link to being let in is accessible and fits', async ({ p
   const body = { target: 'profile', needsApproval: true } as const
   const invite = await seller.call(createInvite, { body })
   const email = 'bartholomew.oyelaran-vandenberghe@acquisitions.example.com'
+  async function askForLink() {
+    await field(page, 'Your name').fill(INVESTOR.displayName)
+    await field(page, 'E-mail').fill(email)
+    await button(page, 'E-mail me a sign-in link').click()
+  }
 
   await page.goto(`/i/${invite.slug}`)
   await button(page, 'E-mail me a sign-in link').click()
   await check(page, 'invitation', 'Enter your name.')
-  await field(page, 'Your name').fill(INVESTOR.displayName)
-  await field(page, 'E-mail').fill(email)
-  await button(page, 'E-mail me a sign-in link').click()
+  await askForLink()
   await check(page, 'link sent', 'Check your e-mail')
+  await page.goto(`/buyer/sign-in#token=${'expired'.repeat(6)}`)
+  await button(page, 'Sign in').click()
+  await check(page, 'spent sign-in link', 'This link no longer works', REFUSED)
+  await askForLink()
+  await expect.poll(() => product.mailsTo(email)).toHaveLength(2)
   const { link } = await product.lastMailTo(email)
   await page.goto(link)
   await check(page, 'finish signing in', 'Finish signing in')
   await button(page, 'Sign in').click()
   await expect(field(page, 'Company')).toBeVisible()
+  await expect(page).toHaveURL(`/i/${invite.slug}`)
 
   const investor = await product.signInInvestor({ ...INVESTOR, email })
   await investor.call(requestVerification, { body: { company: 'Sample', phone: '918 555 0100' } })
@@ -87,7 +96,7 @@ test('every step from a link to being let in is accessible and fits', async ({ p
   await check(page, 'no such page', 'There is no such page')
   await page.goto(link)
   await button(page, 'Sign in').click()
-  await check(page, 'spent sign-in link', 'This link no longer works', REFUSED)
+  await expect(page.getByText('This link no longer works')).toBeVisible()
 })
 
 test('every page of a deal is accessible and fits', async ({ product, openBuyerPage }) => {
@@ -149,6 +158,11 @@ test('every page of a deal is accessible and fits', async ({ product, openBuyerP
   await page.context().setOffline(false)
   await expect(page.getByText(/not taking messages/)).toBeVisible()
   await check(page, 'chat blocked', /^Not sent: this conversation is blocked.$/, REFUSED)
+  await page.getByRole('link', { name: 'Back' }).click()
+  await page.getByRole('link', { name: 'Account' }).click()
+  await button(page, 'Sign out').click()
+  await check(page, 'dialog Sign out', '1 message has not been sent', REFUSED)
+  await button(page, 'Stay signed in').click()
   await page.goto(`/buyer/listings/${id}`)
   await check(page, 'listing taken away', 'This listing is not available', REFUSED)
 

@@ -1,9 +1,9 @@
 import { updateInvestorMe, type InvestorAccount } from '@offmarket/shared/api/accounts'
-import { BadgeCheck, LogOut } from 'lucide-react'
-import { Avatar, Button, Card, Chip, Notice, Section, Switch } from '@/components'
+import { BadgeCheck } from 'lucide-react'
+import { Avatar, Card, Chip, Notice, Section, Switch } from '@/components'
 import { useEndpointMutation } from '@/services/api'
 import { formatDate } from '@/services/dates'
-import { signOut } from '@/services/signOut'
+import { SignOutButton } from './SignOutButton'
 
 function MailSwitch({
   investor,
@@ -62,9 +62,7 @@ export function AccountSettings({ investor }: { investor: InvestorAccount }) {
           />
         </Card>
       </Section>
-      <Button kind="outline" icon={LogOut} onClick={() => void signOut()} className="mt-2">
-        Sign out
-      </Button>
+      <SignOutButton />
     </>
   )
 }

@@ -5,6 +5,7 @@ import { useLocation } from 'wouter'
 import { Button, EmptyState, Notice } from '@/components'
 import { api } from '@/services/api'
 import { credentials } from '@/services/session'
+import { rememberedReturnPath, rememberReturnPath } from './returnPath'
 import { SignInForm } from './SignInForm'
 
 /** Spends a mailed link on a button press, because mail scanners open links too. */
@@ -13,6 +14,7 @@ export function ConfirmLink({ token }: { token: string }) {
   const { mutate, isPending, error } = useMutation({
     mutationFn: () => api.call(confirmInvestorLink, { body: { token } }),
     onSuccess({ investor, accessToken, refreshToken, returnTo }) {
+      rememberReturnPath(undefined)
       void credentials.write({ accountId: investor.id, accessToken, refreshToken })
       navigate(returnTo ?? investor.returnTo ?? '/buyer', { replace: true })
     },
@@ -24,7 +26,7 @@ export function ConfirmLink({ token }: { token: string }) {
         <EmptyState icon={Unlink} tone="caution" title="This link no longer works">
           A sign-in link works once, for {MAIL_LINK_MINUTES} minutes. Ask for a new one below.
         </EmptyState>
-        <SignInForm />
+        <SignInForm destination={rememberedReturnPath()} />
       </>
     )
   }

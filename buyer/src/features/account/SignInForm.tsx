@@ -4,17 +4,18 @@ import { useState } from 'react'
 import { Button, Card, EmptyState, Field, Notice } from '@/components'
 import { api } from '@/services/api'
 import { useSchemaForm } from '@/services/forms'
-import { useReturnPath } from './returnPath'
+import { rememberReturnPath, useReturnPath } from './returnPath'
 
-/** Mails a link that leads back to the open page. */
-export function SignInForm() {
-  const returnTo = useReturnPath()
+/** Mails a link that leads back to the open page, or else to `destination`. */
+export function SignInForm({ destination }: { destination?: string }) {
+  const returnTo = useReturnPath() ?? destination
   const [sentTo, setSentTo] = useState<string>()
   const { field, onSubmit, isSubmitting, error } = useSchemaForm(
     requestInvestorLink.body,
     { displayName: '', email: '' },
     async (values) => {
       await api.call(requestInvestorLink, { body: { ...values, returnTo } })
+      rememberReturnPath(returnTo)
       setSentTo(values.email)
     },
   )
