@@ -1,20 +1,13 @@
 import { getMe } from '@offmarket/shared/api/accounts'
 import { unsavedFields } from '@offmarket/shared/listings/edits'
-import {
-  blankValues,
-  shownFields,
-  type FormValues,
-  type ParsedForm,
-} from '@offmarket/shared/listings/form'
+import { blankValues, shownFields, type FormValues } from '@offmarket/shared/listings/form'
 import { missingToPublish, nameNeeds, needsAsErrors } from '@offmarket/shared/listings/publishing'
 import { LISTING_STATES } from '@offmarket/shared/listings/states'
-import { VISIBILITY_WORDS } from '@offmarket/shared/vocabulary'
 import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState } from 'react'
 import {
   Button,
   ButtonRow,
-  confirm,
   EmptyState,
   FieldError,
   IconButton,
@@ -25,17 +18,11 @@ import { editSummary, useWorkingCopy, type WorkingCopy } from '@/features/drafts
 import { ListingFormFields, ListingSkeleton, useListingForm } from '@/features/listings'
 import { PinField } from '@/features/location'
 import { ListingPhotosField, usePendingUploads } from '@/features/media'
+import { ReviewVisibilitySheet } from '@/features/visibility'
 import { showFieldErrors, useEndpoint } from '@/services/api'
 import { goBack } from '@/services/navigation'
 import { PublishSheet } from './PublishSheet'
 import { useListingRemoval, WorkNotice } from './work'
-
-const confirmAudience = ({ visibility }: ParsedForm) =>
-  confirm({
-    title: `Change to ${VISIBILITY_WORDS[visibility].label}?`,
-    message: `This changes who can see a live listing. ${VISIBILITY_WORDS[visibility].meaning}`,
-    confirmLabel: 'Save and change',
-  })
 
 function Editor({
   copy,
@@ -52,6 +39,7 @@ function Editor({
   const remove = useListingRemoval(copy)
   const [attempted, setAttempted] = useState(false)
   const [publishing, setPublishing] = useState(false)
+  const [reviewing, setReviewing] = useState(false)
 
   const hasPhoto = usePendingUploads(id).photoCount > 0 || Boolean(listing?.coverMediaId)
   const missing = missingToPublish(fields, hasPhoto)
@@ -68,13 +56,13 @@ function Editor({
     )()
   }
 
-  async function save() {
-    if (live && fields.visibility !== listing?.visibility && !(await confirmAudience(fields)))
-      return
+  function save() {
+    setReviewing(false)
     copy.begin()
     copy.save()
     leave()
   }
+  const saveLive = () => (fields.visibility === listing?.visibility ? save() : setReviewing(true))
 
   const complaint =
     missing.length > 0 && `Add ${nameNeeds(missing)} to ${live ? 'save' : 'publish'}.`
@@ -100,7 +88,7 @@ function Editor({
         <Button
           label="Save"
           disabled={live && !hasUnsaved}
-          onPress={live ? whenComplete(save) : form.handleSubmit(save)}
+          onPress={live ? whenComplete(saveLive) : form.handleSubmit(save)}
         />
       )}
     </>
@@ -130,6 +118,14 @@ function Editor({
         addressWithheld={listing?.addressAudience === 'approved'}
         renderPin={(pin) => <PinField {...pin} />}
       />
+      {reviewing && (
+        <ReviewVisibilitySheet
+          listingId={id}
+          visibility={fields.visibility}
+          onSave={save}
+          onClose={() => setReviewing(false)}
+        />
+      )}
       {publishing && (
         <PublishSheet
           copy={copy}
