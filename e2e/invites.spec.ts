@@ -6,6 +6,7 @@ import sharp from 'sharp'
 import { followedSeller } from '../backend/test/access/scene'
 import { BROWSER, publish } from '../backend/test/invites/support'
 import { expect, test as base } from './support'
+import { inspect } from './support/inspect'
 
 // Headless Chromium names itself as a robot, and would not count as having opened a link.
 const test = base.extend({
@@ -210,7 +211,8 @@ test("a private listing's link tells a stranger nothing, loads under 150 KB, and
   expect(gzipped).toBeGreaterThan(0)
   expect(gzipped).toBeLessThan(150_000)
 
-  const ann = await visit(await product.verifiedInvestor(), url)
+  const asker = await product.verifiedInvestor()
+  const ann = await visit(asker, url)
   await button(ann, 'Ask to see it').click()
   await expect(ann).toHaveURL(/\/buyer\/conversations\//)
 
@@ -228,7 +230,12 @@ test("a private listing's link tells a stranger nothing, loads under 150 KB, and
 
   await button(ann, 'Ask to follow').click()
   await app.goto('/requests')
-  await button(app, 'Approve Ivy Investor').click()
+  await button(app, 'Decline Ivy Investor').click()
+  await expect(ann.getByText('Your request to follow was not accepted.')).toBeVisible()
+  await app.goto(`/investor/${asker.id}`)
+  await expect(app.getByText('You declined their request to follow')).toBeVisible()
+  await inspect(app, 'investor declined')
+  await button(app, 'Approve Ivy Investor as a follower').click()
   await expect(button(ann, 'Following')).toBeVisible()
 
   await app.goto('/invites')

@@ -5,6 +5,7 @@ import {
   unblockInvestor,
   type InvestorSheet,
 } from '@offmarket/shared/api/investor-sheet'
+import { answerRequest } from '@offmarket/shared/api/join-requests'
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
@@ -24,6 +25,7 @@ import {
 } from '@/components/ui'
 import { useEndpoint, useEndpointMutation } from '@/services/api'
 import { formatDate } from '@/services/format'
+import { toast } from '@/services/toast'
 import { InvestorListings } from './InvestorListings'
 import { FRESH } from './parts'
 import { listingName } from './wording'
@@ -93,6 +95,35 @@ function Origin({ investor }: { investor: InvestorSheet }) {
   )
 }
 
+function FollowRequest({ investor: { followRequest, displayName } }: { investor: InvestorSheet }) {
+  const answer = useEndpointMutation(answerRequest, {
+    invalidates: ['followers', 'account', 'access'],
+    onSuccess: () => toast.success(`Approved ${displayName}`),
+  })
+  if (!followRequest) return null
+  return (
+    <Notice
+      tone={followRequest.declined ? 'muted' : 'accent'}
+      icon="userPlus"
+      title={
+        followRequest.declined ? 'You declined their request to follow' : 'Wants to follow you'
+      }
+      message="Once approved, they see the listings that you share with followers."
+    >
+      <Button
+        kind="outline"
+        size="small"
+        icon="check"
+        label={`Approve ${displayName} as a follower`}
+        text="Approve"
+        className="mt-2 self-start"
+        loading={answer.isPending}
+        onPress={() => answer.mutate({ params: { id: followRequest.id }, body: { approve: true } })}
+      />
+    </Notice>
+  )
+}
+
 const invalidates: Subject[] = ['conversations', 'listings', 'followers']
 
 function useBlocking({ id, displayName }: InvestorSheet) {
@@ -122,6 +153,7 @@ function Details({ investor, asFollower }: { investor: InvestorSheet; asFollower
           actions={[{ label: 'Unblock', onPress: unblock }]}
         />
       )}
+      <FollowRequest investor={investor} />
       {investor.followedAt && asFollower}
       <InvestorListings investor={investor} />
       <Origin investor={investor} />
