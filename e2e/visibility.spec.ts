@@ -1,8 +1,20 @@
+import type { Page } from '@playwright/test'
 import { ask, followedSeller, publish, STREET, titlesSeenBy } from '../backend/test/access/scene'
 import { uploadDocument } from '../backend/test/support/media'
 import { expect, test } from './support'
+import { inspect } from './support/inspect'
 
 const button = (scope, name: string) => scope.getByRole('button', { name, exact: true })
+
+/** Headless Chromium never hides a tab. Returns what the page shows before the network can answer. */
+const setTab = (page: Page, value: DocumentVisibilityState) =>
+  page.evaluate(async (value) => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+    Object.defineProperty(document, 'hidden', { value: value === 'hidden', configurable: true })
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true }))
+    await Promise.resolve()
+    return document.body.innerText
+  }, value)
 
 test('a seller narrows a listing and withholds its address while a buyer has it open', async ({
   product,
@@ -15,13 +27,16 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   } = await followedSeller(product, 'Ann Archer', 'Bo Becker')
   const { id } = await publish(seller, { visibility: 'followers' })
   await uploadDocument(seller, id, { fileName: 'Numbers.pdf' })
-  const [app, annsPage, bosPage] = await Promise.all([
+  const [app, annsPage, bosPage, bosOtherTab] = await Promise.all([
     openApp(seller, `/listing/${id}/access`),
     openBuyerPage(ann, `/buyer/listings/${id}`),
     openBuyerPage(bo, `/buyer/listings/${id}`),
+    openBuyerPage(bo, `/buyer/listings/${id}`),
   ])
   await expect(app.getByText('2 people can see it now')).toBeVisible()
-  for (const page of [annsPage, bosPage]) await expect(page.getByText(STREET)).toBeVisible()
+  for (const page of [annsPage, bosPage, bosOtherTab])
+    await expect(page.getByText(STREET)).toBeVisible()
+  await setTab(bosOtherTab, 'hidden')
 
   await button(app, 'Except these people').click()
   await app.getByRole('checkbox', { name: 'Bo Becker' }).click()
@@ -35,9 +50,17 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   await button(review, 'Save').click()
   await expect(bosPage.getByText('Brick ranch')).toBeHidden()
   await expect(annsPage.getByText(STREET)).toBeHidden()
+  expect(await setTab(bosOtherTab, 'visible')).not.toContain('Brick ranch')
+  await expect(bosOtherTab.getByText('This listing is not available')).toBeVisible()
 
   await button(annsPage, 'Ask for the address').click()
+  await setTab(annsPage, 'hidden')
+  const unseenReads: string[] = []
+  annsPage.on('request', (request) => unseenReads.push(request.url()))
   await button(app, 'Approve Ann Archer').click()
+  await expect(button(app, 'Take back approval from Ann Archer')).toBeVisible()
+  expect(unseenReads.filter((url) => url.endsWith(`/listings/${id}`))).toEqual([])
+  await setTab(annsPage, 'visible')
   await expect(annsPage.getByText(STREET)).toBeVisible()
   await button(app, 'Take back approval from Ann Archer').click()
   await expect(annsPage.getByText(STREET)).toBeHidden()
@@ -51,13 +74,19 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   await expect(bosPage.getByText('Brick ranch').first()).toBeVisible()
 
   await app.goto(`/listing/${id}/log`)
-  await expect(app.getByText('Bo Becker lost access')).toBeVisible()
+  await button(app, 'Bo Becker lost access').click()
+  await expect(button(app, 'Block Bo Becker')).toBeVisible()
+  await button(app, 'Back').click()
+  await button(app, 'Ann Archer and Bo Becker gained access').click()
+  await button(app, 'Ann Archer').click()
+  await expect(button(app, 'Block Ann Archer')).toBeVisible()
+  await button(app, 'Back').click()
   await app.getByRole('radio', { name: 'By person' }).click()
   await button(app, 'Ann Archer').click()
   await expect(app.getByText('You took back approval from Ann Archer').last()).toBeVisible()
 })
 
-test('a first answer says what it opens, and the seller keeps the other listings hidden', async ({
+test('a first answer and an edited visibility say what they open, and the rest stays hidden', async ({
   product,
   openApp,
 }) => {
@@ -87,4 +116,18 @@ test('a first answer says what it opens, and the seller keeps the other listings
   await app.getByRole('button', { name: /^Send/ }).click()
   await expect(button(app, 'Choose what opens')).toBeHidden()
   expect(await titlesSeenBy(ann)).toEqual(['Corner duplex'])
+
+  const bo = await product.verifiedInvestor({ displayName: 'Bo Becker' })
+  await ask(bo, asked)
+  await app.goto(`/listing/${asked.id}/edit`)
+  await app.getByRole('radio', { name: 'Link only' }).click()
+  await button(app, 'Save').click()
+  const review = app.getByRole('dialog', { name: 'Change to Link only?' })
+  await expect(review).toContainText(/1 person gains access\s*Bo Becker/)
+  await inspect(app, 'editor visibility')
+  await app.context().setOffline(true)
+  await expect(review).toContainText('including people you declined')
+  await button(review, 'Save and change').click()
+  await app.context().setOffline(false)
+  await expect.poll(() => titlesSeenBy(bo)).toEqual(['Corner duplex'])
 })

@@ -10,11 +10,10 @@ import {
   optionsOf,
   PagedList,
   Screen,
-  TimelineRow,
 } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { countOf, formatDate, formatRelative } from '@/services/format'
-import { describeEvent } from './logWording'
+import { LogRow } from './LogRow'
 import { FRESH, PersonRow } from './parts'
 import { openInvestor, openLog } from './routes'
 import { inWords, listingName } from './wording'
@@ -36,7 +35,7 @@ function Events({ listingId, investorId }: LogProps) {
       separator="none"
       keyOf={(event) => event.id}
       renderItem={(event, index) => (
-        <TimelineRow event={describeEvent(event)} previousAt={log.items[index - 1]?.createdAt} />
+        <LogRow event={event} previousAt={log.items[index - 1]?.createdAt} />
       )}
       empty={
         <EmptyState

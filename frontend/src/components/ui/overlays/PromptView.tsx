@@ -43,9 +43,9 @@ const MenuView = ({ title, items }: Menu) => (
   <Layer label={title} onClose={dismiss}>
     <Panel title={title} onClose={dismiss}>
       <View>
-        {items.map(({ label, description, onPress, ...row }) => (
+        {items.map(({ label, description, onPress, ...row }, index) => (
           <ListRow
-            key={label}
+            key={index}
             {...row}
             title={label}
             subtitle={description}
