@@ -30,9 +30,14 @@ test('a sale is confirmed by its buyer, reviewed, answered and credited to its l
     await button(app, 'Find in all conversations').click()
     await button(app, 'Otto Other').click()
     await app.getByRole('switch', { name: 'Only the buyer sees it' }).click()
+    await expect(shown(app, /^Otto Other has no conversation on this listing/)).toBeVisible()
     await button(app, 'Confirm sale').click()
+    await button(app, 'About Otto Other').click()
+    await expect(button(app, 'Block Otto Other')).toBeVisible()
+    await button(app, 'Back').click()
     await button(app, 'Sold to Otto Other. Correct the buyer').click()
     await radio(app, 'Bea Buyer').click()
+    await expect(shown(app, 'No other investor sees it.')).toBeVisible()
     await button(app, 'Save buyer').click()
     await expect(shown(app, 'Sold to Bea Buyer')).toBeVisible()
   })
@@ -64,6 +69,9 @@ test('a sale is confirmed by its buyer, reviewed, answered and credited to its l
     for (const text of ['New', 'Closed on the day promised.', listing.title]) {
       await expect(shown(app, text)).toBeVisible()
     }
+    await app.getByRole('link', { name: 'Bea Buyer' }).click()
+    await expect(button(app, 'Block Bea Buyer')).toBeVisible()
+    await button(app, 'Back').click()
   })
 
   await test.step('the seller asks for a review, once', async () => {

@@ -18,7 +18,7 @@ interface OwnReviewProps {
 
 /** A review with what the seller can do about it. */
 export function OwnReview({ review, isNew, onReply, onReport }: OwnReviewProps) {
-  const { investorName, listingId, listingRemoved, reply, report } = review
+  const { investorId, investorName, listingId, listingRemoved, reply, report } = review
   return (
     <ReviewCard
       review={review}
@@ -36,6 +36,7 @@ export function OwnReview({ review, isNew, onReply, onReport }: OwnReviewProps) 
       }
       replyTitle="Your reply"
       untitled={listingRemoved ? 'Listing removed' : 'Untitled listing'}
+      onOpenInvestor={() => router.push(`/investor/${investorId}`)}
       onOpenListing={
         listingId && !listingRemoved ? () => router.push(`/listing/${listingId}`) : undefined
       }

@@ -3,7 +3,34 @@ import type { ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Avatar, Card, Chip, Icon, Text } from '@/components/ui'
 import { formatDate } from '@/services/format'
+import { cn } from '@/theme'
 import { Stars } from '../Stars'
+
+const WRITER = 'min-h-11 flex-1 flex-row items-center gap-3'
+
+function Writer({ review, onPress }: { review: PublicReview; onPress?: () => void }) {
+  const content = (
+    <>
+      <Avatar name={review.investorName} size={40} />
+      <View className="flex-1 gap-0.5">
+        <Text variant="subtitle" numberOfLines={2}>
+          {review.investorName}
+        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Stars rating={review.rating} />
+          <Text variant="caption">{formatDate(review.createdAt)}</Text>
+        </View>
+      </View>
+    </>
+  )
+  return onPress ? (
+    <Pressable role="link" onPress={onPress} className={cn(WRITER, 'active:opacity-60')}>
+      {content}
+    </Pressable>
+  ) : (
+    <View className={WRITER}>{content}</View>
+  )
+}
 
 function Subject({ text, onPress }: { text: string; onPress?: () => void }) {
   const tone = onPress ? 'accent' : 'muted'
@@ -36,6 +63,7 @@ interface ReviewCardProps {
   /** Stands for a listing whose title the reader does not get. */
   untitled?: string
   isNew?: boolean
+  onOpenInvestor?: () => void
   onOpenListing?: () => void
   /** In the top right corner. */
   action?: ReactNode
@@ -47,6 +75,7 @@ export function ReviewCard({
   replyTitle,
   untitled = 'About a listing',
   isNew,
+  onOpenInvestor,
   onOpenListing,
   action,
   children,
@@ -54,16 +83,7 @@ export function ReviewCard({
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
-        <Avatar name={review.investorName} size={40} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="subtitle" numberOfLines={2}>
-            {review.investorName}
-          </Text>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            <Stars rating={review.rating} />
-            <Text variant="caption">{formatDate(review.createdAt)}</Text>
-          </View>
-        </View>
+        <Writer review={review} onPress={onOpenInvestor} />
         {action}
       </View>
       {(isNew || review.confirmedBuyer) && (

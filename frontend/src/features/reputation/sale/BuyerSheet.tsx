@@ -1,19 +1,12 @@
 import { listConversations } from '@offmarket/shared/api/conversations'
 import { useState } from 'react'
-import { Button, Choice, Sheet, SwitchRow, Text } from '@/components/ui'
+import { Button, Choice, Sheet, Text } from '@/components/ui'
 import { useEndpointPages } from '@/services/api'
+import { BuyerOnlySwitch } from './BuyerOnlySwitch'
 import { buyerOf, BuyerPicker, type Buyer } from './BuyerPicker'
 
 const SUGGESTIONS = 3
 const NOBODY = ''
-
-export function describeBuyerOnly(buyer: Buyer | null, buyerOnly: boolean) {
-  const whenOn = buyer ? 'No other investor sees it.' : 'With no buyer named, no investor sees it.'
-  return {
-    title: 'Only the buyer sees it',
-    subtitle: buyerOnly ? whenOn : 'While this is off, others who wrote about it see it too.',
-  }
-}
 
 interface BuyerSheetProps {
   listingId: string
@@ -87,9 +80,10 @@ export function BuyerSheet({ listingId, initial, onSubmit, onClose, ...sheet }: 
           ? `${buyer.name} is asked to confirm the purchase and to review you. You can correct the buyer until they confirm.`
           : 'Only a deal that its buyer confirms counts toward your level. You can name the buyer later.'}
       </Text>
-      <SwitchRow
+      <BuyerOnlySwitch
         className="-my-2"
-        {...describeBuyerOnly(buyer, buyerOnly)}
+        listingId={listingId}
+        buyer={buyer}
         value={buyerOnly}
         onChange={setBuyerOnly}
       />

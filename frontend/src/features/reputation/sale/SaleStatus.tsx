@@ -1,10 +1,12 @@
 import { changeSale, getSale, type Sale } from '@offmarket/shared/api/sales'
+import { router } from 'expo-router'
 import { useState } from 'react'
-import { IconTile, ListRow, QueryView, RowGroup, Skeleton, SwitchRow } from '@/components/ui'
+import { IconButton, IconTile, ListRow, QueryView, RowGroup, Skeleton } from '@/components/ui'
 import { setEndpointData, useEndpoint, useEndpointMutation } from '@/services/api'
 import { formatDate } from '@/services/format'
 import { toast } from '@/services/toast'
-import { BuyerSheet, describeBuyerOnly } from './BuyerSheet'
+import { BuyerOnlySwitch } from './BuyerOnlySwitch'
+import { BuyerSheet } from './BuyerSheet'
 
 function SaleRows({ sale }: { sale: Sale }) {
   const { listingId, buyerId, buyerName, buyerOnly, confirmedAt } = sale
@@ -20,6 +22,7 @@ function SaleRows({ sale }: { sale: Sale }) {
     },
   })
   const edit = () => setEditing(true)
+  const openBuyer = () => router.push(`/investor/${buyerId}`)
 
   if (confirmedAt) {
     return (
@@ -28,9 +31,11 @@ function SaleRows({ sale }: { sale: Sale }) {
           leading={<IconTile name="handshake" tone="good" />}
           title={`Sold to ${buyerName}`}
           subtitle={`Buyer-confirmed on ${formatDate(confirmedAt)}`}
+          onPress={openBuyer}
         />
-        <SwitchRow
-          {...describeBuyerOnly(buyer, buyerOnly)}
+        <BuyerOnlySwitch
+          listingId={listingId}
+          buyer={buyer}
           value={buyerOnly}
           disabled={change.isPending}
           onChange={(value) => change.mutate({ params, body: { buyerOnly: value } })}
@@ -47,6 +52,7 @@ function SaleRows({ sale }: { sale: Sale }) {
             title={`Sold to ${buyer.name}`}
             label={`Sold to ${buyer.name}. Correct the buyer`}
             subtitle="Waiting for them to confirm. Until then you can correct the buyer."
+            action={<IconButton label={`About ${buyer.name}`} icon="user" onPress={openBuyer} />}
             onPress={edit}
           />
         ) : (
