@@ -8,7 +8,7 @@ export const NotFoundScreen = () => (
       icon="search"
       title="There is no such page"
       message="The link may be old, or part of it may be missing."
-      action={{ label: 'Go to my listings', onPress: () => router.replace(HOME) }}
+      action={{ label: 'Go to my listings', onPress: () => router.dismissTo(HOME) }}
     />
   </Screen>
 )

@@ -1,4 +1,4 @@
-import { router, Stack, useUnstableGlobalHref } from 'expo-router'
+import { router, Stack, useIsFocused, useUnstableGlobalHref } from 'expo-router'
 import { Fragment, useEffect, useRef } from 'react'
 import { closePrompt } from '@/components/ui'
 import { forgetWantedRoute, rememberWantedRoute } from '@/services/navigation'
@@ -10,19 +10,21 @@ function Guard() {
   const { status, accountId, endedBy } = useSession()
   const href = useUnstableGlobalHref()
   const last = useRef({ href, accountId })
+  // A mailed link's screen may be on top, and it needs no sign-in.
+  const focused = useIsFocused()
 
   useEffect(() => {
-    if (accountId) last.current = { href, accountId }
-  }, [href, accountId])
+    if (accountId && focused) last.current = { href, accountId }
+  }, [href, accountId, focused])
 
   useEffect(() => {
     if (status === 'signedIn') forgetWantedRoute()
-    if (status !== 'signedOut') return
+    if (status !== 'signedOut' || !focused) return
     const leftOnPurpose = last.current.accountId && endedBy !== 'expired'
     if (!leftOnPurpose) rememberWantedRoute(last.current.href, last.current.accountId)
     closePrompt()
     router.replace('/welcome')
-  }, [status, endedBy])
+  }, [status, endedBy, focused])
 
   return null
 }

@@ -1,23 +1,31 @@
-import { confirmSignInLink, getMe } from '@offmarket/shared/api/accounts'
+import { confirmSignInLink } from '@offmarket/shared/api/accounts'
 import { ApiError } from '@offmarket/shared/api/errors'
 import { useMutation } from '@tanstack/react-query'
-import { router } from 'expo-router'
+import { router, useNavigation, type Href } from 'expo-router'
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation'
 import { useState } from 'react'
 import { Button, EmptyState, TextField } from '@/components/ui'
 import { api } from '@/services/api'
-import { HOME, routeAfterSignIn } from '@/services/navigation'
+import { goBack, HOME, routeAfterSignIn } from '@/services/navigation'
 import { useOnline } from '@/services/network'
-import { currentAccountId, useAccountId } from '@/services/session'
+import { currentAccountId, currentRefreshToken, useAccountId } from '@/services/session'
 import { toast } from '@/services/toast'
 import { CURRENT_PASSWORD } from './passwordInputs'
 import { signInAs } from './signInAs'
 import { useMailedLink } from './useMailedLink'
 
-async function spendLink(body: { token: string; password?: string }) {
-  // A live sign-in proves that the account is theirs, so its password is kept.
-  const signedIn = currentAccountId() !== null && (await api.call(getMe).catch(() => false))
-  if (!signedIn) return api.call(confirmSignInLink, { body })
-  return api.call({ ...confirmSignInLink, caller: 'seller' }, { body })
+/** A sign-in on this device proves that the account is theirs, so its password is kept. */
+const spendLink = (proof: { token: string; password?: string }) =>
+  api.call(confirmSignInLink, { body: { ...proof, refreshToken: currentRefreshToken() } })
+
+/** A link opens over the running app, whose screens would stay mounted behind a plain replace. */
+function useStartOver() {
+  const navigation = useNavigation<NavigationProp<ParamListBase>>()
+  return (href: Href) => {
+    const state = navigation.getState()
+    navigation.reset({ ...state, index: 0, routes: state.routes.slice(-1) })
+    router.replace(href)
+  }
 }
 
 /** A link is spent by a button, since mail scanners open every link that they see. */
@@ -25,6 +33,7 @@ function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
   const offline = !useOnline()
   const signedIn = useAccountId() !== ''
   const [password, setPassword] = useState('')
+  const startOverAt = useStartOver()
   const confirming = purpose === 'confirm'
 
   const spend = useMutation({
@@ -32,8 +41,11 @@ function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
     mutationFn: spendLink,
     async onSuccess(session) {
       const next = routeAfterSignIn(session.seller.id)
+      const wasSignedIn = currentAccountId() === session.seller.id
       await signInAs(session)
-      router.replace(session.mustSetPassword || purpose === 'reset' ? '/new-password' : next)
+      if (session.mustSetPassword || purpose === 'reset') startOverAt('/new-password')
+      else if (wasSignedIn) goBack()
+      else startOverAt(next)
       if (confirming) toast.success('Your e-mail address is confirmed')
     },
     onError(error) {
@@ -54,7 +66,7 @@ function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
         }
         action={{
           label: signedIn ? 'Go to my listings' : 'Get a new link',
-          onPress: () => router.replace(signedIn ? HOME : '/welcome'),
+          onPress: () => (signedIn ? router.dismissTo(HOME) : goBack('/welcome')),
         }}
       />
     )

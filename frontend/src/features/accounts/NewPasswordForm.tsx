@@ -17,7 +17,7 @@ export function NewPasswordForm({ changing }: { changing: boolean }) {
     onSuccess() {
       toast.success('Password saved')
       if (changing) goBack('/settings')
-      else router.replace(HOME)
+      else router.dismissTo(HOME)
     },
     onRefused({ message, details }) {
       if (details.currentPassword) setNeedsCurrent(true)
