@@ -9,7 +9,7 @@ async function signOutOfThisDevice() {
     unsent.length === 0 ||
     (await confirm({
       title: 'Sign out with unsent work?',
-      message: `Not sent yet: ${unsent.join(', ')}. It stays on this device, and goes out when you sign in here again.`,
+      message: `Not sent yet: ${unsent.join(', ')}. It stays on this device for your next sign-in here. What is waiting goes out then, but you will need to retry anything that failed and save any unsaved edits.`,
       confirmLabel: 'Sign out anyway',
       cancelLabel: 'Stay signed in',
     }))

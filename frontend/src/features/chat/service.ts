@@ -9,15 +9,16 @@ import { useChat, useChatState } from './client'
 
 const KEPT_READY = 10
 
+/** Leaves out what the server refused for good, whose conversation may be hidden. */
+const countUnsent = ({ outbox }: ChatState) =>
+  outbox.filter(({ failure }) => !failure || failure.code === 'timeout').length
+
 /** Runs while a seller is signed in, and keeps the `recent` conversations ready to open offline. */
 export function useChatService(recent: Conversation[]) {
   const chat = useChat()
   const online = useOnline()
   const ready = useChatState((state) => state.ready)
-  useUnsentWork(
-    'message',
-    useChatState((state) => state.outbox.length),
-  )
+  useUnsentWork('message', useChatState(countUnsent))
 
   useEffect(() => onAppActiveChange((active) => void (active || chat.flush())), [chat])
 
