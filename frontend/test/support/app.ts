@@ -14,11 +14,12 @@ import { getMockContext } from 'expo-router/testing-library'
 import { ExpoRoot } from 'expo-router'
 import { store } from 'expo-router/build/global-state/router-store'
 import { createElement } from 'react'
+import { Linking } from 'react-native'
 import { join } from 'node:path'
 import { onServer, startServer, stopServer } from './server'
 
-// The router's test kit swaps in a Reanimated that lacks what the photo grid calls.
-jest.dontMock('react-native-reanimated')
+// The router's test kit swaps in this second copy of Reanimated, which lacks what the photo grid calls.
+jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'))
 configure({ asyncUtilTimeout: 20_000 })
 
 beforeAll(startServer)
@@ -37,6 +38,10 @@ export function openApp(location = '/') {
   const context = getMockContext(join(__dirname, '../../src/app'))
   return render(createElement(ExpoRoot, { context, location }))
 }
+
+/** As the system hands a link to the running app. */
+export const openLink = (url: string) =>
+  act(async () => jest.mocked(Linking.addEventListener).mock.lastCall[1]({ url }))
 
 export const currentPath = () => store.getRouteInfo().pathname
 

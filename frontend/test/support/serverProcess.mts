@@ -36,6 +36,10 @@ const actions = {
     await investor.call(confirmPurchase, { params: { id } })
     return investor.call(writeReview, { body: { sellerId, listingId: id, rating: 5, text } })
   },
+  async investorLosesVerification(conversationId) {
+    await server.unverify(investorIn.get(conversationId).id)
+    return null
+  },
   async investorReads(id) {
     const { items } = await investorIn.get(id).call(listInvestorMessages, { params: { id } })
     return items.map(({ body }) => body)

@@ -1,10 +1,11 @@
 import { MAIL_LINK_MINUTES, requestSignInLink, signIn } from '@offmarket/shared/api/accounts'
 import { useState } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import { Button, EMAIL_INPUT, FormField, Notice, useZodForm } from '@/components/ui'
 import { useEndpointMutation } from '@/services/api'
 import { useOnline } from '@/services/network'
 import { CURRENT_PASSWORD } from './passwordInputs'
+import { PasteLinkForm } from './PasteLinkForm'
 import { signInAs } from './signInAs'
 
 export function SignInForm() {
@@ -67,6 +68,7 @@ export function SignInForm() {
           message={`If ${mailedTo} has an account, a link is on its way. It works once, for ${MAIL_LINK_MINUTES} minutes.`}
         />
       )}
+      {mailedTo && Platform.OS !== 'web' && <PasteLinkForm />}
       <View className="gap-2">
         <Button
           label="Sign in"
