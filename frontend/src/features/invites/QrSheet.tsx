@@ -1,7 +1,7 @@
 import { PALETTES } from '@offmarket/shared/design/colors'
 import { create } from 'qrcode'
 import { useMemo, useRef } from 'react'
-import { View } from 'react-native'
+import { Platform, View } from 'react-native'
 import Svg, { Path, Rect } from 'react-native-svg'
 import { Button, Sheet } from '@/components/ui'
 import { saveFile } from '@/services/sharing'
@@ -10,7 +10,9 @@ import { toast } from '@/services/toast'
 /** Scanners need this many blank modules around the code. */
 const QUIET_ZONE = 4
 const SHOWN_SIZE = 264
-const SAVED_SIZE = { width: 1056, height: 1056 }
+// iOS draws at the shown size whatever the picture's, with two or three pixels to a point.
+const SAVED_SIDE = Platform.OS === 'ios' ? SHOWN_SIZE : 1056
+const SAVED_SIZE = { width: SAVED_SIDE, height: SAVED_SIDE }
 // Dark on light in both schemes, since many scanners cannot read the reverse.
 const { card: PAPER, heading: INK } = PALETTES.light
 
