@@ -3,6 +3,14 @@ import axios from 'axios'
 
 export const disk = new Map<string, Buffer>()
 
+/** Expo Go's own folder on Android, where a project may learn a file's size and nothing else. */
+export const EXPO_GO_CACHE = 'file:///expo-go/cache'
+
+function read(uri: string) {
+  if (uri.startsWith(EXPO_GO_CACHE)) throw new Error("Missing 'READ' permission")
+  return disk.get(uri)
+}
+
 class Entry {
   uri: string
   constructor(...parts) {
@@ -18,8 +26,14 @@ class Entry {
   write(bytes) {
     disk.set(this.uri, Buffer.from(bytes))
   }
+  async arrayBuffer() {
+    return Uint8Array.from(read(this.uri)).buffer
+  }
+  async copy(to) {
+    disk.set(to.uri, read(this.uri))
+  }
   async move(to) {
-    disk.set(to.uri, disk.get(this.uri))
+    disk.set(to.uri, read(this.uri))
     this.delete()
   }
   delete() {

@@ -8,11 +8,11 @@ export function stashOf(accountId: string): Stash {
   // Not the cache, where pickers leave their copies: the system may empty that at any time.
   const folder = new Directory(Paths.document, 'uploads', accountId)
   return {
-    async keep(name, { uri }) {
+    async keep(name, { uri, temporary }) {
       folder.create({ intermediates: true, idempotent: true })
       const source = new File(uri)
       // Only the app's own copy may be moved. Anything else is the seller's original.
-      const transfer = uri.startsWith(Paths.cache.uri) ? 'move' : 'copy'
+      const transfer = temporary || uri.startsWith(Paths.cache.uri) ? 'move' : 'copy'
       await source[transfer](new File(folder, name), { overwrite: true })
     },
     async open(name, mimeType) {

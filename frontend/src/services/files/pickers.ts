@@ -1,5 +1,4 @@
 import type { MediaKind } from '@offmarket/shared/vocabulary'
-import { getDocumentAsync } from 'expo-document-picker'
 import {
   launchCameraAsync,
   launchImageLibraryAsync,
@@ -9,6 +8,7 @@ import {
 import { Linking, Platform } from 'react-native'
 import { toast } from '../toast'
 import { sizeOf } from './device'
+import { openDocumentPicker } from './documentPicker'
 import type { PickedFile } from './types'
 
 export type PickSource = MediaKind | 'camera'
@@ -54,9 +54,8 @@ async function pickFromLibrary(kind: 'photo' | 'video', limit: number): Promise<
 }
 
 async function pickDocuments(limit: number): Promise<PickedFile[]> {
-  // Unfiltered: providers label CSV and office files so unevenly that a filter hides good ones.
-  const { assets } = await getDocumentAsync({ multiple: limit > 1, base64: false })
-  return (assets ?? []).map(({ uri, file: blob, name, mimeType }) => ({
+  const assets = await openDocumentPicker({ multiple: limit > 1 })
+  return assets.map(({ uri, file: blob, name, mimeType }) => ({
     uri,
     blob,
     kind: 'document',

@@ -5,7 +5,12 @@ import { TurboModuleRegistry } from 'react-native'
 import { sizeOf } from './device'
 import type { Job, LocalFile } from './types'
 
-const fileAt = (uri: string, mimeType: string) => ({ uri, mimeType, sizeBytes: sizeOf({ uri }) })
+const fileAt = (uri: string, mimeType: string): LocalFile => ({
+  uri,
+  mimeType,
+  sizeBytes: sizeOf({ uri }),
+  temporary: true,
+})
 
 export async function shrinkPhoto(file: LocalFile): Promise<LocalFile | null> {
   // Measured after loading, because pickers report the size before rotation, or none.
@@ -46,5 +51,7 @@ export async function shrinkVideo(file: LocalFile, job: Job): Promise<LocalFile 
     },
     job.onProgress,
   )
+  // On iOS a failed export resolves, with the file that it was given.
+  if (uri === file.uri) throw new Error('The video could not be exported')
   return fileAt(uri, 'video/mp4')
 }

@@ -6,6 +6,8 @@ export interface LocalFile {
   blob?: Blob
   mimeType: string
   sizeBytes: number
+  /** The app made it, and nothing else needs it. */
+  temporary?: boolean
 }
 
 export interface PickedFile extends LocalFile {

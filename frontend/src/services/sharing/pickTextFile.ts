@@ -1,9 +1,9 @@
-import { getDocumentAsync } from 'expo-document-picker'
+import { openDocumentPicker } from '../files/documentPicker'
 import { openPicked } from './openPicked'
 
-/** Null when the picker is closed. Every type is offered, since apps label CSV files in many ways. */
+/** Null when the picker is closed. */
 export async function pickTextFile() {
-  const [asset] = (await getDocumentAsync({ base64: false })).assets ?? []
+  const [asset] = await openDocumentPicker({ multiple: false })
   if (!asset) return null
   const file = openPicked(asset)
   return {

@@ -18,7 +18,8 @@ import {
   type Upload,
 } from './store'
 
-const NO_ROOM = 'This device has no room to hold the file for upload. Free some space.'
+const NOT_KEPT =
+  'This file could not be copied for upload. Pick it again, or free some space if this device is full.'
 // Leaves room for the longer extension that a converted file may get.
 const NAME_LENGTH = MAX_FILE_NAME_LENGTH - 10
 
@@ -40,7 +41,7 @@ export async function queueUpload(to: Destination, file: PickedFile, docType?: D
     problemWith(file) ??
     (await currentStash()
       .keep(stashed, file)
-      .catch(() => NO_ROOM))
+      .catch(() => NOT_KEPT))
 
   const upload: Upload = {
     id,
