@@ -2,11 +2,29 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
 import { fireEvent, render, screen } from '@testing-library/react-native'
+import { isRunningInExpoGo } from 'expo'
+import { getDocumentAsync } from 'expo-document-picker'
 import { useState } from 'react'
-import { AppState, Modal, Platform } from 'react-native'
+import { Modal, Platform } from 'react-native'
+import { Video } from 'react-native-compressor'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { Button, Sheet, TextField } from '@/components/ui'
+import { pickFiles, shrinkVideo, stashOf } from '@/services/files'
+import { reminders } from '@/services/reminders'
 import { vault } from '@/services/session/vault'
+import { pickTextFile } from '@/services/sharing'
+import { become } from './support/appState'
+import { disk, EXPO_GO_CACHE } from './support/fileSystem'
+import { phone } from './support/notifications'
+
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }))
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
+jest.mock('react-native-compressor', () => ({
+  getVideoMetaData: async () => ({ width: 1920, height: 1080 }),
+  Video: { compress: jest.fn() },
+}))
+
+beforeEach(() => disk.clear())
 
 test('a sign-in lasts through a restart, and not through a reinstall that spares the Keychain', async () => {
   await vault.write('tokens')
@@ -18,8 +36,6 @@ test('a sign-in lasts through a restart, and not through a reinstall that spares
 })
 
 test('the network is read again when the app comes to the front', () => {
-  const become = (state) =>
-    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state))
   become('background')
   jest.mocked(NetInfo.refresh).mockClear()
   become('active')
@@ -53,4 +69,51 @@ test('a sheet opens another that takes typing, and on iOS they share one modal',
   fireEvent.press(screen.getByText('Done'))
   expect(screen.queryByText('Inner')).toBeNull()
   expect(screen.getByText('Outer')).toBeOnTheScreen()
+})
+
+test.each([
+  ['Expo Go', true],
+  ['a build', false],
+])('in %s a picked document can be kept for upload, and read as text', async (_, inExpoGo) => {
+  const original = 'content://downloads/document/7'
+  disk.set(original, Buffer.from('Zoë,zoe@example.com'))
+  jest.mocked(isRunningInExpoGo).mockReturnValue(inExpoGo)
+  jest.mocked(getDocumentAsync).mockImplementation(async ({ copyToCacheDirectory = true }) => {
+    const cache = inExpoGo && Platform.OS === 'android' ? EXPO_GO_CACHE : 'file:///cache'
+    const uri = copyToCacheDirectory ? `${cache}/DocumentPicker/1.csv` : original
+    disk.set(uri, disk.get(original))
+    return { assets: [{ uri, name: 'buyers.csv' }] }
+  })
+
+  const [file] = await pickFiles('document', 1)
+  await stashOf('seller').keep('buyers.csv', file)
+  expect(file.sizeBytes).toBe(20)
+  expect([...disk.keys()]).toEqual([original, 'file:///kept/uploads/seller/buyers.csv'])
+  expect(await (await pickTextFile()).text()).toBe('Zoë,zoe@example.com')
+})
+
+describe("the video compressor's answer", () => {
+  const clip = { uri: 'file:///kept/tour.mov', mimeType: 'video/quicktime', sizeBytes: 9 }
+  const shrink = () => shrinkVideo(clip, { signal: new AbortController().signal, onProgress() {} })
+
+  test('is a failure when it names the original, as after a failed export on iOS', async () => {
+    jest.mocked(Video.compress).mockImplementation(async (uri) => uri)
+    await expect(shrink()).rejects.toThrow('could not be exported')
+  })
+
+  test("leaves no copy in iOS's temporary folder", async () => {
+    disk.set('file:///tmp/720.mp4', Buffer.from('video'))
+    jest.mocked(Video.compress).mockResolvedValue('file:///tmp/720.mp4')
+    await stashOf('seller').keep('tour.mp4', await shrink())
+    expect([...disk.keys()]).toEqual(['file:///kept/uploads/seller/tour.mp4'])
+  })
+})
+
+test('after a force stop, Android gets back the alarm of a reminder that it still lists', async () => {
+  const content = { title: 'Sign', body: 'Task reminder' }
+  const at = Date.now() + 3_600_000
+  const identifier = `task@${at}`
+  phone.pending.set(identifier, { identifier, content })
+  await reminders.set([{ taskId: 'task', at, ...content }])
+  expect(phone.alarms.has(identifier)).toBe(Platform.OS === 'android')
 })

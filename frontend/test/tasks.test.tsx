@@ -3,8 +3,9 @@ import { listTasks, putTask } from '@offmarket/shared/api/tasks'
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker'
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
 import { randomUUID } from 'node:crypto'
-import { Platform } from 'react-native'
+import { Linking, Platform } from 'react-native'
 import { currentPath, fill, openApp, press, signIn } from './support/app'
+import { become } from './support/appState'
 import { phone } from './support/notifications'
 import { onServer } from './support/server'
 
@@ -103,6 +104,25 @@ test('reminders obey the switch, leave with the sign-in and return with it', asy
   await signIn(seller)
   await expectPendingAt(3)
 })
+
+if (Platform.OS === 'android') {
+  test('from Android 14 Settings leads to exact alarms, which then hold for earlier reminders', async () => {
+    const version = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34)
+    await openTasks()
+    await addElsewhere('Order the survey', 3)
+    await expectPendingAt(3)
+    expect([...phone.alarms.values()]).toEqual([{ exact: false }])
+
+    jest.mocked(Linking.sendIntent).mockResolvedValue()
+    await act(async () => require('expo-router').router.push('/settings'))
+    await press('On-time reminders').finally(() => version.mockRestore())
+    expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+    act(() => become('background'))
+    phone.exactAlarms = true
+    act(() => become('active'))
+    await waitFor(() => expect([...phone.alarms.values()]).toEqual([{ exact: true }]))
+  })
+}
 
 test('a tap opens its task, also the tap that starts the app', async () => {
   const { app } = await openTasks()

@@ -8,7 +8,7 @@ import {
   UnreadMailRow,
 } from '@/features/accounts'
 import { LocationPermissionRow } from '@/features/location'
-import { ReminderPermissionNotice, ReminderSwitchRow } from '@/features/tasks'
+import { ExactAlarmSetting, ReminderPermissionNotice, ReminderSwitchRow } from '@/features/tasks'
 import { DefaultVisibilitySetting } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
 
@@ -26,6 +26,7 @@ export function SettingsScreen() {
                 <UnreadMailRow seller={seller} />
               </RowGroup>
               <ReminderPermissionNotice />
+              <ExactAlarmSetting />
             </Section>
             <Section title="Privacy">
               <DefaultVisibilitySetting />

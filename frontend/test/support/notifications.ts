@@ -8,6 +8,9 @@ const listenIn = (listeners) => (listener) => {
 
 export const phone = {
   pending: new Map(),
+  /** Android keeps these apart from the list. Each is as exact as was allowed when it was set. */
+  alarms: new Map(),
+  exactAlarms: false,
   shown: new Map(),
   channels: new Set(),
   permission: 'granted',
@@ -17,7 +20,7 @@ export const phone = {
   handler: null,
   deliver(identifier) {
     const notification = { request: phone.pending.get(identifier) }
-    phone.pending.delete(identifier)
+    void cancelScheduledNotificationAsync(identifier)
     phone.shown.set(identifier, notification)
     arrivalListeners.forEach((listener) => listener(notification))
   },
@@ -46,10 +49,14 @@ export const setNotificationChannelAsync = async (id) => void phone.channels.add
 export async function scheduleNotificationAsync(request) {
   if (request.trigger.date <= Date.now()) throw new Error('time interval must be greater than 0')
   phone.pending.set(request.identifier, request)
+  phone.alarms.set(request.identifier, { exact: phone.exactAlarms })
   return request.identifier
 }
 export const getAllScheduledNotificationsAsync = async () => [...phone.pending.values()]
-export const cancelScheduledNotificationAsync = async (id) => void phone.pending.delete(id)
+export async function cancelScheduledNotificationAsync(id) {
+  phone.pending.delete(id)
+  phone.alarms.delete(id)
+}
 export const getPresentedNotificationsAsync = async () => [...phone.shown.values()]
 export const dismissNotificationAsync = async (id) => void phone.shown.delete(id)
 

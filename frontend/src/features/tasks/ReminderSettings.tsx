@@ -1,7 +1,9 @@
-import { Linking } from 'react-native'
-import { Notice, SwitchRow } from '@/components/ui'
+import { Linking, Platform } from 'react-native'
+import { ListRow, Notice, RowGroup, SwitchRow } from '@/components/ui'
 import { reminders } from '@/services/reminders'
 import { askForReminders, useReminderPermission, useReminderSetting } from './reminders'
+
+const ANDROID_14 = 34
 
 export function ReminderSwitchRow() {
   const { enabled } = useReminderSetting()
@@ -20,6 +22,27 @@ export function ReminderSwitchRow() {
         if (enabled) void askForReminders()
       }}
     />
+  )
+}
+
+const openAlarmSettings = () =>
+  Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM').catch(() =>
+    Linking.openSettings(),
+  )
+
+/** Exact alarms start out off from Android 14, and expo-notifications cannot say if they still are. */
+export function ExactAlarmSetting() {
+  const { enabled } = useReminderSetting()
+  if (!enabled || Platform.OS !== 'android' || Platform.Version < ANDROID_14) return null
+  return (
+    <RowGroup>
+      <ListRow
+        icon="clock"
+        title="On-time reminders"
+        subtitle="Reminders can come late unless you allow Off Market under “Alarms & reminders”."
+        onPress={() => void openAlarmSettings()}
+      />
+    </RowGroup>
   )
 }
 

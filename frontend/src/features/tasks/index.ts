@@ -1,4 +1,4 @@
-export { ReminderPermissionNotice, ReminderSwitchRow } from './ReminderSettings'
+export { ExactAlarmSetting, ReminderPermissionNotice, ReminderSwitchRow } from './ReminderSettings'
 export { AddTaskRow } from './AddTaskRow'
 export { TaskSheet } from './TaskSheet'
 export { TaskDetails } from './TaskDetails'

@@ -31,6 +31,12 @@ async function createChannel() {
 const permissionIn = ({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus) =>
   granted ? 'granted' : canAskAgain ? 'askable' : 'denied'
 
+/**
+ * The alarms set since the app last came to the front. Android's list says nothing of older ones: a
+ * force stop drops them unseen, and allowing exact alarms does not make them exact.
+ */
+const freshAlarms = new Set<string>()
+
 async function schedule(reminder: Reminder) {
   const { title, body, at } = reminder
   await Notifications.scheduleNotificationAsync({
@@ -45,6 +51,7 @@ async function schedule(reminder: Reminder) {
     // iOS rounds the time down to a second, and refuses it once that has come.
     if (at > Date.now() + 1000) throw error
   })
+  freshAlarms.add(identifierOf(reminder))
 }
 
 async function reconcile(wanted: Reminder[], onlyFor?: ReadonlySet<string>) {
@@ -70,6 +77,7 @@ async function reconcile(wanted: Reminder[], onlyFor?: ReadonlySet<string>) {
 
   const contents = new Map(pending.map(({ identifier, content }) => [identifier, content]))
   const missing = soonest.filter((reminder) => {
+    if (Platform.OS === 'android' && !freshAlarms.has(identifierOf(reminder))) return true
     const content = contents.get(identifierOf(reminder))
     return content?.title !== reminder.title || content.body !== reminder.body
   })
@@ -90,7 +98,11 @@ function reconcileInTurn() {
 
 // Each reminder that has fired leaves room for a later one.
 Notifications.addNotificationReceivedListener(() => void reconcileInTurn())
-onAppActiveChange((active) => active && void reconcileInTurn())
+onAppActiveChange((active) => {
+  if (!active) return
+  freshAlarms.clear()
+  void reconcileInTurn()
+})
 
 export const reminders: ReminderService = {
   needsPermission: true,
