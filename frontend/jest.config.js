@@ -4,10 +4,15 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset')
 const inPackage = (name, file) =>
   path.join(path.dirname(require.resolve(`${name}/package.json`)), file)
 
+const SCRIPTS = '\\.[jt]sx?$'
+const babelOptionsOn = (platform) =>
+  require(`jest-expo/${platform}/jest-preset`).transform[SCRIPTS][1]
+
 const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
   setupFiles: ['<rootDir>/test/support/native.ts'],
+  transform: { [SCRIPTS]: ['<rootDir>/test/support/transformer.js', babelOptionsOn(platform)] },
   // The hashing library ships only as ES modules.
   transformIgnorePatterns: transformIgnorePatterns.map((rule) =>
     rule.replace('(?!(', '(?!(@noble|'),
