@@ -159,6 +159,29 @@ test('a file is failed after three attempts, and Retry sends it under the same i
   expect([allUploads(), declared.map((file) => file.id)]).toEqual([[], [id, id, id, id]])
 })
 
+test.each([
+  new ApiError(0, 'no_answer', 'No answer'),
+  new ApiError(502, 'bad_answer', "A proxy's page"),
+])('a server out of reach uses no attempt, and is asked less and less often: %s', async (error) => {
+  const call = jest.mocked(api.call)
+  const answer = call.getMockImplementation()
+  call.mockRejectedValue(error)
+  await pick('photo', 2)
+  await pass(600)
+  expect(allUploads()).toMatchObject([{ failedAttempts: 0, problem: undefined }])
+  expect(call.mock.calls.length).toBeLessThan(30)
+
+  call.mockImplementation(answer)
+  await pass(30)
+  expect([allUploads(), mockUpload.mock.calls.length]).toEqual([[], 1])
+})
+
+test('the queue goes on when one of two mounted copies leaves', async () => {
+  runUploads(() => draftOnDevice)()
+  await pick('photo', 2)
+  expect([allUploads(), mockUpload.mock.calls.length]).toEqual([[], 1])
+})
+
 test("a photo waits for its listing, through another seller's sign-in, without using an attempt", async () => {
   listingExists = false
   const { id } = await pick('photo', 2)

@@ -11,6 +11,7 @@ const STEP_WORDS: Record<NonNullable<Activity['step']>, string> = {
   checking: 'Finishing',
   retrying: 'Trying again',
   awaitingListing: 'Waiting for the listing to save',
+  awaitingServer: 'Waiting for the server',
 }
 
 /** Where an upload stands, in words and as a share of the step under way. */
@@ -23,7 +24,7 @@ export function useUploadStatus({ id }: Upload) {
     words: step ? STEP_WORDS[step] + percent : 'Waiting',
     fraction: step === 'checking' ? 1 : fraction,
     previewUri,
-    moving: step !== undefined && step !== 'awaitingListing',
+    moving: step !== undefined && step !== 'awaitingListing' && step !== 'awaitingServer',
   }
 }
 

@@ -17,22 +17,25 @@ import {
   useUploadStore,
   type Upload,
 } from './store'
-import { pause, transfer } from './transfer'
+import { OutOfReach, pause, transfer } from './transfer'
 
 /** Whether this device holds work on a listing, which may yet put it on the server. */
 export type IsOnDevice = (listingId: string) => boolean
 
 const FIRST_RETRY_MS = 1_500
-const LISTING_POLL_MS = { first: 2_000, longest: 60_000 }
+const POLL_MS = { first: 2_000, longest: 30_000 }
 const REFUSALS_KEPT_MS = 7 * 24 * 60 * 60_000
 
 /** In a lane files go one by one, which keeps their order. A video holds up no photo, nor they a chat. */
 const laneOf = ({ to, kind }: Upload) => `${to.type} ${kind === 'video'}`
 
 const busyLanes = new Map<string, { id: string; stop: AbortController }>()
-/** Listings that exist only on this device so far, and when each is asked about again. */
-const absentListings = new Map<string, { waitMs: number; timer?: ReturnType<typeof setTimeout> }>()
-let running = false
+const SERVER = 'server'
+/** The server while out of reach, and listings that it lacks so far: when each is asked for again. */
+const awaited = new Map<string, { waitMs: number; timer?: ReturnType<typeof setTimeout> }>()
+/** The router can mount the signed-in screens twice, and the queue runs until the last one goes. */
+const owners = new Set<symbol>()
+let subscriptions: (() => void)[] = []
 let isOnDevice: IsOnDevice
 
 /** Takes uploads off the queue, stops them and frees their bytes. */
@@ -47,24 +50,22 @@ export function forgetUploads(which: (upload: Upload) => boolean) {
   }
 }
 
-function awaitListing(listingId: string) {
-  const earlier = absentListings.get(listingId)
+function waitFor(what: string) {
+  const earlier = awaited.get(what)
   clearTimeout(earlier?.timer)
-  const waitMs = Math.min(
-    earlier ? earlier.waitMs * 2 : LISTING_POLL_MS.first,
-    LISTING_POLL_MS.longest,
-  )
+  const waitMs = Math.min(earlier ? earlier.waitMs * 2 : POLL_MS.first, POLL_MS.longest)
   const timer = setTimeout(() => {
-    absentListings.set(listingId, { waitMs })
+    awaited.set(what, { waitMs })
     advance()
   }, waitMs)
-  absentListings.set(listingId, { waitMs, timer })
+  awaited.set(what, { waitMs, timer })
 }
 
 /** One refusal may have crossed the draft's first save. A second means that it was deleted elsewhere. */
-const mayYetArrive = (listingId: string) => isOnDevice(listingId) || !absentListings.has(listingId)
+const mayYetArrive = (listingId: string) => isOnDevice(listingId) || !awaited.has(listingId)
 
 async function succeed(upload: Upload, media: Media) {
+  if (!awaited.get(SERVER)?.timer) awaited.delete(SERVER)
   rememberFile(media)
   // The preview stands in for the profile photo until the new one is known.
   if (upload.to.type === 'profile') await refetchSubjects('account')
@@ -76,12 +77,16 @@ async function fail(upload: Upload, error: unknown) {
   const { id, to } = upload
   const refusal = error instanceof ApiError && !error.retryable ? error : null
   setActivity(id, { step: undefined })
-  // Being offline or signed out is no attempt: the upload waits for that to end.
+  // Being offline, out of reach or signed out is no attempt: the upload waits for that to end.
   if (!refusal && !isOnline()) return
+  if (error instanceof OutOfReach) {
+    setActivity(id, { step: 'awaitingServer' })
+    return waitFor(SERVER)
+  }
   if (refusal?.status === 401) return pause(FIRST_RETRY_MS)
   if (refusal?.code === 'not_found' && to.type === 'listing' && mayYetArrive(to.id)) {
     setActivity(id, { step: 'awaitingListing' })
-    return awaitListing(to.id)
+    return waitFor(to.id)
   }
 
   const failedAttempts = upload.failedAttempts + 1
@@ -110,12 +115,13 @@ async function attempt(id: string, signal: AbortSignal) {
 }
 
 function advance() {
+  const running = owners.size > 0
   for (const { id, stop } of busyLanes.values()) if (!running || !findUpload(id)) stop.abort()
-  if (!running || !isOnline()) return
+  if (!running || !isOnline() || awaited.get(SERVER)?.timer) return
   for (const upload of allUploads()) {
     const { id, to, problem } = upload
     const lane = laneOf(upload)
-    if (problem || busyLanes.has(lane) || absentListings.get(to.id ?? '')?.timer) continue
+    if (problem || busyLanes.has(lane) || awaited.get(to.id ?? '')?.timer) continue
     const stop = new AbortController()
     busyLanes.set(lane, { id, stop })
     void whileAlone(`offmarket.upload.${id}`, () => attempt(id, stop.signal)).finally(() => {
@@ -125,26 +131,34 @@ function advance() {
   }
 }
 
-/** Skips the wait of uploads whose listing has just reached the server. */
+/** Skips the waits, as when a listing has just reached the server or the network is back. */
 export function resumeUploads() {
-  absentListings.forEach(({ timer }) => clearTimeout(timer))
-  absentListings.clear()
+  awaited.forEach(({ timer }) => clearTimeout(timer))
+  awaited.clear()
   advance()
+}
+
+function start() {
+  const longAgo = Date.now() - REFUSALS_KEPT_MS
+  forgetUploads(({ problem, addedAt }) => problem?.type === 'refused' && addedAt < longAgo)
+  allUploads().forEach((upload) => void showPreview(upload).catch(() => {}))
+  subscriptions = [useUploadStore.subscribe(advance), onNetworkChange(resumeUploads)]
+  advance()
+}
+
+function halt() {
+  subscriptions.forEach((unsubscribe) => unsubscribe())
+  resumeUploads()
+  useActivity.setState({}, true)
 }
 
 /** Returns the function that stops it. What is unsent then stays saved for the next start. */
 export function runUploads(hasEdit: IsOnDevice): () => void {
+  const owner = Symbol()
   isOnDevice = hasEdit
-  const longAgo = Date.now() - REFUSALS_KEPT_MS
-  forgetUploads(({ problem, addedAt }) => problem?.type === 'refused' && addedAt < longAgo)
-  allUploads().forEach((upload) => void showPreview(upload).catch(() => {}))
-  const subscriptions = [useUploadStore.subscribe(advance), onNetworkChange(resumeUploads)]
-  running = true
-  advance()
+  owners.add(owner)
+  if (owners.size === 1) start()
   return () => {
-    running = false
-    subscriptions.forEach((unsubscribe) => unsubscribe())
-    resumeUploads()
-    useActivity.setState({}, true)
+    if (owners.delete(owner) && owners.size === 0) halt()
   }
 }

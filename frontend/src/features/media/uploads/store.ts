@@ -57,7 +57,7 @@ export const goesTo = (upload: Upload, to: Destination) =>
   upload.to.type === to.type && upload.to.id === to.id
 
 export interface Activity {
-  step?: 'shrinking' | 'sending' | 'checking' | 'retrying' | 'awaitingListing'
+  step?: 'shrinking' | 'sending' | 'checking' | 'retrying' | 'awaitingListing' | 'awaitingServer'
   fraction?: number
   previewUri?: string
 }

@@ -24,6 +24,9 @@ import { changeUpload, setActivity, type Activity, type Upload } from './store'
 
 const CONFIRM_PAUSE_MS = 1_000
 
+/** The server could not be asked for a target, so nothing of the file was tried. */
+export class OutOfReach extends Error {}
+
 export const pause = (ms: number) => new Promise<void>((resolve) => setTimeout(resolve, ms))
 
 function begin(id: string, step: Activity['step'], signal: AbortSignal): Job {
@@ -84,6 +87,10 @@ function askForTarget({ id, to, kind, docType, fileName, mimeType }: Upload, siz
   return api.call(endpoint, { params: { id: to.id }, body })
 }
 
+/** What answers unreadably is a proxy or a Wi-Fi sign-in page, in the server's place. */
+const isUnanswered = (error: unknown) =>
+  error instanceof ApiError && (error.status === 0 || error.code === 'bad_answer')
+
 /** The file was checked when its target was given, so any failure here is worth another attempt. */
 async function sendBytes(url: string, file: LocalFile, job: Job) {
   const reply = await putFile(onThisServer(url), file, job)
@@ -94,7 +101,9 @@ export async function transfer(queued: Upload, signal: AbortSignal): Promise<Med
   const upload = queued.prepared ? queued : await prepare(queued, signal)
   const file = await openStashed(upload)
   const job = begin(upload.id, 'sending', signal)
-  const target = await askForTarget(upload, file.sizeBytes)
+  const target = await askForTarget(upload, file.sizeBytes).catch((error: unknown) => {
+    throw isUnanswered(error) ? new OutOfReach() : error
+  })
   // After a lost reply or a killed app, the server may have the bytes already.
   if (target.media.uploadState === 'pending') await sendBytes(target.uploadUrl, file, job)
 
