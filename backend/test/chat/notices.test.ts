@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest'
 import { mailUnreadJob } from '../../src/jobs/mail-unread'
+import { tokenIn } from '../support'
 import { chatScene } from './scene'
 
 const { server, scene } = await chatScene()
@@ -12,6 +13,8 @@ async function unreadMailsAfter(minutes, { email }) {
 
 it('mails once after 10 minutes, without the text, and again only after a read', async () => {
   const { seller, investor, id, sellerLine, investorLine } = await scene({ title: '12 Oak St' })
+  const token = tokenIn(server.lastMailTo(seller.email).text)
+  await seller.request('POST', '/auth/link/confirm', { token, password: seller.password })
   await investorLine.send(id, 'Would you take 150k?')
   expect(await unreadMailsAfter(9, seller)).toEqual([])
   await investorLine.send(id, 'Or 160k?')
@@ -25,6 +28,14 @@ it('mails once after 10 minutes, without the text, and again only after a read',
   await investorLine.send(id, 'Still there?')
   expect(await unreadMailsAfter(10, seller)).toHaveLength(2)
   expect(await unreadMailsAfter(0, investor)).toEqual([])
+})
+
+it('names nobody to an address that is not confirmed', async () => {
+  const { seller, investor, id, investorLine } = await scene()
+  await investorLine.send(id, 'Hello')
+  const [mail] = await unreadMailsAfter(10, seller)
+  expect(mail.text).toContain(`${server.url}/conversation/${id}`)
+  expect(JSON.stringify(mail)).not.toContain(investor.displayName)
 })
 
 it('sends none to a seller who switched it off in Settings', async () => {

@@ -13,6 +13,7 @@ const CLAIM_LIMIT = 500
 interface UnreadNotice {
   recipient: Participant
   email: string
+  confirmedAt: string | null
   /** Each conversation with a message that has waited too long, and who wrote it. */
   waiting: { conversationId: string; senderName: string }[]
 }
@@ -56,6 +57,7 @@ async function claimUnread(tx: Context, role: Participant['role']) {
     .select({
       id: reader.id,
       email: accounts.email,
+      confirmedAt: accounts.emailConfirmedAt,
       waiting: sql<UnreadNotice['waiting']>`json_agg(json_build_object(
         'conversationId', ${conversations.id}, 'senderName', ${writer.displayName}))`,
     })
@@ -64,16 +66,20 @@ async function claimUnread(tx: Context, role: Participant['role']) {
     .innerJoin(investors, eq(investors.id, conversations.investorId))
     .innerJoin(accounts, eq(accounts.id, reader.authId))
     .where(and(inArray(conversations.id, ids), eq(reader.mailUnreadMessages, true)))
-    .groupBy(reader.id, accounts.email)
+    .groupBy(reader.id, accounts.id)
   const notices = rows.map(({ id, ...row }): UnreadNotice => ({ ...row, recipient: { role, id } }))
   return { notices, more: ids.length === CLAIM_LIMIT }
 }
 
-function compose(ctx: Context, { recipient, email, waiting }: UnreadNotice) {
+function compose(ctx: Context, { recipient, email, confirmedAt, waiting }: UnreadNotice) {
   const base =
     ctx.settings.publicUrl +
     (recipient.role === 'seller' ? '/conversation' : '/buyer/conversations')
-  const lines = waiting.map((entry) => `From ${entry.senderName}:\n${base}/${entry.conversationId}`)
+  // An unconfirmed address may be mistyped, and so a stranger's.
+  const lines = waiting.map(
+    ({ senderName, conversationId }) =>
+      `${confirmedAt ? `From ${senderName}` : 'Sign in to read'}:\n${base}/${conversationId}`,
+  )
   return {
     to: email,
     subject: 'You have unread messages on Off Market',

@@ -41,7 +41,7 @@ export function UnconfirmedAddressNotice() {
     <>
       <Notice
         icon="mail"
-        message={`Confirm ${seller.email} with the link we sent, so that you hear when a buyer writes.`}
+        message={`Confirm ${seller.email} with the link we sent, so that our e-mails can say which buyer wrote.`}
         actions={[
           { label: 'Send again', onPress: () => resend.mutate({}) },
           { label: 'Correct it', onPress: () => setCorrecting(true) },

@@ -15,7 +15,7 @@ export function UnreadMailRow({ seller }: { seller: Seller }) {
       subtitle={
         seller.emailConfirmed
           ? 'An e-mail when a message stays unread.'
-          : 'E-mails start once your address is confirmed.'
+          : 'An e-mail when a message stays unread. It says who wrote once your address is confirmed.'
       }
       value={
         save.isPending
