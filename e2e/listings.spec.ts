@@ -61,6 +61,40 @@ test('acceptance check 5: Offline draft, for a live listing changed on two devic
     .toMatchObject({ title: 'Not saved yet', askingPrice: 24_000_000, beds: 4 })
 })
 
+test('an unreadable field and a failed photo each say how to go on to publishing', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  const { id } = await draftListing(seller)
+  const page = await openApp(seller, `/listing/${id}`)
+  const uploads = /\/files\/.*\/upload/
+  await page.route(uploads, (route) => route.abort())
+  await button(page, 'Edit').click()
+  await expect(field(page, 'Title')).toHaveValue('Brick ranch')
+  await page.context().setOffline(true)
+  await addPhoto(page)
+  await field(page, 'Title').fill('Typed in a basement')
+  await field(page, 'Estimated repairs').fill('12.500')
+  await button(page, 'Back').click()
+
+  await button(page, 'Publish').click()
+  await expect(field(page, 'Estimated repairs')).toBeFocused()
+  await button(page, 'Back').click()
+  await button(page, 'Discard that field').click()
+  await button(page, 'Discard').click()
+  await page.context().setOffline(false)
+
+  await button(page, 'Publish').click()
+  await expect(button(page, 'Retry')).toBeVisible({ timeout: 15_000 })
+  await page.unroute(uploads)
+  await button(page, 'Retry').click()
+  await button(page, 'Publish now').click()
+  await expect
+    .poll(() => readListing(seller, id))
+    .toMatchObject({ status: 'active', title: 'Typed in a basement', repairEstimate: null })
+})
+
 test('a listing is made offline, with its photo and pin', async ({ product, openApp }) => {
   const seller = await product.signUpSeller()
   const geolocation = { latitude: 36.15, longitude: -95.95 }

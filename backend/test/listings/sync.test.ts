@@ -10,6 +10,7 @@ import {
   draftListing,
   editListing,
   publishableListing,
+  publishedListing,
   readListing,
   setStatus,
 } from '../support/listings'
@@ -96,6 +97,17 @@ describe('syncing an edit', () => {
     await device.sync()
     expect(device.edit.typed).toEqual({ askingPrice: '240.000' })
     expect(await readListing(seller, device.id)).toMatchObject({ beds: 3, askingPrice: 25_000_000 })
+  })
+
+  it('ends with the latest typing when a listing was withdrawn elsewhere after a Save', async () => {
+    const device = deviceWith(await publishedListing(seller))
+    device.type('title', 'Saved')
+    device.edit = withSave(device.edit)
+    device.type('title', 'Typed later')
+    await setStatus(seller, device.id, 'withdrawn')
+    await device.sync()
+    expect((await readListing(seller, device.id)).title).toBe('Typed later')
+    expect(isSpent(device.edit)).toBe(true)
   })
 
   it('waits for Save once the draft was published elsewhere', async () => {

@@ -71,6 +71,12 @@ export const unsavedFields = (edit: Edit): FormField[] =>
     (name) => tidyAt(edit.typed, name) !== (tidyAt(edit.saved, name) ?? edit.base[name]),
   )
 
+/** Typed, but in a form that cannot be stored, such as a price of `12.500`. */
+export function unreadableFields(edit: Edit): FormField[] {
+  const readable = readableFields(edit.typed)
+  return fieldsOf(edit.typed).filter((name) => !(name in readable))
+}
+
 /** `shown` is the server's copy as the seller has it in front of them. */
 export function withTyping(edit: Edit, shown: FormValues, name: FormField, text: string): Edit {
   const next: Edit = {
@@ -87,6 +93,17 @@ export const withSave = (edit: Edit): Edit => ({ ...edit, saved: edit.typed })
 
 export const withoutUnsaved = (edit: Edit): Edit => ({ ...edit, typed: edit.saved })
 
+export const withoutUnreadable = (edit: Edit): Edit => ({
+  ...edit,
+  typed: { ...edit.saved, ...without(edit.typed, unreadableFields(edit)) },
+})
+
+/** Once a listing is no longer live its typing goes by itself, and so outdates an earlier Save. */
+const withoutOutdatedSave = (edit: Edit): Edit => ({
+  ...edit,
+  saved: without(edit.saved, fieldsOf(readableFields(edit.typed))),
+})
+
 export function withSending(edit: Edit, values: Partial<FormValues>): Edit {
   const sent = { ...edit.sent }
   for (const name of fieldsOf(values)) {
@@ -99,7 +116,8 @@ export function withSending(edit: Edit, values: Partial<FormValues>): Edit {
  * Compares an edit with the server's copy, field by field. What the server has is forgotten, and
  * what only one side changed merges. A field that both changed differently is a conflict.
  */
-export function reconcile(edit: Edit, listing: Listing): Edit {
+export function reconcile(before: Edit, listing: Listing): Edit {
+  const edit = isLive(listing.status) ? before : withoutOutdatedSave(before)
   const stored = valuesOf(listing)
   const isMine = (name: FormField) => edit.sent[name]?.includes(stored[name]) ?? false
   const settled = fieldsOf(edit.typed).filter((name) =>

@@ -1,11 +1,12 @@
 import {
   asNewDraft,
   fieldsOf,
+  unreadableFields,
   unsavedFields,
+  withoutUnreadable,
   withoutUnsaved,
   type Edit,
 } from '@offmarket/shared/listings/edits'
-import { readableFields } from '@offmarket/shared/listings/form'
 import { useState } from 'react'
 import { Chip, confirm, Notice } from '@/components/ui'
 import { countOf } from '@/services/format'
@@ -26,9 +27,7 @@ const STATES = {
 function stateOf(edit: Edit, live: boolean): keyof typeof STATES {
   if (edit.problem) return edit.problem.kind
   if (live && unsavedFields(edit).length > 0) return 'unsaved'
-  return fieldsOf(readableFields(edit.typed)).length < fieldsOf(edit.typed).length
-    ? 'faulty'
-    : 'waiting'
+  return unreadableFields(edit).length > 0 ? 'faulty' : 'waiting'
 }
 
 interface EditProps {
@@ -55,6 +54,16 @@ const confirmLoss = () =>
     confirmLabel: 'Discard',
     danger: true,
   })
+
+async function discardUnreadable(id: string) {
+  const sure = await confirm({
+    title: 'Discard what needs fixing?',
+    message: 'It goes back to its last saved value. Your other changes are kept.',
+    confirmLabel: 'Discard',
+    danger: true,
+  })
+  if (sure) updateEdit(id, withoutUnreadable)
+}
 
 /** Says what stands between this device's changes and the server, with the ways on. */
 export function EditNotice({ edit, live, onReview, onNewDraft, onDiscarded }: EditNoticeProps) {
@@ -130,7 +139,10 @@ export function EditNotice({ edit, live, onReview, onNewDraft, onDiscarded }: Ed
       message={
         live ? 'Investors see the saved version until you save.' : 'The rest of the draft is saved.'
       }
-      actions={[...review, discard]}
+      actions={[
+        ...review,
+        live ? discard : { label: 'Discard that field', onPress: () => discardUnreadable(id) },
+      ]}
     />
   )
 }

@@ -35,7 +35,7 @@ export function useListingForm(
     }
   }, [form, values])
 
-  useEffect(() => void form.trigger(), [form])
+  useEffect(() => void form.trigger(undefined, { shouldFocus: true }), [form])
 
   return form
 }

@@ -1,5 +1,5 @@
 import type { Listing } from '@offmarket/shared/api/listings'
-import { fieldsWithEdit } from '@offmarket/shared/listings/edits'
+import { fieldsWithEdit, unreadableFields } from '@offmarket/shared/listings/edits'
 import { missingToPublish, nameNeeds } from '@offmarket/shared/listings/publishing'
 import { LISTING_STATES, whyNotDeletable, type Transition } from '@offmarket/shared/listings/states'
 import { LISTING_STATUS_LABELS } from '@offmarket/shared/vocabulary'
@@ -61,15 +61,16 @@ function Details({ copy, listing }: { copy: WorkingCopy; listing: Listing }) {
   const hasPhoto = usePendingUploads(id).photoCount > 0 || listing.coverMediaId !== null
   const missing = status === 'draft' ? missingToPublish(fields, hasPhoto) : []
   const needs = `Add ${nameNeeds(missing)} to publish.`
+  const faulty = copy.edit !== undefined && unreadableFields(copy.edit).length > 0
 
   const edit = () => openEditor(id)
   const manageMedia = () => router.push(`/listing/${id}/media`)
   const closeSheet = () => setSheet(undefined)
 
   async function take({ action, to }: Transition) {
-    if (action === 'publish' && missing.length > 0) {
+    if (action === 'publish' && (faulty || missing.length > 0)) {
       edit()
-      return toast.info(needs)
+      return toast.info(faulty ? 'Fix the marked field to publish.' : needs)
     }
     if (action === 'publish' || action === 'mark_sold') return setSheet(action)
     if (action === 'withdraw' && copy.live && !(await confirmWithdrawal())) return

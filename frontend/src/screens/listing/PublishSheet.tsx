@@ -1,6 +1,7 @@
 import { getMe } from '@offmarket/shared/api/accounts'
+import { unreadableFields } from '@offmarket/shared/listings/edits'
 import { PUBLISH_REMINDERS } from '@offmarket/shared/listings/publishing'
-import { useEffect, useState } from 'react'
+import { useEffect, useState, type ComponentProps } from 'react'
 import { View } from 'react-native'
 import { Button, ListRow, Notice, Sheet, SkeletonRows } from '@/components/ui'
 import { syncNow, type WorkingCopy } from '@/features/drafts'
@@ -19,14 +20,27 @@ interface PublishSheetProps {
   onPublished?: () => void
 }
 
-function whatToWaitFor({ listing, edit }: WorkingCopy, online: boolean, photosOnTheWay: number) {
-  if (!online) return 'Publishing needs a connection. Your draft is safe on this device.'
-  if (edit?.problem) return 'Close this and settle the changes that are not saved yet.'
-  if (!listing || edit) return 'Saving your latest changes…'
+function obstacleTo(
+  { listing, edit }: WorkingCopy,
+  online: boolean,
+  uploads: ReturnType<typeof usePendingUploads>,
+): ComponentProps<typeof Notice> | undefined {
+  if (!online)
+    return {
+      tone: 'caution',
+      message: 'Publishing needs a connection. Your draft is safe on this device.',
+    }
+  if (edit && (edit.problem || unreadableFields(edit).length > 0))
+    return { message: 'Close this and settle the changes that are not saved yet.' }
+  if (!listing || edit) return { message: 'Saving your latest changes…' }
   if (listing.coverMediaId) return undefined
-  return photosOnTheWay > 0
-    ? 'Waiting for the first photo to upload…'
-    : 'Add at least one photo to publish.'
+  if (uploads.photoCount === 0) return { message: 'Add at least one photo to publish.' }
+  if (!uploads.allPhotosFailed) return { message: 'Waiting for the first photo to upload…' }
+  return {
+    tone: 'bad',
+    message: 'Publishing needs a photo, and the upload failed.',
+    actions: [{ label: 'Retry', onPress: uploads.retryPhotos }],
+  }
 }
 
 export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) {
@@ -37,15 +51,15 @@ export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) 
   const sellerType = useEndpoint(getMe).data?.sellerType
   const reminder = sellerType && PUBLISH_REMINDERS[sellerType]
   const online = useOnline()
-  const { photoCount } = usePendingUploads(id)
-  const waitingFor = whatToWaitFor(copy, online, photoCount)
+  const uploads = usePendingUploads(id)
+  const obstacle = obstacleTo(copy, online, uploads)
 
   useEffect(() => {
     const sync = () => void syncNow(id).catch((error: unknown) => toast.failure(error, sync))
     if (online) sync()
   }, [id, online])
 
-  useEffect(() => void refetchSubjects('listings'), [photoCount])
+  useEffect(() => void refetchSubjects('listings'), [uploads.photoCount])
 
   if (copy.live) {
     const finish = (next?: typeof openShare) => () => {
@@ -103,13 +117,13 @@ export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) 
       footer={
         <Button
           label="Publish now"
-          disabled={Boolean(waitingFor)}
+          disabled={Boolean(obstacle)}
           loading={publishing.isPending}
           onPress={publish}
         />
       }
     >
-      {waitingFor && <Notice tone={online ? 'muted' : 'caution'} message={waitingFor} />}
+      {obstacle && <Notice tone="muted" {...obstacle} />}
       {/* The audience is asked for only once the server has the visibility that was just chosen. */}
       {listing && !edit ? (
         <>

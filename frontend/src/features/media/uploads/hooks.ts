@@ -1,6 +1,7 @@
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { useUnsentWork } from '@/services/unsentWork'
+import { retryUpload } from './actions'
 import { runUploads, type IsOnDevice } from './runner'
 import { goesTo, useActivity, useUploadStore, type Destination, type Upload } from './store'
 
@@ -15,6 +16,9 @@ export function useUploadQueue(hasEdit: IsOnDevice) {
   )
 }
 
+export const useUpload = (id: string | undefined) =>
+  useUploadStore(({ uploads }) => uploads.find((upload) => upload.id === id))
+
 export const useUploadsTo = (to: Destination) =>
   useUploadStore(useShallow(({ uploads }) => uploads.filter((upload) => goesTo(upload, to))))
 
@@ -25,5 +29,12 @@ export const usePreviewUri = (upload: Upload | undefined) =>
 export function usePendingUploads(listingId: string) {
   const uploads = useUploadsTo({ type: 'listing', id: listingId }).filter(isUnsent)
   const photos = uploads.filter((upload) => upload.kind === 'photo')
-  return { count: uploads.length, photoCount: photos.length, previewUri: usePreviewUri(photos[0]) }
+  const failed = photos.filter(({ problem }) => problem)
+  return {
+    count: uploads.length,
+    photoCount: photos.length,
+    previewUri: usePreviewUri(photos[0]),
+    allPhotosFailed: failed.length > 0 && failed.length === photos.length,
+    retryPhotos: () => failed.forEach(({ id }) => retryUpload(id)),
+  }
 }
