@@ -62,12 +62,43 @@ export const endpointPagesQuery = <E extends Endpoint>(
 export const itemsOf = <Item>(data: { pages: { items: Item[] }[] } | undefined): Item[] =>
   data?.pages.flatMap((page) => page.items) ?? []
 
+interface CachedRead {
+  queryKey: readonly unknown[]
+}
+
 interface Cache {
-  invalidateQueries(filters: { queryKey: readonly unknown[] }): Promise<void>
+  invalidateQueries(
+    filters: CachedRead & { exact?: boolean },
+    options?: { cancelRefetch: boolean },
+  ): Promise<void>
+  getQueryCache(): { findAll(filters: CachedRead & { fetchStatus: 'fetching' }): CachedRead[] }
+}
+
+const LET_FINISH = { cancelRefetch: false }
+const dueAgain = new WeakSet<CachedRead>()
+
+/** A fetch that is under way may have been answered before the change, so one more follows it. */
+async function refetchAfterwards(cache: Cache, running: CachedRead) {
+  if (dueAgain.has(running)) return
+  const filters = { queryKey: running.queryKey, exact: true }
+  dueAgain.add(running)
+  await cache.invalidateQueries(filters, LET_FINISH)
+  dueAgain.delete(running)
+  await cache.invalidateQueries(filters, LET_FINISH)
+}
+
+function invalidate(cache: Cache, subject: Subject): Promise<unknown> {
+  const queryKey = [subject]
+  if (subject !== 'conversations') return cache.invalidateQueries({ queryKey })
+  // Messages can come faster than an inbox loads: started over for each, it would never finish.
+  const running = cache.getQueryCache().findAll({ queryKey, fetchStatus: 'fetching' })
+  return Promise.all([
+    cache.invalidateQueries({ queryKey }, LET_FINISH),
+    ...running.map((query) => refetchAfterwards(cache, query)),
+  ])
 }
 
 /** Refetches what is on screen of these subjects, and marks the rest stale. */
 export async function invalidateSubjects(cache: Cache, subjects: readonly Subject[]) {
-  const distinct = [...new Set(subjects)]
-  await Promise.all(distinct.map((subject) => cache.invalidateQueries({ queryKey: [subject] })))
+  await Promise.all([...new Set(subjects)].map((subject) => invalidate(cache, subject)))
 }
