@@ -86,8 +86,11 @@ export const MessageList = memo(function MessageList({
   const reader = useMemo(() => createReader(chat, id), [chat, id])
   const { newAfterSeq, unseen } = useStore(reader.store)
   const rows = useMemo(() => rowsOf(messages, newAfterSeq), [messages, newAfterSeq])
-  const { listProps, atEnd, jumpToEnd } = useChatScroll(rows)
-  const watching = [useIsFocused(), useAppActive(), atEnd].every(Boolean)
+  const { listProps, listKey, atEnd, endInSight, jumpToEnd } = useChatScroll(
+    rows,
+    thread.status === 'loading',
+  )
+  const watching = [useIsFocused(), useAppActive(), endInSight].every(Boolean)
 
   useEffect(() => chat.open(id), [chat, id])
   useEffect(() => reader.follow(watching), [reader, watching])
@@ -114,6 +117,7 @@ export const MessageList = memo(function MessageList({
   return (
     <View className="flex-1">
       <FlashList
+        key={listKey}
         {...listProps}
         testID="messages"
         data={rows}
