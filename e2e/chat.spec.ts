@@ -1,4 +1,5 @@
-import { listMessages } from '@offmarket/shared/api/conversations'
+import { decideApproval, listAddressRequests } from '@offmarket/shared/api/audience'
+import { getUnread, listMessages } from '@offmarket/shared/api/conversations'
 import { setInvestorAccess } from '@offmarket/shared/api/investor-sheet'
 import type { Page } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
@@ -15,6 +16,8 @@ const bubble = (page: Page, text: string | RegExp) =>
   page.getByTestId('message').or(page.getByRole('article')).filter({ hasText: text })
 const mark = (page: Page, text: string, name: string) =>
   bubble(page, text).getByRole('img', { name, exact: true })
+
+const unreadOf = async (seller) => (await seller.call(getUnread)).total
 
 async function send(page: Page, text: string) {
   await field(page).fill(text)
@@ -42,6 +45,7 @@ test('acceptance check 6: Queued message', async ({ product, openApp, openBuyerP
   const { seller, investor, stored, inApp, onPage } = await deal(product)
   const app = await openApp(seller, inApp)
   await expect(bubble(app, 'It is.')).toBeVisible()
+  await expect.poll(() => unreadOf(seller)).toBe(0)
 
   await app.context().setOffline(true)
   await send(app, '150k')
@@ -75,6 +79,9 @@ test('acceptance check 7: Message timeout', async ({ product, openApp }) => {
   await expect(mark(app, 'Friday works', 'Sending')).toBeVisible()
   await app.clock.runFor(16_000)
   await expect(mark(app, 'Friday works', 'Not sent')).toBeVisible({ timeout: 3000 })
+  await expect(bubble(app, 'Friday works').getByRole('alert')).toHaveText(
+    'Not sent: the server did not answer.',
+  )
 
   reachable = true
   await button(app, 'Retry').click()
@@ -194,7 +201,10 @@ test('the inbox searches, filters, counts live and opens without the server', as
   await expect(field(app)).toHaveValue('Yes, both')
 })
 
-test('history pages upward without moving what is on screen', async ({ product, openApp }) => {
+test('history pages upward without jumping, and is read only once its end shows', async ({
+  product,
+  openApp,
+}) => {
   const { seller, investor, id, inApp } = await deal(product)
   const line = await chatLine(seller)
   const last = nextEvent(line.socket, 'message:ack', ({ message }) => message.seq === 122)
@@ -231,6 +241,27 @@ test('history pages upward without moving what is on screen', async ({ product, 
   await button(app, 'Jump to latest').click()
   await expect(bubble(app, 'Are you there?')).toBeInViewport()
   await expect(app.getByText('New messages')).toBeInViewport()
+  await expect.poll(() => unreadOf(seller)).toBe(0)
+
+  // The app starts again on what it has saved, and only then learns of 30 more.
+  await app.waitForFunction(() =>
+    Object.entries(localStorage).some(
+      ([key, text]) => key.includes('chat.recent') && text.includes('"readSeq":123'),
+    ),
+  )
+  await app.goto('/health')
+  const theirs = await chatLine(investor)
+  for (let n = 1; n <= 30; n++) await theirs.send(id, `Question ${n}?`)
+  const savedShown = new Promise<void>((resolve) => (release = resolve))
+  await app.route(/\/messages/, (route) => savedShown.then(() => route.continue()))
+  await app.goto(inApp)
+  await expect(bubble(app, 'Note 120.')).toBeInViewport()
+  release()
+  await expect(bubble(app, 'Question 1?')).toBeInViewport()
+  await expect(app.getByRole('img', { name: '30 new' })).toBeVisible()
+  expect(await unreadOf(seller)).toBe(30)
+  await button(app, 'Jump to latest').click()
+  await expect.poll(() => unreadOf(seller)).toBe(0)
 })
 
 test('attachments reach the buyer, and the composer says when one would not open', async ({
@@ -240,6 +271,8 @@ test('attachments reach the buyer, and the composer says when one would not open
 }) => {
   const { seller, investor, listing, inApp, onPage } = await deal(product, 'Brick ranch')
   await uploadDocument(seller, listing.id)
+  const params = { id: listing.id, investorId: investor.id }
+  await seller.call(decideApproval, { params, body: { state: 'approved' } })
   const [app, buyer] = await Promise.all([openApp(seller, inApp), openBuyerPage(investor, onPage)])
   async function attachDealSheet() {
     await button(app, 'Attach a file').click()
@@ -254,6 +287,7 @@ test('attachments reach the buyer, and the composer says when one would not open
   await button(buyer, /Deal sheet/).click()
   expect(await (await download).failure()).toBeNull()
 
+  await app.context().setOffline(true)
   await button(app, 'Attach a file').click()
   await button(app, 'New document').click()
   const chooser = app.waitForEvent('filechooser')
@@ -262,7 +296,15 @@ test('attachments reach the buyer, and the composer says when one would not open
     await chooser
   ).setFiles({ name: 'roof.pdf', mimeType: 'application/pdf', buffer: Buffer.from(await pdfOf()) })
   await button(app, 'Send').click()
+  await expect(bubble(app, 'roof.pdf')).toContainText('Waiting for a connection')
+  await app.context().setOffline(false)
   await expect(button(buyer, /Repair estimate/)).toBeVisible()
+
+  await button(app, 'More').click()
+  await button(app, /^Take back approval/).click()
+  await expect
+    .poll(async () => (await seller.call(listAddressRequests)).items)
+    .toMatchObject([{ state: 'declined' }])
 
   await seller.call(setInvestorAccess, {
     params: { id: investor.id },

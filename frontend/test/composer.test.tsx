@@ -1,8 +1,11 @@
 import { getConversation } from '@offmarket/shared/api/conversations'
+import { getListing } from '@offmarket/shared/api/listings'
+import { getMedia } from '@offmarket/shared/api/media'
 import { splitLinks } from '@offmarket/shared/chat/presentation/links'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { useUploadStore } from '@/features/media/uploads/store'
 import { ConversationScreen } from '@/screens/ConversationScreen'
 import { queryClient, setEndpointData } from '@/services/api'
 import { beginSession, endSession } from '@/services/session'
@@ -27,7 +30,7 @@ const METRICS = {
 const renderedRows = () => jest.mocked(splitLinks).mock.calls.map(([body]) => body)
 
 /** Offline, on what the phone has saved. */
-async function openConversation() {
+async function openConversation(about = {}) {
   const messages = [1, 2, 3, 4, 5].map((seq) => ({
     id: `m${seq}`,
     seq,
@@ -43,6 +46,7 @@ async function openConversation() {
     investorId: 'buyer',
     investorName: 'Ivy Investor',
     inConversation: true,
+    ...about,
   }
   setEndpointData(getConversation, { params: { id: 'talk' } }, conversation as never)
   render(
@@ -75,4 +79,30 @@ test('typing re-renders no message row, and a sent bubble shows at once', async 
   expect(screen.getByText('Sending')).toBeOnTheScreen()
   expect(field).toHaveDisplayValue('')
   expect(renderedRows()).not.toContain('Offer 4')
+}, 60_000)
+
+test('with the watermark on, the composer says which attachments go without it', async () => {
+  const setWatermark = (watermark) =>
+    setEndpointData(getListing, { params: { id: 'ranch' } }, { watermark } as never)
+  async function warningFor(mimeType, stored?) {
+    const file = { id: 'file', mediaId: 'file', kind: 'document', fileName: 'costs', mimeType }
+    await act(async () => {
+      useUploadStore.setState({ uploads: stored ? [] : [file], attachments: { talk: file } })
+      if (stored) setEndpointData(getMedia, { params: { id: 'file' } }, stored)
+      await jest.advanceTimersByTimeAsync(0)
+    })
+    return screen.queryByText(/watermark/)
+  }
+  await openConversation({ listingId: 'ranch', listingTitle: 'Brick ranch' })
+
+  setWatermark(true)
+  expect(await warningFor('text/csv')).toHaveTextContent(/^This file cannot/)
+  expect(await warningFor('image/jpeg')).toBeNull()
+  expect(await warningFor('application/pdf')).toHaveTextContent(/^If this PDF is locked/)
+  expect(await warningFor('application/pdf', { stampable: true })).toBeNull()
+  expect(await warningFor('application/pdf', { stampable: false })).toHaveTextContent(
+    /^This file cannot/,
+  )
+  setWatermark(false)
+  expect(await warningFor('text/csv')).toBeNull()
 }, 60_000)

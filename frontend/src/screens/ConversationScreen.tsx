@@ -15,9 +15,15 @@ import {
   useConversationMenu,
 } from '@/features/chat'
 import { useRecentConversations } from '@/features/inbox'
-import { AttachButton, ChatAttachment, PendingAttachment, useChatUpload } from '@/features/media'
+import {
+  AttachButton,
+  ChatAttachment,
+  PendingAttachment,
+  UnstampedNotice,
+  useChatUpload,
+} from '@/features/media'
 import { useReviewRequest } from '@/features/reputation'
-import { AddressRequests, FirstAnswerNotice } from '@/features/visibility'
+import { AddressRequests, FirstAnswerNotice, useTakeBackApproval } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
 
 function Reply({ conversation }: { conversation: Conversation }) {
@@ -26,6 +32,7 @@ function Reply({ conversation }: { conversation: Conversation }) {
   return (
     <>
       <ComposerNotices>
+        <UnstampedNotice conversation={conversation} mediaId={attachment?.mediaId} />
         <AddressRequests investorId={investorId} />
         <FirstAnswerNotice conversation={conversation} />
         {listingId && attachment?.fromListing && (
@@ -54,13 +61,18 @@ const OpenConversation = memo(function OpenConversation({
   const [reporting, setReporting] = useState(false)
   const openMenu = useConversationMenu(conversation, () => setReporting(true))
   const askForReview = useReviewRequest(conversation)
+  const takeBackApproval = useTakeBackApproval(conversation)
   return (
     <Screen
       scroll={false}
       backTo="/inbox"
       titleContent={<ConversationTitle conversation={conversation} />}
       actions={
-        <IconButton label="More" icon="ellipsisVertical" onPress={() => openMenu([askForReview])} />
+        <IconButton
+          label="More"
+          icon="ellipsisVertical"
+          onPress={() => openMenu([takeBackApproval, askForReview])}
+        />
       }
       offlineMessage="Messages are sent when you're back."
       footer={

@@ -111,6 +111,80 @@ describe('the 60 s rule', () => {
     acknowledge(first, 1)
     expect(sent.map((event) => event.body)).toEqual(['150k', 'sorry, 160k'])
   })
+
+  it('retries what timed out earlier first, and leaves what was refused or came later', async () => {
+    const { chat, states, wire, sent, acknowledge } = await device()
+    const refused = chat.send(CHAT, 'Refused')
+    wire.emit('message:ack', { id: refused, error: { code: 'file_missing', retryable: false } })
+    const ids = []
+    for (const body of ['150k', 'sorry, 160k', 'Hello?']) {
+      ids.push(chat.send(CHAT, body))
+      await tick(61_000)
+    }
+    sent.length = 0
+    chat.retry(ids[1])
+    expect(states()).toEqual(['failed', 'sending', 'sending', 'failed'])
+    acknowledge(ids[0], 1)
+    expect(sent.map((event) => event.body)).toEqual(['150k', 'sorry, 160k'])
+  })
+})
+
+describe('a message whose file is still uploading', () => {
+  const FILE = { mediaId: 'tour', kind: 'video', docType: null, uploading: true }
+
+  function uploadQueue() {
+    const files = createStore(() => ({ tour: {} }))
+    const set = (tour) => files.setState({ tour })
+    return {
+      set,
+      find: (id) => files.getState()[id],
+      retry: () => set({}),
+      cancel: () => set(undefined),
+      subscribe: files.subscribe,
+    }
+  }
+
+  async function waiting() {
+    const [phone, queue] = [await device(), uploadQueue()]
+    phone.chat.followUploads(queue)
+    const ids = [phone.chat.send(CHAT, 'Video', FILE), phone.chat.send(CHAT, 'The roof is new')]
+    await tick()
+    return { ...phone, queue, ids }
+  }
+
+  it('holds those behind it and their clocks, also through a killed app', async () => {
+    const { disk, ids, ...killed } = await waiting()
+    const { chat, states, sent, acknowledge } = await device({ disk })
+    const queue = uploadQueue()
+    chat.followUploads(queue)
+    await tick(600_000)
+    expect([states(), killed.sent, sent]).toEqual([['sending', 'sending'], [], []])
+
+    queue.set(undefined)
+    acknowledge(ids[0], 1)
+    expect(sent).toMatchObject([{ id: ids[0], mediaId: 'tour' }, { id: ids[1] }])
+    await tick(60_000)
+    expect(states()).toEqual(['sent', 'failed'])
+  })
+
+  it('fails with the upload, which Retry starts again', async () => {
+    const { chat, queue, ids, states, rows, sent } = await waiting()
+    queue.set({ problem: { message: 'Upload failed.' } })
+    expect(states()).toEqual(['failed', 'failed'])
+    expect(rows()[0].failure.message).toBe('Not sent. Upload failed.')
+
+    chat.retry(ids[1])
+    expect([states(), sent]).toEqual([['sending', 'sending'], []])
+    queue.set(undefined)
+    expect(sent).toMatchObject([{ id: ids[0] }])
+  })
+
+  it('can be deleted with its upload, unlike one that is on its way', async () => {
+    const { chat, queue, ids, sent } = await waiting()
+    expect(ids.map((id) => chat.discard(id))).toEqual([true, false])
+    expect(queue.find('tour')).toBeUndefined()
+    expect(sent).toMatchObject([{ id: ids[1] }])
+  })
 })
 
 describe('the outbox', () => {

@@ -13,6 +13,7 @@ import { createReceipts } from './receipts'
 import type { Connection } from './socket'
 import { threadOf, updateThread, type ChatState } from './state'
 import { createTimeline } from './timeline'
+import { createUploadWaits } from './uploads'
 
 const INBOX_REFRESH_MS = 300
 /** A server process that dies between storing a message and announcing it leaves no other trace. */
@@ -33,6 +34,12 @@ export interface ChatClientOptions {
   onInboxChange?(): void
   /** How long an acknowledgement may take before the message is sent again. */
   resendAfterMs?: number
+}
+
+export interface OutgoingFile extends Attachment {
+  mediaId: string
+  /** It is still in the queue that `followUploads` was given. */
+  uploading?: boolean
 }
 
 export type ChatClient = ReturnType<typeof createChatClient>
@@ -68,7 +75,14 @@ export function createChatClient(options: ChatClientOptions) {
 
   const inbox = throttled(() => options.onInboxChange?.(), INBOX_REFRESH_MS)
   const persistence = persistChat(store, options.storage, selfId, keepsRecent)
-  const outbox = createOutbox({ store, connection, resendAfterMs, save: persistence.saveUnsent })
+  const uploads = createUploadWaits(store)
+  const outbox = createOutbox({
+    store,
+    connection,
+    resendAfterMs,
+    uploads,
+    save: persistence.saveUnsent,
+  })
   const receipts = createReceipts(store, connection, inbox.request)
   const history = createHistory(store, persistence.restored, async (id, query) => {
     const endpoint = role === 'seller' ? listMessages : listInvestorMessages
@@ -145,7 +159,7 @@ export function createChatClient(options: ChatClientOptions) {
     markRead: receipts.markRead,
 
     /** Shows the message at once, clears the draft and returns the id. Throws if the body is bad. */
-    send(conversationId: string, body: string, file?: Attachment & { mediaId: string }): string {
+    send(conversationId: string, body: string, file?: OutgoingFile): string {
       const problem = messageProblem(body)
       if (problem) throw new ApiError(400, 'invalid', problem, { body: problem })
       const id = options.newId().toLowerCase()
@@ -156,6 +170,7 @@ export function createChatClient(options: ChatClientOptions) {
         body,
         mediaId: file?.mediaId ?? null,
         attachment: file ? { kind: file.kind, docType: file.docType } : null,
+        awaitsFile: file?.uploading,
         createdAt: new Date().toISOString(),
         failure: null,
       })
@@ -163,8 +178,10 @@ export function createChatClient(options: ChatClientOptions) {
     },
     /** Sends a failed message again under the same id. */
     retry: outbox.retry,
-    /** Drops a failed message. */
+    /** Drops a message that has failed or still waits for its file, and says whether it could. */
     discard: outbox.discard,
+    /** Sends messages as their files finish uploading, until the returned function is called. */
+    followUploads: uploads.follow,
 
     setDraft: persistence.setDraft,
     thread: (conversationId: string) => threadOf(store.getState(), conversationId),

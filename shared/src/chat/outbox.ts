@@ -2,6 +2,7 @@ import { backoffDelay, type Timer } from './backoff'
 import type { SendRefusal } from './events'
 import type { Connection } from './socket'
 import type { ChatStore, Failure, Outgoing } from './state'
+import type { UploadWaits } from './uploads'
 
 const SEND_TIMEOUT_MS = 60_000
 const NO_ANSWER = 'Not sent: the server did not answer.'
@@ -23,13 +24,23 @@ interface OutboxOptions {
   /** Resolves once the outbox as it stands is on the device, or has failed to get there. */
   save(): Promise<void>
   resendAfterMs: number
+  uploads: Pick<UploadWaits, 'retry' | 'cancel'>
+}
+
+/** A message that waits for its file holds those behind it, and no clock runs for any of them. */
+function readyToGo(outbox: Outgoing[]) {
+  const held = new Set<string>()
+  return outbox.filter(({ conversationId, failure, awaitsFile }) => {
+    if (!failure && awaitsFile) held.add(conversationId)
+    return !failure && !held.has(conversationId)
+  })
 }
 
 /**
  * Sends the store's outbox. Each conversation has one message in flight, and the next waits for its
  * acknowledgement, so no loss, repeat or reconnection can change their order.
  */
-export function createOutbox({ store, connection, save, resendAfterMs }: OutboxOptions) {
+export function createOutbox({ store, connection, save, resendAfterMs, uploads }: OutboxOptions) {
   const flights = new Map<string, Flight>()
   const countdowns = new Map<string, Countdown>()
   const unsaved = new Set<string>()
@@ -109,7 +120,7 @@ export function createOutbox({ store, connection, save, resendAfterMs }: OutboxO
 
   function reconcile() {
     const { ready, outbox } = store.getState()
-    const sending = ready && !stopped ? outbox.filter((entry) => !entry.failure) : []
+    const sending = ready && !stopped ? readyToGo(outbox) : []
     reconcileCountdowns(sending)
     reconcileFlights(sending)
   }
@@ -140,15 +151,26 @@ export function createOutbox({ store, connection, save, resendAfterMs }: OutboxO
       flight.timer = setTimeout(() => transmit(entry, flight), backoffDelay(flight.attempts))
     },
 
+    /** Takes along what failed with it, and what timed out before and would otherwise arrive last. */
     retry(id: string) {
-      const group = find(id)?.failure?.group
-      if (!group) return
-      setFailure((entry) => entry.failure?.group === group, null)
+      const { conversationId, failure } = find(id) ?? {}
+      if (!failure) return
+      const inGroup = (entry: Outgoing) => entry.failure?.group === failure.group
+      const own = entries().filter((entry) => entry.conversationId === conversationId)
+      const again = own
+        .slice(0, own.findLastIndex(inGroup) + 1)
+        .filter((entry) => inGroup(entry) || entry.failure?.code === 'timeout')
+      again.forEach(uploads.retry)
+      setFailure((entry) => again.some((other) => other.id === entry.id), null)
       connection.wake()
     },
 
     discard(id: string) {
-      store.setState({ outbox: entries().filter((entry) => entry.id !== id || !entry.failure) })
+      const entry = find(id)
+      if (!entry?.failure && !entry?.awaitsFile) return false
+      store.setState({ outbox: entries().filter((other) => other !== entry) })
+      uploads.cancel(entry)
+      return true
     },
 
     stop() {

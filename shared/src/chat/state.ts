@@ -8,16 +8,19 @@ export interface Outgoing {
   body: string
   mediaId: string | null
   attachment: Attachment | null
+  /** Its file is still in the device's upload queue, so it has never been transmitted. */
+  awaitsFile?: boolean
   createdAt: string
   /** Null while it is being sent. */
   failure: Failure | null
 }
 
 export interface Failure {
-  /** `timeout`, or the code of the server's refusal. */
+  /** `timeout`, `upload`, or the code of the server's refusal. */
   code: string
+  /** Shown as it is. */
   message: string
-  /** Shared by messages that timed out together, which are retried together to keep their order. */
+  /** Shared by messages that failed together, which are retried together to keep their order. */
   group: string
 }
 

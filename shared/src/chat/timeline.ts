@@ -10,6 +10,7 @@ export interface TimelineMessage {
   body: string
   mediaId: string | null
   attachment: Attachment | null
+  awaitsFile?: boolean
   createdAt: string
   state: 'sending' | 'sent' | 'read' | 'failed'
   failure: Failure | null
@@ -34,7 +35,7 @@ export function createTimeline(selfId: string) {
     const particulars =
       'seq' in source
         ? { seq: source.seq, mine: source.senderId === selfId, failure: null }
-        : { seq: null, mine: true, failure: source.failure }
+        : { seq: null, mine: true, failure: source.failure, awaitsFile: source.awaitsFile }
     const row = { id, body, mediaId, attachment, createdAt, state, ...particulars }
     rowsBySource.set(source, row)
     return row

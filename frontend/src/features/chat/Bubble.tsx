@@ -37,20 +37,23 @@ function showOptions({ body, createdAt }: TimelineMessage, parts: TextPart[]) {
   ])
 }
 
-function Failure({ chat, id, reason }: { chat: ChatClient; id: string; reason: string }) {
+function DeleteButton({ chat, id }: { chat: ChatClient; id: string }) {
   async function discard() {
-    if (
-      await confirm({ title: 'Delete this unsent message?', confirmLabel: 'Delete', danger: true })
-    )
-      chat.discard(id)
+    const title = 'Delete this unsent message?'
+    if (!(await confirm({ title, confirmLabel: 'Delete', danger: true }))) return
+    if (!chat.discard(id)) toast.info('It is already on its way, and cannot be deleted.')
   }
+  return <Button kind="ghost" size="small" label="Delete" className="px-2" onPress={discard} />
+}
+
+function Failure({ chat, id, reason }: { chat: ChatClient; id: string; reason: string }) {
   return (
     <View className="items-end">
       <Text variant="caption" tone="bad" role="alert" className="text-right">
-        {STATE_WORDS.failed}. {reason}
+        {reason}
       </Text>
       <View className="-mr-2 flex-row">
-        <Button kind="ghost" size="small" label="Delete" className="px-2" onPress={discard} />
+        <DeleteButton chat={chat} id={id} />
         <Button
           kind="ghost"
           size="small"
@@ -134,7 +137,7 @@ export const Bubble = memo(function Bubble({
   last,
   Attachment,
 }: BubbleProps) {
-  const { id, mine, body, mediaId, state, failure } = message
+  const { id, mine, body, mediaId, state, failure, awaitsFile } = message
   const filled = mine && !failure
 
   return (
@@ -169,6 +172,11 @@ export const Bubble = memo(function Bubble({
         <Text variant="caption" aria-live="polite">
           {STATE_WORDS[state]}
         </Text>
+      )}
+      {filled && awaitsFile && (
+        <View className="-mr-2">
+          <DeleteButton chat={chat} id={id} />
+        </View>
       )}
     </View>
   )

@@ -1,4 +1,5 @@
-import { messageProblem, type Attachment } from '@offmarket/shared/chat/message'
+import type { OutgoingFile } from '@offmarket/shared/chat/client'
+import { messageProblem } from '@offmarket/shared/chat/message'
 import { counterOf, STORAGE_WARNING } from '@offmarket/shared/chat/presentation/words'
 import { useRef, type ReactNode } from 'react'
 import { View, type TextInput } from 'react-native'
@@ -10,7 +11,7 @@ import { useChat, useChatState } from './client'
 interface ComposerProps {
   conversationId: string
   /** The file that the next message carries. Its label is the message when nothing is typed. */
-  attachment?: Attachment & { mediaId: string; label: string; ready: boolean }
+  attachment?: OutgoingFile & { label: string; failed: boolean }
   /** Draws the attach button, which may offer text for an empty field. */
   renderAttach?(prefill: (text: string) => void): ReactNode
   onSent?(): void
@@ -23,7 +24,7 @@ export function Composer({ conversationId, attachment, renderAttach, onSent }: C
   const field = useRef<TextInput>(null)
   const counter = counterOf(draft)
   const body = draft.trim() || (attachment?.label ?? '')
-  const sendable = messageProblem(body) === null && (attachment?.ready ?? true)
+  const sendable = messageProblem(body) === null && !attachment?.failed
 
   function prefill(text: string) {
     // A picker can stay open for long, so the draft is read when it closes.

@@ -1,5 +1,6 @@
 import type { Conversation } from '@offmarket/shared/api/conversations'
 import { newestSeq, type ChatState } from '@offmarket/shared/chat/state'
+import type { UploadQueue } from '@offmarket/shared/chat/uploads'
 import { useEffect } from 'react'
 import { useShallow } from 'zustand/react/shallow'
 import { onAppActiveChange } from '@/services/appState'
@@ -14,13 +15,14 @@ const countUnsent = ({ outbox }: ChatState) =>
   outbox.filter(({ failure }) => !failure || failure.code === 'timeout').length
 
 /** Runs while a seller is signed in, and keeps the `recent` conversations ready to open offline. */
-export function useChatService(recent: Conversation[]) {
+export function useChatService(recent: Conversation[], uploads: UploadQueue) {
   const chat = useChat()
   const online = useOnline()
   const ready = useChatState((state) => state.ready)
   useUnsentWork('message', useChatState(countUnsent))
 
   useEffect(() => onAppActiveChange((active) => void (active || chat.flush())), [chat])
+  useEffect(() => chat.followUploads(uploads), [chat, uploads])
 
   useEffect(() => {
     if (!ready || !online) return

@@ -3,14 +3,17 @@ import { getMedia, type Media } from '@offmarket/shared/api/media'
 import { fileFacts } from '@offmarket/shared/media/labels'
 import { useState } from 'react'
 import { Pressable, View } from 'react-native'
-import { IconTile, Text, type IconName } from '@/components/ui'
+import { IconTile, ProgressBar, Text, type IconName } from '@/components/ui'
 import { useEndpoint } from '@/services/api'
 import { cn } from '@/theme'
 import { iconOf } from '../components/DocumentRow'
 import { MediaImage } from '../components/MediaImage'
 import { MediaViewer } from '../components/MediaViewer'
+import { useUploadStatus } from '../components/UploadRow'
 import { VideoPoster } from '../components/VideoPoster'
 import { openDocument } from '../links'
+import { useUpload } from '../uploads/hooks'
+import type { Upload } from '../uploads/store'
 
 const FRAME = 'w-56 max-w-full overflow-hidden rounded-field bg-card'
 
@@ -34,8 +37,22 @@ function Preview({ file }: { file: Media }) {
   return <FileLine icon={iconOf(file)} title={file.fileName} facts={fileFacts(file)} />
 }
 
-/** A message's file, inside its bubble. */
-export function ChatAttachment({ mediaId }: { mediaId: string }) {
+function FileOnItsWay({ upload }: { upload: Upload }) {
+  const { fileName, problem } = upload
+  const { words, fraction } = useUploadStatus(upload)
+  return (
+    <View className={FRAME}>
+      <FileLine icon="cloudUpload" title={fileName} facts={problem ? undefined : words} />
+      {!problem && (
+        <View className="px-2.5 pb-2.5">
+          <ProgressBar label={`Upload of ${fileName}`} value={fraction} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+function StoredFile({ mediaId }: { mediaId: string }) {
   const { data: file, error, refetch } = useEndpoint(getMedia, { params: { id: mediaId } })
   const [openId, setOpenId] = useState<string>()
 
@@ -72,4 +89,10 @@ export function ChatAttachment({ mediaId }: { mediaId: string }) {
       <MediaViewer files={[file]} openId={openId} onClose={() => setOpenId(undefined)} />
     </>
   )
+}
+
+/** A message's file, inside its bubble. */
+export function ChatAttachment({ mediaId }: { mediaId: string }) {
+  const upload = useUpload(mediaId)
+  return upload ? <FileOnItsWay upload={upload} /> : <StoredFile mediaId={mediaId} />
 }

@@ -1,15 +1,13 @@
 import { View } from 'react-native'
 import { IconButton, IconTile, ListRow } from '@/components/ui'
 import { UploadRow } from '../components/UploadRow'
-import { useUploadStore } from '../uploads/store'
+import { useUpload } from '../uploads/hooks'
 import { attach, useChatUpload } from './attachments'
 
 /** Above the composer: the file that the next message will carry. */
 export function PendingAttachment({ conversationId }: { conversationId: string }) {
   const { attachment } = useChatUpload(conversationId)
-  const upload = useUploadStore(({ uploads }) =>
-    uploads.find(({ id }) => id === attachment?.mediaId),
-  )
+  const upload = useUpload(attachment?.mediaId)
   if (!attachment) return null
   const detach = () => attach(conversationId, undefined)
   return (

@@ -1,6 +1,16 @@
+import type { UploadQueue } from '@offmarket/shared/chat/uploads'
 import { fileLabel } from '@offmarket/shared/media/labels'
-import { cancelUpload } from '../uploads/actions'
-import { useUploadStore, type Attachment } from '../uploads/store'
+import { cancelUpload, retryUpload } from '../uploads/actions'
+import { useUpload } from '../uploads/hooks'
+import { findUpload, useUploadStore, type Attachment } from '../uploads/store'
+
+/** For messages that are sent before their file has uploaded. */
+export const chatUploads: UploadQueue = {
+  find: findUpload,
+  retry: retryUpload,
+  cancel: cancelUpload,
+  subscribe: useUploadStore.subscribe,
+}
 
 function setAttachment(conversationId: string, attachment: Attachment | undefined) {
   const { attachments } = useUploadStore.getState()
@@ -17,12 +27,14 @@ export function attach(conversationId: string, attachment: Attachment | undefine
 /** The file that a conversation's next message will carry. It waits there if the screen is left. */
 export function useChatUpload(conversationId: string) {
   const attachment = useUploadStore(({ attachments }) => attachments[conversationId])
-  const uploading = useUploadStore(({ uploads }) =>
-    uploads.some(({ id }) => id === attachment?.mediaId),
-  )
+  const upload = useUpload(attachment?.mediaId)
   return {
-    /** Send its `mediaId` only once it is `ready`. */
-    attachment: attachment && { ...attachment, label: fileLabel(attachment), ready: !uploading },
+    attachment: attachment && {
+      ...attachment,
+      label: fileLabel(attachment),
+      uploading: upload !== undefined,
+      failed: upload?.problem !== undefined,
+    },
     /** Call once the message is in the outbox. */
     markSent: () => setAttachment(conversationId, undefined),
   }
