@@ -5,7 +5,12 @@ import {
   previewListingAccess,
 } from '@offmarket/shared/api/audience'
 import { listAccessLog } from '@offmarket/shared/api/access-log'
-import { createInvite, updateInvite } from '@offmarket/shared/api/invites'
+import {
+  changeListMembers,
+  createFollowerList,
+  deleteFollowerList,
+} from '@offmarket/shared/api/followers'
+import { createInvite, revokeInvite, updateInvite } from '@offmarket/shared/api/invites'
 import { listListings } from '@offmarket/shared/api/listings'
 import { getSellerProfile } from '@offmarket/shared/api/profile'
 import { sql } from 'drizzle-orm'
@@ -62,6 +67,38 @@ test("a link's expiry reaches an open page and the access log", async () => {
   await told
   const { items } = await seller.call(listAccessLog, { params: { id } })
   expect(items[0]).toMatchObject({ kind: 'lost', who: { count: 1 } })
+})
+
+test('changing a list or removing a link’s followers reaches open pages and each log', async () => {
+  const {
+    seller,
+    link,
+    followers: [ann, bo],
+  } = await followedSeller(server, 'Ann', 'Bo')
+  const forList = await publish(seller, { visibility: 'followers' })
+  const forAll = await publish(seller, { visibility: 'followers' })
+  const { id } = await seller.call(createFollowerList, { body: { name: 'Cash' } })
+  await seller.call(changeListingAccess, {
+    params: { id: forList.id },
+    body: { only: { listIds: [id] } },
+  })
+  const page = await ann.connect()
+  async function change(endpoint, request) {
+    const told = toldOf(page, 'listings')
+    await seller.call(endpoint, request)
+    await told
+  }
+  async function lastEntryOf(listing) {
+    const [{ kind, who }] = (await seller.call(listAccessLog, { params: { id: listing.id } })).items
+    return `${who.count} ${kind}`
+  }
+
+  await change(changeListMembers, { params: { id }, body: { add: [ann.id, bo.id] } })
+  expect(await lastEntryOf(forList)).toBe('2 gained')
+  await change(deleteFollowerList, { params: { id } })
+  expect([await lastEntryOf(forList), await lastEntryOf(forAll)]).toEqual(['2 lost', '2 gained'])
+  await change(revokeInvite, { params: { id: link.id }, body: { removeFollowers: true } })
+  expect(await lastEntryOf(forAll)).toBe('2 lost')
 })
 
 test('an open profile is told when the link that opened it ends, or comes back', async () => {

@@ -1,4 +1,5 @@
 import { getInvestorListing, listInvestorListings } from '@offmarket/shared/api/access'
+import { listAccessLog } from '@offmarket/shared/api/access-log'
 import { listAudience } from '@offmarket/shared/api/audience'
 import { listInvestorConversations } from '@offmarket/shared/api/conversations'
 import { listListings } from '@offmarket/shared/api/listings'
@@ -124,6 +125,22 @@ async function compareReads(person, property) {
     if (issuedLinks.has(id)) check('issued link', (await fetch(issuedLinks.get(id))).ok, rule)
 }
 
+/** Each person's entries alternate from "gained" on, and end on how things stand. */
+async function compareLog({ seller }, person, property) {
+  const { items } = await seller.call(listAccessLog, {
+    params: { id: property.id },
+    query: { limit: 100 },
+  })
+  const moves = items
+    .filter(({ kind }) => kind === 'gained' || kind === 'lost')
+    .filter(({ who }) => who.people.some(({ investorId }) => investorId === person.id))
+    .map(({ kind }) => kind)
+    .reverse()
+  const about = `log: ${person.name} and ${property.title}`
+  expect(moves, about).toEqual(moves.map((_, at) => (at % 2 ? 'lost' : 'gained')))
+  expect(moves.at(-1) === 'gained', about).toBe(sees(person, property))
+}
+
 async function play(salt: number, steps) {
   const world = await newWorld(salt)
   for (let made = 0; made < 3; made++) await STEPS.publish(world, { roll: 1, person: null })
@@ -133,6 +150,8 @@ async function play(salt: number, steps) {
   }
   for (const property of world.properties)
     await Promise.all(world.people.map((person) => compareReads(person, property)))
+  for (const property of world.properties.filter(({ status }) => status !== 'deleted'))
+    await Promise.all(world.people.map((person) => compareLog(world, person, property)))
   tally.histories++
 }
 

@@ -178,7 +178,8 @@ export const STEPS = {
 
   async expire(world) {
     if (!world.links.some((link) => link.live && link.expires)) return
-    await server.clock.advance(LINK_LIFE_MS)
+    server.clock.advance(LINK_LIFE_MS)
+    await server.runJobs()
     for (const link of world.links) link.live &&= !link.expires
   },
 

@@ -71,8 +71,12 @@ test('deleting an account leaves nothing of it in any table or file but the conv
 
   expect((await seller.request('DELETE', '/me', { password: 'wrong' })).status).toBe(400)
   const closed = nextEvent(await seller.connect(), 'disconnect')
+  const told = nextEvent(await investor.connect(), 'records:changed', ({ subjects }) =>
+    subjects.includes('listings'),
+  )
   expect((await seller.request('DELETE', '/me', { password: PASSWORD })).status).toBe(204)
   await closed
+  expect((await told).subjects).toEqual(expect.arrayContaining(['conversations', 'reputation']))
   expect((await seller.request('GET', '/me')).status).toBe(401)
   expect(await seen()).toBe(404)
 

@@ -4,20 +4,37 @@ import { listings } from '../../db/schema'
 import type { Context } from '../context'
 import { audienceOf } from './audiences'
 import { appendToLog, type AccessEntry } from './log'
-import { audienceReason, hiddenReason, seesListing, sellersKnownBy } from './policy'
+import { isAmong } from './narrowing'
+import {
+  audienceReason,
+  contactsOf,
+  hiddenReason,
+  mayDealWith,
+  seesListing,
+  sellersKnownBy,
+} from './policy'
 import { rehearse } from './rehearse'
 
 const AFFECTED: Subject[] = ['listings', 'media', 'access', 'conversations']
 
-/** What a change can touch. Leave out whichever it is not limited to. */
-type Scope = { listingId?: string } & (
+/**
+ * What a change can touch. Leave out whichever it is not limited to, but never both listings and
+ * people: the policy is asked twice for each pair.
+ */
+export type Scope = { listingId?: string; listingIds?: string[]; investorIds?: string[] } & (
   { sellerId: string; investorId?: string } | { sellerId?: undefined; investorId: string }
 )
 
-async function snapshot(ctx: Context, { sellerId, listingId, investorId }: Scope, now: Date) {
-  const viewers = investorId
-    ? sql`(select ${investorId}::uuid where ${seesListing(investorId, now)})`
-    : audienceOf(now)
+function viewersIn({ investorId, investorIds }: Scope, now: Date) {
+  if (investorId) return sql`(select ${investorId}::uuid where ${seesListing(investorId, now)})`
+  if (!investorIds) return audienceOf(now)
+  return sql`(select viewer.id from ${audienceOf(now)} viewer
+    where ${isAmong(sql`viewer.id`, investorIds)})`
+}
+
+async function snapshot(ctx: Context, scope: Scope, now: Date) {
+  const { sellerId, listingId, listingIds, investorId, investorIds } = scope
+  if (listingIds?.length === 0 || investorIds?.length === 0) return []
   return ctx.db
     .select({
       listingId: listings.id,
@@ -30,7 +47,7 @@ async function snapshot(ctx: Context, { sellerId, listingId, investorId }: Scope
         watermark: listings.watermark,
       },
       reason: audienceReason(investorId ?? sql`null`),
-      viewers: sql<string[]>`array${viewers}::text[]`,
+      viewers: sql<string[]>`array${viewersIn(scope, now)}::text[]`,
     })
     .from(listings)
     .where(
@@ -40,6 +57,7 @@ async function snapshot(ctx: Context, { sellerId, listingId, investorId }: Scope
           ? inArray(listings.sellerId, sellersKnownBy(investorId))
           : undefined,
         listingId ? eq(listings.id, listingId) : undefined,
+        listingIds && isAmong(listings.id, listingIds),
       ),
     )
 }
@@ -112,7 +130,7 @@ async function logAndNotify(ctx: Context, scope: Scope, before: Snapshot, now = 
 const watched = new WeakMap<Context['db'], Scope | undefined>()
 
 const covers = (outer: Scope, inner: Scope) =>
-  (['sellerId', 'listingId', 'investorId'] as const).every(
+  (['sellerId', 'listingId', 'listingIds', 'investorId', 'investorIds'] as const).every(
     (limit) => !outer[limit] || outer[limit] === inner[limit],
   )
 
@@ -136,6 +154,16 @@ export function changingAudience<Result>(
     await logAndNotify(tx, scope, before)
     return result
   })
+}
+
+/** Call before a change that closes all of a seller's listings and leaves no log to write in. */
+export async function tellContacts(tx: Context, sellerId: string) {
+  const { rows } = await tx.db.execute<{ id: string }>(sql`select contact.investor_id as id
+    from ${contactsOf(sellerId)} contact where ${mayDealWith(sellerId, sql`contact.investor_id`)}`)
+  tx.events.changed(
+    rows.map(({ id }) => id),
+    [...AFFECTED, 'reputation'],
+  )
 }
 
 /** Does for a change that time alone has made what `changingAudience` does for any other. */

@@ -12,7 +12,7 @@ import {
   sellers,
   tasks,
 } from '../../db/schema'
-import { changingAudience } from '../access/changes'
+import { tellContacts } from '../access/changes'
 import { eraseSketches } from '../chat/search'
 import { defineJob, type Context } from '../context'
 import { eraseInvitesAndFollowers } from '../invites/erase'
@@ -54,7 +54,8 @@ export async function deleteAccount(ctx: Context, sessionId: string, password: s
   const { account, session } = await signedInAccount(ctx, sessionId)
   const sellerId = session.partyId
   await requirePassword(ctx, account, password)
-  await changingAudience(ctx, { sellerId }, async (tx) => {
+  await ctx.transaction(async (tx) => {
+    await tellContacts(tx, sellerId)
     await endSessionsOf(tx, account.id)
     await cancelSellerLinks(tx, account.email)
     await endSellerLinks(tx, sellerId)

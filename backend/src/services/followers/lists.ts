@@ -1,7 +1,13 @@
 import { MAX_FOLLOWER_LISTS, type FollowerList } from '@offmarket/shared/api/followers'
 import { and, count, eq, inArray, ne, notInArray, sql, type SQL } from 'drizzle-orm'
 import { conflict, found, invalidField } from '../../core/errors'
-import { followerListMembers, followerLists, followerNotes, follows } from '../../db/schema'
+import {
+  followerListMembers,
+  followerLists,
+  followerNotes,
+  follows,
+  narrowedLists,
+} from '../../db/schema'
 import { isAmong, keepExceptedByName } from '../access/narrowing'
 import type { Context } from '../context'
 import { changingFollowing, lockFollowing } from '../invites/changes'
@@ -90,9 +96,28 @@ export async function leaveLists(tx: Context, lists: SQL | undefined, investorId
     )
 }
 
+/** A list matters only to the listings that name it, and its lock keeps others from doing so. */
+const changingList = <Result>(
+  ctx: Context,
+  { listId, ...scope }: { sellerId: string; listId: string; investorIds?: string[] },
+  change: (tx: Context) => Promise<Result>,
+) =>
+  ctx.transaction(async (tx) => {
+    await lockFollowing(tx, scope.sellerId)
+    const [list] = await tx.db
+      .select({ id: followerLists.id })
+      .from(followerLists)
+      .where(and(eq(followerLists.id, listId), eq(followerLists.sellerId, scope.sellerId)))
+      .for('no key update')
+    const uses = await tx.db
+      .selectDistinct({ id: narrowedLists.listingId })
+      .from(narrowedLists)
+      .where(eq(narrowedLists.listId, found(list, 'list').id))
+    return changingFollowing(tx, { ...scope, listingIds: uses.map(({ id }) => id) }, change)
+  })
+
 export const deleteList = (ctx: Context, sellerId: string, id: string) =>
-  changingFollowing(ctx, { sellerId }, async (tx) => {
-    await requireList(tx, sellerId, id)
+  changingList(ctx, { sellerId, listId: id }, async (tx) => {
     await keepExceptedByName(tx, { listIds: [id] })
     await tx.db.delete(followerLists).where(eq(followerLists.id, id))
   })
@@ -108,8 +133,7 @@ export const changeMembers = (
   listId: string,
   { add, remove }: { add: string[]; remove: string[] },
 ) =>
-  changingFollowing(ctx, { sellerId }, async (tx) => {
-    await requireList(tx, sellerId, listId)
+  changingList(ctx, { sellerId, listId, investorIds: [...add, ...remove] }, async (tx) => {
     const followers = await tx.db.$count(
       follows,
       and(isShownFollowerOf(sellerId), inArray(follows.investorId, add)),

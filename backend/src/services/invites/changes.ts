@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm'
-import { changingAudience } from '../access/changes'
+import { changingAudience, type Scope } from '../access/changes'
 import type { Context } from '../context'
 
 /**
@@ -15,7 +15,7 @@ export async function lockFollowing(tx: Context, sellerId: string) {
 /** For a change of followers or lists, which may change who sees a listing. */
 export const changingFollowing = <Result>(
   ctx: Context,
-  scope: { sellerId: string; investorId?: string },
+  scope: Scope & { sellerId: string },
   change: (tx: Context) => Promise<Result>,
 ) =>
   ctx.transaction(async (tx) => {

@@ -4,7 +4,7 @@ import { invitePath } from '@offmarket/shared/api/landing'
 import { hasExpired } from '@offmarket/shared/invites/standing'
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm'
 import { follows, investors, inviteJoins, invites, listings } from '../../db/schema'
-import { changingAudience, previewAudienceChange } from '../access/changes'
+import { changingAudience, previewAudienceChange, type Scope } from '../access/changes'
 import { watchExpiry } from '../access/expiry'
 import { isAmong } from '../access/narrowing'
 import { isInConversation, isInGoodStanding, seesListing } from '../access/policy'
@@ -162,12 +162,29 @@ async function endLink(tx: Context, link: Link, { removeFollowers, keepConversat
 
 type Choices = ParsedRequest<typeof revokeInvite>['body']
 
+/** A link's end concerns its own listing, if any. Removing its followers may concern them all. */
+async function reachOfEnding(
+  tx: Context,
+  link: Link,
+  { removeFollowers }: Choices,
+): Promise<Scope> {
+  const { id, sellerId, listingId } = link
+  if (!removeFollowers) return { sellerId, listingIds: listingId ? [listingId] : [] }
+  const people = await tx.db
+    .select({ id: inviteJoins.investorId })
+    .from(inviteJoins)
+    .where(eq(inviteJoins.inviteId, id))
+    .union(tx.db.select({ id: follows.investorId }).from(follows).where(eq(follows.inviteId, id)))
+  return { sellerId, investorIds: people.map((person) => person.id) }
+}
+
 export async function revokeLink(ctx: Context, sellerId: string, id: string, choices: Choices) {
   const { listingId } = await requireOwnLink(ctx, sellerId, id)
   return ctx.transaction(async (tx) => {
     const { shareable } = await lockTarget(tx, sellerId, listingId)
     const link = await requireOwnLink(tx, sellerId, id)
-    await changingAudience(tx, { sellerId }, (inner) => endLink(inner, link, choices))
+    const scope = await reachOfEnding(tx, link, choices)
+    await changingAudience(tx, scope, (inner) => endLink(inner, link, choices))
     const replaced = choices.replace && link.own && shareable
     return {
       ...toInvite(tx, await requireOwnLink(tx, sellerId, id)),
