@@ -18,6 +18,9 @@ import type { App } from './routers/route'
 import { acceptSockets } from './routers/sockets'
 import { createContext, MAIL_QUEUE } from './services/create-context'
 
+/** After a restart all return at once, and beyond Node's 511 they would wait out TCP's backoff. */
+const WAITING_CONNECTIONS = 16_384
+
 /** Parts to use in place of those that the settings name. Whoever passes a database closes it. */
 export interface Parts {
   database?: Database
@@ -64,7 +67,7 @@ export async function startServer(given: Settings, parts: Parts = {}) {
   }
 
   try {
-    await app.listen({ host: settings.host, port: settings.port })
+    await app.listen({ host: settings.host, port: settings.port, backlog: WAITING_CONNECTIONS })
   } catch (error) {
     await stop()
     if (!(error instanceof Error && 'syscall' in error)) throw error

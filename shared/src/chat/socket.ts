@@ -5,7 +5,7 @@ import { ApiError } from '../api/errors'
 import { backoffDelay, type Timer } from './backoff'
 import type { ClientEvents, ServerEvents } from './events'
 
-const CONNECT_TIMEOUT_MS = 10_000
+export const CONNECT_TIMEOUT_MS = 10_000
 /** A connection that lasts this long counts as a success, and resets the backoff. */
 const STEADY_AFTER_MS = 3000
 

@@ -68,8 +68,8 @@ export function refreshSession(ctx: Context, refreshToken: string): Promise<Toke
   })
 }
 
-export async function identify(ctx: Context, accessToken: string) {
-  const [identity] = await ctx.db
+const prepareIdentify = (db: Context['db']) =>
+  db
     .select({
       sessionId: sessions.id,
       role: sessions.role,
@@ -81,10 +81,22 @@ export async function identify(ctx: Context, accessToken: string) {
     .leftJoin(investors, eq(investors.id, sessions.partyId))
     .where(
       and(
-        eq(accessTokens.hash, hashToken(accessToken)),
-        gt(accessTokens.expiresAt, ctx.clock.now().toISOString()),
+        eq(accessTokens.hash, sql.placeholder('hash')),
+        gt(accessTokens.expiresAt, sql.placeholder('now')),
       ),
     )
+    .prepare('identify')
+
+/** Every request and socket runs it, and building the query costs more than running it. */
+const identifyQueries = new WeakMap<Context['db'], ReturnType<typeof prepareIdentify>>()
+
+export async function identify({ db, clock }: Context, accessToken: string) {
+  const query = identifyQueries.get(db) ?? prepareIdentify(db)
+  identifyQueries.set(db, query)
+  const [identity] = await query.execute({
+    hash: hashToken(accessToken),
+    now: clock.now().toISOString(),
+  })
   return identity
 }
 
