@@ -1,9 +1,15 @@
 import { decideApproval, listAddressRequests } from '@offmarket/shared/api/audience'
-import { getUnread, listMessages } from '@offmarket/shared/api/conversations'
+import { DECLINE_MESSAGE, getUnread, listMessages } from '@offmarket/shared/api/conversations'
 import { setInvestorAccess } from '@offmarket/shared/api/investor-sheet'
 import type { Page } from '@playwright/test'
 import { randomUUID } from 'node:crypto'
-import { answeredConversation, chatLine, say } from '../backend/test/support/chat'
+import { titlesSeenBy } from '../backend/test/access/scene'
+import {
+  answeredConversation,
+  chatLine,
+  say,
+  startedConversation,
+} from '../backend/test/support/chat'
 import { pdfOf } from '../backend/test/support/files'
 import { publishedListing } from '../backend/test/support/listings'
 import { uploadDocument } from '../backend/test/support/media'
@@ -22,6 +28,17 @@ const unreadOf = async (seller) => (await seller.call(getUnread)).total
 async function send(page: Page, text: string) {
   await field(page).fill(text)
   await button(page, 'Send').click()
+}
+
+async function sendNewDocument(app: Page, name: string) {
+  await button(app, 'Attach a file').click()
+  await button(app, 'New document').click()
+  const [chooser] = await Promise.all([
+    app.waitForEvent('filechooser'),
+    button(app, 'Repair estimate').click(),
+  ])
+  await chooser.setFiles({ name, mimeType: 'application/pdf', buffer: Buffer.from(await pdfOf()) })
+  await button(app, 'Send').click()
 }
 
 async function deal(product: Product, title?: string) {
@@ -288,14 +305,7 @@ test('attachments reach the buyer, and the composer says when one would not open
   expect(await (await download).failure()).toBeNull()
 
   await app.context().setOffline(true)
-  await button(app, 'Attach a file').click()
-  await button(app, 'New document').click()
-  const chooser = app.waitForEvent('filechooser')
-  await button(app, 'Repair estimate').click()
-  await (
-    await chooser
-  ).setFiles({ name: 'roof.pdf', mimeType: 'application/pdf', buffer: Buffer.from(await pdfOf()) })
-  await button(app, 'Send').click()
+  await sendNewDocument(app, 'roof.pdf')
   await expect(bubble(app, 'roof.pdf')).toContainText('Waiting for a connection')
   await app.context().setOffline(false)
   await expect(button(buyer, /Repair estimate/)).toBeVisible()
@@ -314,6 +324,36 @@ test('attachments reach the buyer, and the composer says when one would not open
   await expect(buyer.getByText('Brick ranch')).toBeHidden()
   await attachDealSheet()
   await expect(app.getByText("this document won't open for them")).toBeVisible()
+})
+
+test('a first answer that waits for its file can be taken back, and only then declined', async ({
+  product,
+  openApp,
+}) => {
+  const [seller, investor] = await Promise.all([product.signUpSeller(), product.verifiedInvestor()])
+  const listing = await publishedListing(seller, { visibility: 'private' })
+  const { id } = await startedConversation(seller, investor, listing.id)
+  await say(investor, id, 'Is it still available?')
+  const app = await openApp(seller, `/conversation/${id}`)
+  await expect(button(app, 'Choose what opens')).toBeVisible()
+  await expect(button(app, 'Decline')).toBeVisible()
+
+  await app.context().setOffline(true)
+  await sendNewDocument(app, 'roof.pdf')
+  await send(app, 'Lockbox code 4417')
+  await expect(button(app, 'Decline')).toBeHidden()
+  for (const text of ['Lockbox code', 'roof.pdf']) {
+    await bubble(app, text).getByRole('button', { name: 'Delete' }).click()
+    await app.getByRole('dialog').getByRole('button', { name: 'Delete' }).click()
+    await expect(bubble(app, text)).toBeHidden()
+  }
+
+  await app.context().setOffline(false)
+  await button(app, 'Decline').click()
+  await button(app, 'Send and decline').click()
+  await expect(bubble(app, DECLINE_MESSAGE)).toBeVisible()
+  expect((await seller.call(listMessages, { params: { id } })).items).toHaveLength(2)
+  expect(await titlesSeenBy(investor)).toEqual([])
 })
 
 test('losing verification closes open pages on both sides until it is regained', async ({

@@ -13,6 +13,7 @@ import {
   ReportSheet,
   UnseenListingNotice,
   useConversationMenu,
+  useIsSending,
 } from '@/features/chat'
 import { useRecentConversations } from '@/features/inbox'
 import {
@@ -26,6 +27,11 @@ import { useReviewRequest } from '@/features/reputation'
 import { AddressRequests, FirstAnswerNotice, useTakeBackApproval } from '@/features/visibility'
 import { useEndpoint } from '@/services/api'
 
+/** Apart from `Reply`, which would otherwise be drawn again on every send. */
+const FirstAnswer = ({ conversation }: { conversation: Conversation }) => (
+  <FirstAnswerNotice conversation={conversation} answering={useIsSending(conversation.id)} />
+)
+
 function Reply({ conversation }: { conversation: Conversation }) {
   const { id, listingId, investorId } = conversation
   const { attachment, markSent } = useChatUpload(id)
@@ -34,7 +40,7 @@ function Reply({ conversation }: { conversation: Conversation }) {
       <ComposerNotices>
         <UnstampedNotice conversation={conversation} mediaId={attachment?.mediaId} />
         <AddressRequests investorId={investorId} />
-        <FirstAnswerNotice conversation={conversation} />
+        {!conversation.inConversation && <FirstAnswer conversation={conversation} />}
         {listingId && attachment?.fromListing && (
           <UnseenListingNotice conversation={conversation} listingId={listingId} />
         )}

@@ -179,6 +179,15 @@ describe('a message whose file is still uploading', () => {
     expect(sent).toMatchObject([{ id: ids[0] }])
   })
 
+  it('lets a message behind it be deleted, and keeps the upload', async () => {
+    const { chat, queue, ids, rows, sent } = await waiting()
+    expect(rows().map((row) => row.held)).toEqual([true, true])
+    expect(chat.discard(ids[1])).toBe(true)
+    expect(queue.find('tour')).toBeDefined()
+    queue.set(undefined)
+    expect([rows(), sent]).toMatchObject([[{ held: false }], [{ id: ids[0] }]])
+  })
+
   it('can be deleted with its upload, unlike one that is on its way', async () => {
     const { chat, queue, ids, sent } = await waiting()
     expect(ids.map((id) => chat.discard(id))).toEqual([true, false])
@@ -264,6 +273,17 @@ describe('history', () => {
     await chat.flush()
     const offline = await device({ disk, online: false, connected: false })
     expect(offline.rows().map((row) => row.seq)).toEqual(upTo(50).map(({ seq }) => seq + 70))
+  })
+
+  it('does not take a closed thread for complete once the connection has dropped', async () => {
+    const { chat, rows, wire } = await device({ stored: upTo(2) })
+    const close = chat.open(CHAT)
+    await tick()
+    wire.emit('disconnect')
+    expect(chat.thread(CHAT).status).toBe('ready')
+    close()
+    wire.emit('disconnect')
+    expect([chat.thread(CHAT).status, rows().length]).toEqual(['loading', 2])
   })
 
   it('forgets a conversation that has been hidden', async () => {

@@ -104,6 +104,14 @@ export function createChatClient(options: ChatClientOptions) {
     inbox.request()
   }
 
+  /** A closed thread misses messages from now on, and must not open as if it had them all. */
+  function doubtClosedThreads() {
+    for (const [id, { status }] of Object.entries(store.getState().threads)) {
+      if (viewers.has(id) || status === 'loading' || status === 'gone') continue
+      updateThread(store, id, () => ({ status: 'loading' }))
+    }
+  }
+
   function onAck(ack: SendAck) {
     if ('message' in ack) history.receive(ack.message)
     else if (ack.id) outbox.refused(ack.id, ack.error)
@@ -130,6 +138,7 @@ export function createChatClient(options: ChatClientOptions) {
 
   function listen(method: 'on' | 'off') {
     socket[method]('connect', onConnect)
+    socket[method]('disconnect', doubtClosedThreads)
     socket[method]('message:ack', onAck)
     socket[method]('conversation:update', onUpdate)
     socket[method]('message:read', onRead)
@@ -152,6 +161,7 @@ export function createChatClient(options: ChatClientOptions) {
         const left = (viewers.get(conversationId) ?? 1) - 1
         if (left > 0) viewers.set(conversationId, left)
         else viewers.delete(conversationId)
+        if (!socket.connected) doubtClosedThreads()
       }
     },
     refresh: (conversationId: string) => history.sync(conversationId),
@@ -178,7 +188,7 @@ export function createChatClient(options: ChatClientOptions) {
     },
     /** Sends a failed message again under the same id. */
     retry: outbox.retry,
-    /** Drops a message that has failed or still waits for its file, and says whether it could. */
+    /** Drops a message that has failed or still waits for a file, and says whether it could. */
     discard: outbox.discard,
     /** Sends messages as their files finish uploading, until the returned function is called. */
     followUploads: uploads.follow,

@@ -1,7 +1,7 @@
 import { backoffDelay, type Timer } from './backoff'
 import type { SendRefusal } from './events'
 import type { Connection } from './socket'
-import type { ChatStore, Failure, Outgoing } from './state'
+import { heldByFiles, type ChatStore, type Failure, type Outgoing } from './state'
 import type { UploadWaits } from './uploads'
 
 const SEND_TIMEOUT_MS = 60_000
@@ -27,13 +27,10 @@ interface OutboxOptions {
   uploads: Pick<UploadWaits, 'retry' | 'cancel'>
 }
 
-/** A message that waits for its file holds those behind it, and no clock runs for any of them. */
+/** No clock runs for the others. */
 function readyToGo(outbox: Outgoing[]) {
-  const held = new Set<string>()
-  return outbox.filter(({ conversationId, failure, awaitsFile }) => {
-    if (!failure && awaitsFile) held.add(conversationId)
-    return !failure && !held.has(conversationId)
-  })
+  const held = heldByFiles(outbox)
+  return outbox.filter((entry) => !entry.failure && !held.has(entry))
 }
 
 /**
@@ -167,7 +164,7 @@ export function createOutbox({ store, connection, save, resendAfterMs, uploads }
 
     discard(id: string) {
       const entry = find(id)
-      if (!entry?.failure && !entry?.awaitsFile) return false
+      if (!entry || readyToGo(entries()).includes(entry)) return false
       store.setState({ outbox: entries().filter((other) => other !== entry) })
       uploads.cancel(entry)
       return true

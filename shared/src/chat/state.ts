@@ -30,7 +30,10 @@ export interface Thread {
   /** How far this account has read. */
   readSeq: number
   peerReadSeq: number
-  /** The latest fetch. Cached messages are there to show whatever it says; `gone` is a 404 or 403. */
+  /**
+   * The latest fetch, or `loading` while one is owed. Cached messages are there to show whatever it
+   * says; `gone` is a 404 or 403.
+   */
   status: 'loading' | 'ready' | 'error' | 'gone'
   older: 'idle' | 'loading' | 'error'
 }
@@ -62,6 +65,16 @@ export const threadOf = (state: ChatState, conversationId: string): Thread =>
 export const hasOlder = (thread: Thread): boolean => (thread.messages[0]?.seq ?? 1) > 1
 
 export const newestSeq = (thread: Thread): number => thread.messages.at(-1)?.seq ?? 0
+
+/** Messages that wait for their file, and those queued behind one. */
+export function heldByFiles(outbox: Outgoing[]): Set<Outgoing> {
+  const waiting = new Set<string>()
+  const held = outbox.filter(({ conversationId, failure, awaitsFile }) => {
+    if (!failure && awaitsFile) waiting.add(conversationId)
+    return !failure && waiting.has(conversationId)
+  })
+  return new Set(held)
+}
 
 export function updateThread(
   store: ChatStore,

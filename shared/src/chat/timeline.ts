@@ -1,5 +1,12 @@
 import type { Attachment, Message } from './message'
-import { threadOf, type ChatState, type Failure, type Outgoing, type Thread } from './state'
+import {
+  heldByFiles,
+  threadOf,
+  type ChatState,
+  type Failure,
+  type Outgoing,
+  type Thread,
+} from './state'
 
 /** A message as a conversation shows it, stored or not. */
 export interface TimelineMessage {
@@ -10,7 +17,8 @@ export interface TimelineMessage {
   body: string
   mediaId: string | null
   attachment: Attachment | null
-  awaitsFile?: boolean
+  /** It waits for its own file or an earlier message's, and can still be deleted. */
+  held: boolean
   createdAt: string
   state: 'sending' | 'sent' | 'read' | 'failed'
   failure: Failure | null
@@ -28,15 +36,15 @@ export function createTimeline(selfId: string) {
   const rowsBySource = new WeakMap<Message | Outgoing, TimelineMessage>()
   const built = new Map<string, Built>()
 
-  function rowOf(source: Message | Outgoing, state: TimelineMessage['state']) {
+  function rowOf(source: Message | Outgoing, state: TimelineMessage['state'], held = false) {
     const known = rowsBySource.get(source)
-    if (known?.state === state) return known
+    if (known?.state === state && known.held === held) return known
     const { id, body, mediaId, attachment, createdAt } = source
     const particulars =
       'seq' in source
         ? { seq: source.seq, mine: source.senderId === selfId, failure: null }
-        : { seq: null, mine: true, failure: source.failure, awaitsFile: source.awaitsFile }
-    const row = { id, body, mediaId, attachment, createdAt, state, ...particulars }
+        : { seq: null, mine: true, failure: source.failure }
+    const row = { id, body, mediaId, attachment, createdAt, state, held, ...particulars }
     rowsBySource.set(source, row)
     return row
   }
@@ -53,9 +61,11 @@ export function createTimeline(selfId: string) {
     if (last?.thread === thread && last.outbox === state.outbox) return last.rows
 
     const stored = last?.thread === thread ? last.stored : storedRowsOf(thread)
-    const waiting = state.outbox
-      .filter((entry) => entry.conversationId === conversationId)
-      .map((entry) => rowOf(entry, entry.failure ? 'failed' : 'sending'))
+    const unsent = state.outbox.filter((entry) => entry.conversationId === conversationId)
+    const held = heldByFiles(unsent)
+    const waiting = unsent.map((entry) =>
+      rowOf(entry, entry.failure ? 'failed' : 'sending', held.has(entry)),
+    )
     const fresh = stored.concat(waiting)
     const unchanged =
       last?.rows.length === fresh.length && fresh.every((row, i) => row === last.rows[i])

@@ -37,10 +37,13 @@ function showOptions({ body, createdAt }: TimelineMessage, parts: TextPart[]) {
   ])
 }
 
-function DeleteButton({ chat, id }: { chat: ChatClient; id: string }) {
+const RELEASES_OTHERS =
+  'Messages waiting for its file are then sent. To stop those too, delete them first.'
+
+function DeleteButton({ chat, id, warning }: { chat: ChatClient; id: string; warning?: string }) {
   async function discard() {
     const title = 'Delete this unsent message?'
-    if (!(await confirm({ title, confirmLabel: 'Delete', danger: true }))) return
+    if (!(await confirm({ title, message: warning, confirmLabel: 'Delete', danger: true }))) return
     if (!chat.discard(id)) toast.info('It is already on its way, and cannot be deleted.')
   }
   return <Button kind="ghost" size="small" label="Delete" className="px-2" onPress={discard} />
@@ -137,7 +140,7 @@ export const Bubble = memo(function Bubble({
   last,
   Attachment,
 }: BubbleProps) {
-  const { id, mine, body, mediaId, state, failure, awaitsFile } = message
+  const { id, mine, body, mediaId, state, failure, held } = message
   const filled = mine && !failure
 
   return (
@@ -173,9 +176,13 @@ export const Bubble = memo(function Bubble({
           {STATE_WORDS[state]}
         </Text>
       )}
-      {filled && awaitsFile && (
+      {held && (
         <View className="-mr-2">
-          <DeleteButton chat={chat} id={id} />
+          <DeleteButton
+            chat={chat}
+            id={id}
+            warning={mediaId && !last ? RELEASES_OTHERS : undefined}
+          />
         </View>
       )}
     </View>

@@ -12,7 +12,7 @@ const KEPT_READY = 10
 
 /** Leaves out what the server refused for good, whose conversation may be hidden. */
 const countUnsent = ({ outbox }: ChatState) =>
-  outbox.filter(({ failure }) => !failure || failure.code === 'timeout').length
+  outbox.filter(({ failure }) => !failure || ['timeout', 'upload'].includes(failure.code)).length
 
 /** Runs while a seller is signed in, and keeps the `recent` conversations ready to open offline. */
 export function useChatService(recent: Conversation[], uploads: UploadQueue) {
@@ -40,5 +40,10 @@ function unsentByConversation({ drafts, outbox }: ChatState) {
   }
   return unsent
 }
+
+export const useIsSending = (id: string) =>
+  useChatState(({ outbox }) =>
+    outbox.some((entry) => entry.conversationId === id && !entry.failure),
+  )
 
 export const useUnsentByConversation = () => useChatState(useShallow(unsentByConversation))

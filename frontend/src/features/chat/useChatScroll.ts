@@ -27,7 +27,9 @@ export function useChatScroll(rows: ChatRow[], loading: boolean) {
   const jumpToEnd = useCallback(() => ref.current?.scrollToEnd({ animated: false }), [])
 
   const last = rows.at(-1)
-  const justSent = last?.type === 'message' && last.message.state === 'sending' && last.key
+  const sending = last?.type === 'message' && last.message.state === 'sending' && last.key
+  const [queuedAtOpening] = useState(sending)
+  const justSent = sending !== queuedAtOpening && sending
   useEffect(() => {
     if (justSent) jumpToEnd()
   }, [justSent, jumpToEnd])

@@ -62,7 +62,9 @@ async function discardUnreadable(id: string) {
     confirmLabel: 'Discard',
     danger: true,
   })
-  if (sure) updateEdit(id, withoutUnreadable)
+  if (!sure) return
+  updateEdit(id, withoutUnreadable)
+  syncSoon(id)
 }
 
 /** Says what stands between this device's changes and the server, with the ways on. */

@@ -113,19 +113,19 @@ function ChoiceSheet({ investorId, listingId, answer, onClose }: ChoiceSheetProp
   )
 }
 
-export function FirstAnswerNotice({ conversation }: { conversation: Conversation }) {
-  const { id, listingId, investorId, investorName, inConversation, blocked, declined } =
-    conversation
-  const due = !inConversation && !blocked
-  const { data } = useEndpoint(
-    getFirstAnswer,
-    { params: { id: investorId } },
-    { ...FRESH, enabled: due },
-  )
+interface NoticeProps {
+  conversation: Conversation
+  /** An answer is queued on this device, and would open the listings even after a Decline. */
+  answering: boolean
+}
+
+export function FirstAnswerNotice({ conversation, answering }: NoticeProps) {
+  const { id, listingId, investorId, investorName, declined } = conversation
+  const { data } = useEndpoint(getFirstAnswer, { params: { id: investorId } }, FRESH)
   const answer = data && leadingWith(listingId, data)
   const [choosing, setChoosing] = useState(false)
   const decline = useEndpointMutation(declineConversation)
-  if (!due || answer?.answered) return null
+  if (answer?.answered) return null
 
   async function askToDecline() {
     if (await confirmDecline(investorName)) decline.mutate({ params: { id }, body: {} })
@@ -138,7 +138,7 @@ export function FirstAnswerNotice({ conversation }: { conversation: Conversation
         message={whatItOpens(investorName, answer)}
         actions={[
           ...(answer ? [{ label: 'Choose what opens', onPress: () => setChoosing(true) }] : []),
-          ...(declined ? [] : [{ label: 'Decline', onPress: askToDecline }]),
+          ...(declined || answering ? [] : [{ label: 'Decline', onPress: askToDecline }]),
         ]}
       />
       {choosing && answer && (

@@ -51,6 +51,13 @@ describe('a reader', () => {
     expect(reader.store.getState().newAfterSeq).toBeNull()
   })
 
+  it('draws the line above a catch-up that arrives in plain sight', () => {
+    const { arrive, reader } = setUp(3, 3)
+    reader.follow(true)
+    arrive(30)
+    expect(reader.store.getState().newAfterSeq).toBe(3)
+  })
+
   it('leaves messages unread while nobody looks at the end', () => {
     const { chat, arrive, reader } = setUp(3, 3)
     const stop = reader.follow(false)

@@ -25,8 +25,8 @@ export function createReader(chat: ReadableChat, conversationId: string) {
     const { status, readSeq, messages } = chat.thread(conversationId)
     const unseen = countUnseen(readSeq)
     store.setState({ unseen: watching ? 0 : unseen })
-    // Once it is open, what arrives in plain sight is not news.
-    if (opening || (unseen > 0 && !watching))
+    // One message arriving in plain sight is not news, but a catch-up can fill the screen.
+    if (opening || unseen > (watching ? 1 : 0))
       store.setState({ newAfterSeq: unseen > 0 ? readSeq : null })
     // The server may yet say that another device has read further.
     if (status === 'loading') return
