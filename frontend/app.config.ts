@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 import { withEntitlementsPlist } from 'expo/config-plugins'
 import { require as load } from 'tsx/cjs/api'
+import { version } from './package.json'
 
 // Expo compiles this file but not what it imports.
 const shared = (name: string) => load(`@offmarket/shared/${name}`, __filename)
@@ -28,7 +29,7 @@ const config: ExpoConfig = {
   name: 'Off Market',
   slug: 'offmarket',
   scheme: 'offmarket',
-  version: '0.1.0',
+  version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
