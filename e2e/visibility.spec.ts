@@ -1,8 +1,17 @@
 import type { Page } from '@playwright/test'
-import { ask, followedSeller, publish, STREET, titlesSeenBy } from '../backend/test/access/scene'
+import {
+  ask,
+  draft,
+  followedSeller,
+  moveTo,
+  publish,
+  STREET,
+  titlesSeenBy,
+} from '../backend/test/access/scene'
 import { uploadDocument } from '../backend/test/support/media'
 import { expect, test } from './support'
 import { inspect } from './support/inspect'
+import { LONG_NAME } from './support/wholesaler'
 
 const button = (scope, name: string) => scope.getByRole('button', { name, exact: true })
 
@@ -15,6 +24,40 @@ const setTab = (page: Page, value: DocumentVisibilityState) =>
     await Promise.resolve()
     return document.body.innerText
   }, value)
+
+test('a listing is published to one of two followers, and without mail', async ({
+  product,
+  openApp,
+}) => {
+  const {
+    seller,
+    followers: [ann, max],
+  } = await followedSeller(product, 'Ann Archer', LONG_NAME)
+  const { id } = await draft(seller, { visibility: 'followers' })
+  const app = await openApp(seller, `/listing/${id}`)
+  await button(app, 'Publish').click()
+  const sheet = app.getByRole('dialog', { name: 'Publish this listing' })
+  await expect(sheet).toContainText('2 people will see it')
+  await expect(sheet.getByRole('switch', { name: 'E-mail 2 followers' })).toBeChecked()
+
+  await sheet.getByRole('checkbox', { name: LONG_NAME }).click()
+  await expect(sheet).toContainText('1 person will see it')
+  await expect(sheet.getByRole('checkbox', { checked: false })).toContainText('Will not see it')
+  await sheet.getByRole('switch', { name: 'E-mail 1 follower' }).click()
+  await expect(sheet).toContainText('Publishing quietly.')
+  await inspect(app, 'publish audience')
+  await button(sheet, 'Publish now').click()
+  await expect(app.getByText('Your listing is active')).toBeVisible()
+  expect(await titlesSeenBy(ann)).toEqual(['Brick ranch'])
+  expect(await titlesSeenBy(max)).toEqual([])
+
+  // Listings are announced in order, so mail about the first would come before this one's.
+  const next = await moveTo(seller, await draft(seller, { visibility: 'followers' }), 'active')
+  const announcedTo = async ({ email }) =>
+    (await product.mailsTo(email)).flatMap(({ link }) => link.split('/buyer/listings/').slice(1))
+  for (const follower of [ann, max])
+    await expect.poll(() => announcedTo(follower)).toEqual([next.id])
+})
 
 test('a seller narrows a listing and withholds its address while a buyer has it open', async ({
   product,

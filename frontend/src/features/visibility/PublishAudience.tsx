@@ -1,7 +1,8 @@
 import { getListingAccess, listAudience } from '@offmarket/shared/api/audience'
 import { VISIBILITY_WORDS } from '@offmarket/shared/vocabulary'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { Avatar, CheckRow, ListRow, QueryView, Text } from '@/components/ui'
+import { Avatar, CheckRow, Divider, ListRow, QueryView, Text } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { FRESH, ShowMore, toggled, usePeopleSearch } from './parts'
 import { AUDIENCE_REASONS, people, VISIBILITY_ICONS } from './wording'
@@ -13,9 +14,11 @@ interface PublishAudienceProps {
   /** The people to except from the start. */
   unticked: string[]
   onChange(unticked: string[]): void
+  /** Rows above the people, where a long list cannot push them out of sight. */
+  children: ReactNode
 }
 
-export function PublishAudience({ listingId, unticked, onChange }: PublishAudienceProps) {
+export function PublishAudience({ listingId, unticked, onChange, children }: PublishAudienceProps) {
   const params = { id: listingId }
   const { search, field } = usePeopleSearch()
   const access = useEndpoint(getListingAccess, { params }, FRESH)
@@ -27,7 +30,7 @@ export function PublishAudience({ listingId, unticked, onChange }: PublishAudien
   const visibility = access.data?.visibility
 
   return (
-    <View className="gap-1">
+    <View>
       {visibility && (
         <ListRow
           icon={VISIBILITY_ICONS[visibility]}
@@ -35,6 +38,8 @@ export function PublishAudience({ listingId, unticked, onChange }: PublishAudien
           subtitle={VISIBILITY_WORDS[visibility].meaning}
         />
       )}
+      {children}
+      <Divider className="mb-4 mt-1" />
       <QueryView query={audience}>
         {({ pages: [first] }) => {
           const total = first?.total ?? 0
@@ -47,16 +52,20 @@ export function PublishAudience({ listingId, unticked, onChange }: PublishAudien
           }
           return (
             <>
-              <Text variant="small" tone="heading" strong>
-                {people(Math.max(0, total - unticked.length))} will see it
-              </Text>
-              <Text variant="caption">Untick anyone you want to keep it from.</Text>
-              {total > SHOWN_AT_FIRST && <View className="pt-2">{field}</View>}
+              <View className="gap-0.5 pb-1">
+                <Text variant="subtitle" className="font-heading">
+                  {total > unticked.length ? people(total - unticked.length) : 'Nobody'} will see it
+                </Text>
+                <Text variant="caption">Untick anyone you want to keep it from.</Text>
+              </View>
+              {total > SHOWN_AT_FIRST && <View className="py-2">{field}</View>}
               {audience.items.map(({ investorId, displayName, reason }) => (
                 <CheckRow
                   key={investorId}
                   title={displayName}
-                  subtitle={AUDIENCE_REASONS[reason]}
+                  subtitle={
+                    unticked.includes(investorId) ? 'Will not see it' : AUDIENCE_REASONS[reason]
+                  }
                   leading={<Avatar name={displayName} size={36} />}
                   value={!unticked.includes(investorId)}
                   onChange={(ticked) => onChange(toggled(unticked, investorId, !ticked))}

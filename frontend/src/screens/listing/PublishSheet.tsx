@@ -126,10 +126,9 @@ export function PublishSheet({ copy, onClose, onPublished }: PublishSheetProps) 
       {obstacle && <Notice tone="muted" {...obstacle} />}
       {/* The audience is asked for only once the server has the visibility that was just chosen. */}
       {listing && !edit ? (
-        <>
-          <PublishAudience listingId={id} unticked={unticked} onChange={setUnticked} />
+        <PublishAudience listingId={id} unticked={unticked} onChange={setUnticked}>
           <PublishMailChoice listingId={id} unticked={unticked} quiet={quiet} onChange={setQuiet} />
-        </>
+        </PublishAudience>
       ) : (
         online && !edit?.problem && <SkeletonRows />
       )}
