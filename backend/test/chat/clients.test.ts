@@ -1,17 +1,18 @@
 import * as api from '@offmarket/shared/api/conversations'
 import { fetchTransport } from '@offmarket/shared/api/transport'
 import { expect, it, onTestFinished, vi } from 'vitest'
+import { nextEvent } from '../support'
 import { chatScene } from './scene'
 import { startDevice } from './simulation/device'
 
 const { server, scene } = await chatScene()
 const eventually = (check) => vi.waitFor(check, { timeout: 15_000 })
 
-async function sellerPhone() {
+async function sellerPhone(options = {}) {
   const parts = await scene()
   const credentials = { accountId: parts.seller.id, ...parts.seller.tokens() }
   const transport = fetchTransport(server.url)
-  const phone = startDevice({ role: 'seller', credentials, url: server.url, transport })
+  const phone = startDevice({ role: 'seller', credentials, url: server.url, transport, ...options })
   onTestFinished(phone.kill)
   phone.app.chat.open(parts.id)
   await eventually(() => expect(phone.app.connection.socket.connected).toBe(true))
@@ -49,6 +50,24 @@ it('shows one sent message when the acknowledgement is lost and it is retried af
   connection.setOnline(true)
   await eventually(() => expect(shown()).toEqual(['Deal: sent']))
   expect(await history()).toHaveLength(1)
+})
+
+it('repeats a message to a silent socket, replaces the socket, and delivers it once', async () => {
+  const { id, chat, connection, shown, history } = await sellerPhone({ resendAfterMs: 200 })
+  const sent = []
+  connection.socket.onAnyOutgoing((_, message) => sent.push(message.id))
+  server.setFaults({ silentSocket: true })
+  onTestFinished(() => server.setFaults())
+
+  const givenUp = nextEvent(connection.socket, 'disconnect')
+  const messageId = chat.send(id, 'Deal')
+  expect(await givenUp).toBe('io client disconnect')
+  expect(sent).toEqual([messageId, messageId, messageId])
+  expect([shown(), await history()]).toEqual([['Deal: sending'], []])
+
+  server.setFaults()
+  await eventually(() => expect(shown()).toEqual(['Deal: sent']))
+  expect(await history()).toMatchObject([{ id: messageId }])
 })
 
 it('shows all five messages that came while the app was offline, and marks them read', async () => {

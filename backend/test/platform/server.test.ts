@@ -87,6 +87,23 @@ test('logs hold no token, slug, address or query parameter', async () => {
   }
 })
 
+test("an answer's request id finds the log lines of that request alone", async () => {
+  const seller = await server.signUpSeller()
+  const linesOf = ({ headers }) =>
+    server.logs
+      .map((line) => JSON.parse(line))
+      .filter(({ reqId }) => reqId === headers.get('X-Request-Id'))
+  const served = await seller.request('GET', '/me')
+  server.setFaults({ status: 500 })
+  const failed = await seller.request('GET', '/me')
+  server.setFaults()
+
+  await vi.waitFor(() => {
+    expect(linesOf(served)).toMatchObject([{ route: '/api/v1/me', status: 200 }])
+    expect(linesOf(failed)).toMatchObject([{ err: { code: 'injected' } }, { status: 500 }])
+  })
+})
+
 test('a database that is down gives 503, and service returns with it', async () => {
   const refused = Object.assign(new Error('connect'), { code: 'ECONNREFUSED' })
   vi.spyOn(server.ctx.db, 'execute').mockRejectedValueOnce(refused)
