@@ -1,12 +1,26 @@
 /** A seller's paths through the phone app, against the real server. */
+import { getMe } from '@offmarket/shared/api/accounts'
 import { listListings } from '@offmarket/shared/api/listings'
-import { screen, waitFor } from '@testing-library/react-native'
-import { currentPath, fill, openApp, press, putPhotoInLibrary } from './support/app'
+import { notifyManager } from '@tanstack/react-query'
+import { act, screen, waitFor } from '@testing-library/react-native'
+import axios from 'axios'
+import { router } from 'expo-router'
+import {
+  currentPath,
+  fill,
+  openApp,
+  openSignedIn,
+  press,
+  putPhotoInLibrary,
+  signIn,
+} from './support/app'
+import { become } from './support/appState'
 import { onServer } from './support/server'
 
 const NO_PHOTO = 'Add at least one photo to publish.'
 
 const savedListings = async () => (await require('@/services/api').api.call(listListings)).items
+const savedTitles = async () => (await savedListings()).map(({ title }) => title).sort()
 
 test('a new seller publishes a listing, answers an investor, sells and is reviewed', async () => {
   openApp()
@@ -78,4 +92,80 @@ test('a new seller publishes a listing, answers an investor, sells and is review
   await screen.findByRole('tab', { name: 'Profile' })
   await press('Reputation')
   await screen.findByText('A review from 2 more investors')
+})
+
+/** With the regular sync stopped, so that only what the test does next can send it. */
+async function typeUnsentDraft() {
+  const intervals = jest.spyOn(globalThis, 'setInterval')
+  const seller = await openSignedIn()
+  const { calls, results } = intervals.mock
+  const ticks = calls.findLastIndex(([run]) => run === require('@/features/drafts/sync').syncDue)
+  clearInterval(results[ticks].value)
+  intervals.mockRestore()
+
+  await press('New listing')
+  // The answer to the editor's first read would also start a sync.
+  await waitFor(() => expect(require('@/services/api').queryClient.isFetching()).toBe(0))
+  await act(() => new Promise((resolve) => notifyManager.schedule(resolve)))
+  await fill({ Title: 'Lake cabin' })
+  expect(await savedTitles()).toEqual(['Brick ranch'])
+  return seller
+}
+
+test('a draft goes to the server when the app leaves the front', async () => {
+  await typeUnsentDraft()
+  act(() => become('background'))
+  await waitFor(async () =>
+    expect(await savedTitles()).toEqual(['Brick ranch', 'Lake cabin']),
+  ).finally(() => act(() => become('active')))
+})
+
+describe('a server in trouble', () => {
+  const savedName = async () => (await require('@/services/api').api.call(getMe)).displayName
+
+  async function typeNewName() {
+    await openSignedIn()
+    act(() => router.push('/edit-profile'))
+    await fill({ Name: 'Samantha Seller' })
+  }
+
+  async function retryOnceItIsWell() {
+    await onServer('setFaults')
+    await press('Retry')
+    await waitFor(async () => expect(await savedName()).toBe('Samantha Seller'))
+  }
+
+  test('a 500 shows the retry toast, which saves what was typed', async () => {
+    await typeNewName()
+    await onServer('setFaults', { status: 500, only: '/me$' })
+    await press('Save')
+    await screen.findByText('A fault that a test asked for.')
+    await retryOnceItIsWell()
+  })
+
+  test('a timeout shows the retry toast, which saves what was typed', async () => {
+    await typeNewName()
+    await onServer('setFaults', { delayMs: 3_600_000, only: '/me$' })
+    // The app's own timeout, a hundred times as fast.
+    const send = axios.Axios.prototype._request
+    const requests = jest.spyOn(axios.Axios.prototype, '_request')
+    requests.mockImplementation(function (request) {
+      return send.call(this, { ...request, timeout: this.defaults.timeout / 100 })
+    })
+    await press('Save')
+    await screen.findByText(/^The server did not answer/).finally(() => requests.mockRestore())
+    await retryOnceItIsWell()
+  })
+
+  test('a 401 returns the seller to Sign in, and their draft is saved afterwards', async () => {
+    const seller = await typeUnsentDraft()
+    await onServer('setFaults', { status: 401 })
+    act(() => ['background', 'active'].forEach(become))
+    await screen.findByText(/^Your sign-in has ended/)
+    expect(currentPath()).toBe('/welcome')
+
+    await onServer('setFaults')
+    await signIn(seller)
+    await waitFor(async () => expect(await savedTitles()).toEqual(['Brick ranch', 'Lake cabin']))
+  })
 })

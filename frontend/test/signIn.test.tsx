@@ -9,21 +9,13 @@ import NetInfo from '@react-native-community/netinfo'
 import { act, screen, waitFor } from '@testing-library/react-native'
 import axios from 'axios'
 import { router } from 'expo-router'
-import { currentPath, fill, openApp, openLink, press, signIn } from './support/app'
+import { currentPath, fill, openApp, openLink, openSignedIn, press, signIn } from './support/app'
 import { onServer } from './support/server'
 
 const linkMailedTo = async (email) => /https?:\S+/.exec(await onServer('lastMailTo', email))[0]
 const expectPath = (path) => waitFor(() => expect(currentPath()).toBe(path))
 const copiesOfTheApp = () =>
   screen.UNSAFE_getAllByType(require('@/screens/SignedInServices').SignedInServices).length
-
-async function openSignedIn() {
-  const seller = await onServer('sellerWithListing')
-  openApp()
-  await signIn(seller)
-  await screen.findByText('Brick ranch')
-  return seller
-}
 
 test('a wrong password is refused in the form, which keeps the address', async () => {
   const seller = await onServer('sellerWithListing')

@@ -27,6 +27,7 @@ beforeAll(startServer)
 beforeEach(() => void (globalThis.IS_REACT_ACT_ENVIRONMENT = false))
 afterEach(async () => {
   cleanup()
+  await onServer('setFaults')
   await require('@/services/session').endSession('expired')
   require('@/services/api').queryClient.clear()
 })
@@ -61,6 +62,15 @@ export async function fill(values: Record<string, string>) {
 export async function signIn({ email, password }) {
   await fill({ 'E-mail': email, Password: password })
   await press('Sign in')
+}
+
+/** As a new seller with one published listing. */
+export async function openSignedIn() {
+  const seller = await onServer('sellerWithListing')
+  openApp()
+  await signIn(seller)
+  await screen.findByText('Brick ranch')
+  return seller
 }
 
 /** What the seller will choose when the photo library next opens. */

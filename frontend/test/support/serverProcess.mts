@@ -18,6 +18,11 @@ const actions = {
     const { id, email, password } = seller
     return { id, email, password, listing: await publishedListing(seller) }
   },
+  /** `only` comes as text, since a message between processes is JSON. */
+  setFaults({ only, ...faults } = {}) {
+    server.setFaults({ ...faults, only: only && new RegExp(only) })
+    return null
+  },
   async lastMailTo(address) {
     await server.runJobs()
     return server.lastMailTo(address).text
