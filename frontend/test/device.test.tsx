@@ -1,6 +1,7 @@
 /** Where the app makes up for how iOS or Android behaves. */
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import NetInfo from '@react-native-community/netinfo'
+import { dehydrate, QueryClient } from '@tanstack/react-query'
 import { fireEvent, render, screen } from '@testing-library/react-native'
 import { isRunningInExpoGo } from 'expo'
 import { getDocumentAsync } from 'expo-document-picker'
@@ -9,6 +10,7 @@ import { Modal, Platform } from 'react-native'
 import { Video } from 'react-native-compressor'
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { Button, Sheet, TextField } from '@/components/ui'
+import { withinBudget } from '@/services/cacheBudget'
 import { pickFiles, shrinkVideo, stashOf } from '@/services/files'
 import { reminders } from '@/services/reminders'
 import { vault } from '@/services/session/vault'
@@ -116,4 +118,37 @@ test('after a force stop, Android gets back the alarm of a reminder that it stil
   phone.pending.set(identifier, { identifier, content })
   await reminders.set([{ taskId: 'task', at, ...content }])
   expect(phone.alarms.has(identifier)).toBe(Platform.OS === 'android')
+})
+
+describe("the saved cache, in Android's small storage", () => {
+  const BUDGET = 600_000
+
+  /** `reads` are given oldest first. */
+  function savedOf(reads) {
+    const cache = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } })
+    reads.forEach((data, index) => cache.setQueryData([index], data, { updatedAt: index + 1 }))
+    return withinBudget(dehydrate(cache).queries)
+  }
+  const ofLengths = (...lengths) => savedOf(lengths.map((length) => '家'.repeat(length)))
+  const keysOf = (saved) => saved.flatMap(({ queryKey }) => queryKey)
+
+  test('keeps the newest reads, and passes over one that is too large', () => {
+    expect(keysOf(ofLengths(10, 250_000, 250_000, 250_000, BUDGET))).toEqual([3, 2, 0])
+  })
+
+  test('fills its budget and never passes it, so that the entry stays under 2 MB', () => {
+    const room = BUDGET - JSON.stringify(ofLengths(0, 0)).length
+    const full = ofLengths(room - 1, 0)
+    expect(keysOf(full)).toEqual([1, 0])
+    expect(JSON.stringify(full).length).toBeLessThanOrEqual(BUDGET)
+    expect(Buffer.byteLength(JSON.stringify(full))).toBeLessThan(2_000_000)
+    expect(keysOf(ofLengths(room + 1, 0))).toEqual([1])
+  })
+
+  test('keeps the first two pages of a list that is too long as a whole', () => {
+    const pages = [...'abcd'].map((letter) => letter.repeat(BUDGET / 3))
+    const [{ state }] = savedOf([{ pages, pageParams: [null, 'b', 'c', 'd'] }])
+    expect(state.data.pages.map(([letter]) => letter)).toEqual(['a', 'b'])
+    expect(state.data.pageParams).toEqual([null, 'b'])
+  })
 })
