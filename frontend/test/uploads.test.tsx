@@ -1,14 +1,20 @@
 /** The phones' side of uploads: the real pickers' wrappers and queue, on stand-ins for native code. */
 import { ApiError } from '@offmarket/shared/api/errors'
+import { QueryClientProvider } from '@tanstack/react-query'
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { launchImageLibraryAsync } from 'expo-image-picker'
 import { TurboModuleRegistry } from 'react-native'
 import { Video } from 'react-native-compressor'
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
+import { VideoSection } from '@/features/media/manager/VideoSection'
 import { cancelUpload, queueUpload, retryUpload } from '@/features/media/uploads/actions'
 import { runUploads } from '@/features/media/uploads/runner'
 import { allUploads } from '@/features/media/uploads/store'
 import { api } from '@/services/api/client'
 import { canShrinkVideo, pickFiles } from '@/services/files'
+import { queryClient } from '@/services/queryCache'
 import { beginSession, endSession } from '@/services/session/session'
+import { toast, useCurrentToast } from '@/services/toast'
 import { disk, File } from './support/fileSystem'
 
 const MEGABYTE = 1024 * 1024
@@ -81,8 +87,11 @@ beforeEach(async () => {
   jest.clearAllMocks()
   disk.clear()
   mockUpload.mockResolvedValue({ status: 204, body: '' })
-  jest.spyOn(File.prototype, 'upload').mockImplementation(function (url, { httpMethod }) {
-    return mockUpload({ url, sizeBytes: this.size, method: httpMethod })
+  jest.spyOn(File.prototype, 'upload').mockImplementation(function (
+    url,
+    { httpMethod, onProgress },
+  ) {
+    return mockUpload({ url, sizeBytes: this.size, method: httpMethod, onProgress })
   })
   declared = []
   draftOnDevice = true
@@ -220,4 +229,73 @@ test('a photo that is cancelled while its smaller copy is put away leaves no fil
   await pick('photo', 2)
   moving.mockRestore()
   expect([allUploads(), [...disk.keys()]]).toEqual([[], []])
+})
+
+describe("a listing's videos on screen", () => {
+  const FULL = 'A listing can have at most 5 videos. Remove one to add another.'
+
+  async function showVideos(stored = []) {
+    withCompressor(false)
+    mockUpload.mockReturnValue(new Promise(() => {}))
+    const call = jest.mocked(api.call)
+    const answer = call.getMockImplementation()
+    const items = stored.map((file, id) => ({ id, kind: 'video', ...CLIP, sizeBytes: 9, ...file }))
+    call.mockImplementation(async (endpoint, request) =>
+      endpoint.method === 'GET' ? { items } : answer(endpoint, request),
+    )
+    render(
+      <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+        <QueryClientProvider client={queryClient}>
+          <VideoSection listingId={LISTING.id} />
+        </QueryClientProvider>
+      </SafeAreaInsetsContext>,
+    )
+    await act(() => pass(1))
+  }
+
+  async function addVideos(megabytesByName) {
+    const assets = Object.entries(megabytesByName).map(([name, megabytes]) => {
+      const uri = `file:///cache/${name}`
+      mockWrite(uri, megabytes * MEGABYTE)
+      return { ...CLIP, uri, fileName: `${name}.mov` }
+    })
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ assets })
+    fireEvent.press(screen.getByRole('button', { name: 'Add videos' }))
+    await act(() => pass(1))
+  }
+
+  test('show how much of an upload has gone', async () => {
+    await showVideos()
+    await addVideos({ tour: 80 })
+    const [{ onProgress }] = mockUpload.mock.lastCall
+    for (const now of [25, 90]) {
+      act(() => onProgress({ bytesSent: (80 * MEGABYTE * now) / 100 }))
+      const bar = screen.getByRole('progressbar', { name: 'Upload of tour.mov' })
+      expect(bar).toHaveAccessibilityValue({ now })
+      expect(screen.getByText(`Uploading · ${now}%`)).toBeOnTheScreen()
+    }
+  })
+
+  test('stop at five, counting stored and waiting ones but none that was refused', async () => {
+    await showVideos([
+      { uploadState: 'ready' },
+      { uploadState: 'pending' },
+      { uploadState: 'ready', kind: 'photo' },
+    ])
+    await addVideos({ third: 1, huge: 501, fourth: 1, fifth: 1, sixth: 1 })
+    expect(launchImageLibraryAsync.mock.calls).toMatchObject([[{ selectionLimit: 3 }]])
+    expect(allUploads().map(({ fileName }) => fileName)).toEqual([
+      'third.mov',
+      'huge.mov',
+      'fourth.mov',
+      'fifth.mov',
+    ])
+    expect(screen.getByText('Videos · 5 of 5')).toBeOnTheScreen()
+    expect(useCurrentToast.getState()).toMatchObject({ message: FULL })
+
+    toast.dismiss()
+    await addVideos({ sixth: 1 })
+    expect(launchImageLibraryAsync).toHaveBeenCalledTimes(1)
+    expect(useCurrentToast.getState()).toMatchObject({ message: FULL })
+  })
 })
