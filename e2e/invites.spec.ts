@@ -1,11 +1,13 @@
 import { readFile } from 'node:fs/promises'
 import { gzipSync } from 'node:zlib'
+import { listInvites } from '@offmarket/shared/api/invites'
 import type { Page } from '@playwright/test'
 import jsQR from 'jsqr'
 import sharp from 'sharp'
 import { followedSeller } from '../backend/test/access/scene'
 import { BROWSER, publish } from '../backend/test/invites/support'
 import { expect, test as base } from './support'
+import { clipboardOf, WITH_CLIPBOARD } from './support/clipboard'
 import { inspect } from './support/inspect'
 
 // Headless Chromium names itself as a robot, and would not count as having opened a link.
@@ -16,6 +18,7 @@ const test = base.extend({
       const listing = visibility && (await publish(seller, visibility, { title: 'Corner duplex' }))
       return openApp(seller, listing ? `/share?listingId=${listing.id}` : '/share', {
         userAgent: BROWSER,
+        ...WITH_CLIPBOARD,
       })
     }),
   visit: ({ openBuyerPage }, use) =>
@@ -34,6 +37,14 @@ async function decodeQr(png: Buffer) {
 async function downloadBy(page: Page, name: string) {
   const [download] = await Promise.all([page.waitForEvent('download'), button(page, name).click()])
   return readFile(await download.path())
+}
+
+async function chooseCsv(page: Page, csv: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose a CSV file').click(),
+  ])
+  await chooser.setFiles({ name: 'buyers.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) })
 }
 
 /** Presses Share with a stand-in for the system sheet, and returns the link that it was given. */
@@ -56,6 +67,12 @@ async function newLink(page: Page, label: string, fill: () => Promise<unknown>) 
   return url
 }
 
+async function personalLinksOf(seller, cursor?: string) {
+  const query = { kind: 'personal', limit: 100, cursor }
+  const { items, nextCursor } = await seller.call(listInvites, { query })
+  return nextCursor ? [...items, ...(await personalLinksOf(seller, nextCursor))] : items
+}
+
 async function startEnding(page: Page, action: 'Revoke link' | 'Replace link') {
   await button(page, 'Link actions').click()
   await button(page, action).click()
@@ -71,6 +88,8 @@ test('a profile link leads from the share screen to a follower, and to its repla
   await expect(heading(app, 'What this link opens')).toBeVisible()
   await expect(app.getByText('Links open only on this computer')).toBeVisible()
   const url = await share(app)
+  await button(app, 'Copy link').click()
+  await expect.poll(() => clipboardOf(app)).toBe(url)
 
   await button(app, 'Show QR code').click()
   expect(await decodeQr(await downloadBy(app, 'Save image'))).toBe(url)
@@ -142,12 +161,8 @@ test('a buyer list becomes personal links, one of them a follower with a note, a
   const app = await shareScreen('Dana Reyes', 'followers')
   const buyer = await product.signInInvestor({ displayName: 'Ann Lee' })
   await button(app, 'Import a buyer list').click()
-  const [chooser] = await Promise.all([
-    app.waitForEvent('filechooser'),
-    button(app, 'Choose a CSV file').click(),
-  ])
   const csv = `\ufeffMy buyers;\r\nName;E-mail\r\nAnn Lee;${buyer.email}\r\n;\r\n=Cy;cy@example.com\r\nDi;di@\r\nAnn;${buyer.email}\r\n`
-  await chooser.setFiles({ name: 'buyers.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) })
+  await chooseCsv(app, csv)
   await expect(app.getByText('Line 6')).toBeVisible()
   await expect(app.getByRole('radio', { name: 'Duplicates, 1' })).toBeVisible()
   await button(app, 'Make 2 personal links').click()
@@ -180,6 +195,48 @@ test('a buyer list becomes personal links, one of them a follower with a note, a
   await ending.getByRole('checkbox', { name: /Also remove/ }).click()
   await ending.getByRole('button', { name: 'Revoke link' }).click()
   await expect(heading(ann, 'This listing is not available')).toBeVisible()
+})
+
+test('a long buyer list goes on from the batch whose answer was lost, and doubles no link', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  const emails = Array.from({ length: 2500 }, (_, row) => `buyer${row}@example.com`)
+  const app = await openApp(seller, '/followers/import')
+  const batches = []
+  await app.route('**/invites/import', (route) => void batches.push(route))
+  async function nextBatch(from: number, to: number) {
+    await expect.poll(() => batches.length).toBe(1)
+    const batch = batches.pop()
+    const { buyers } = batch.request().postDataJSON()
+    expect(buyers.map(({ email }) => email)).toEqual(emails.slice(from, to))
+    return batch
+  }
+  const progress = app.getByRole('progressbar', { name: 'Links made' })
+
+  await chooseCsv(app, ['E-mail', ...emails].join('\n'))
+  await button(app, 'Make 2,500 personal links').click()
+  await (await nextBatch(0, 1000)).continue()
+  const lost = await nextBatch(1000, 2000)
+  await expect(await lost.fetch()).toBeOK()
+  await lost.abort()
+  await expect(app.getByText('The server did not answer.')).toBeVisible()
+  await expect(progress).toHaveAttribute('aria-valuenow', '40')
+
+  await button(app, 'Try again').click()
+  await (await nextBatch(1000, 2000)).continue()
+  const last = await nextBatch(2000, 2500)
+  await expect(progress).toHaveAttribute('aria-valuenow', '80')
+  await expect(app.getByText('2,000 of 2,500 links')).toBeVisible()
+  await expect(app.getByText('The server did not answer.')).toBeHidden()
+  await last.continue()
+  await expect(app.getByText('2,500 personal links ready')).toBeVisible()
+
+  const saved = (await downloadBy(app, 'Save the links as CSV')).toString()
+  const stored = await personalLinksOf(seller)
+  expect(stored.map(({ email }) => email).sort()).toEqual(emails.toSorted())
+  expect(saved.match(/http[^"]+/g)?.sort()).toEqual(stored.map(({ url }) => url).sort())
 })
 
 test("a private listing's link tells a stranger nothing, loads under 150 KB, and leads by chat to a follower", async ({
