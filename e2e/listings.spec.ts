@@ -1,5 +1,6 @@
 import { getMe, signIn } from '@offmarket/shared/api/accounts'
 import { listListings } from '@offmarket/shared/api/listings'
+import { answeredConversation, say } from '../backend/test/support/chat'
 import {
   draftListing,
   editListing,
@@ -8,6 +9,7 @@ import {
   setStatus,
 } from '../backend/test/support/listings'
 import { expect, PASSWORD, test } from './support'
+import { clipboardOf, WITH_CLIPBOARD } from './support/clipboard'
 import { addPhoto, button, field, fillListing, shown } from './support/listings'
 import { offlineCopyKept, WITH_OFFLINE_COPY } from './support/offline'
 
@@ -119,6 +121,28 @@ test('a listing is made offline, with its photo and pin', async ({ product, open
     .toMatchObject([{ city: 'Tulsa', lat: 36.15, coverMediaId: expect.any(String) }])
 })
 
+test('with location denied the editor says so, and the listing saves', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  const page = await openApp(seller)
+  // Chromium denies whatever a grant leaves out.
+  await page.context().grantPermissions([])
+  await button(page, 'New listing').click()
+  await fillListing(page)
+  await button(page, "I'm at the property").click()
+  await expect(
+    shown(page, 'Location is off for this app, so the pin will come from the address.'),
+  ).toBeVisible()
+
+  await button(page, 'Save draft').click()
+  await expect(button(page, 'Brick ranch, $250,000, Draft')).toBeVisible()
+  await expect
+    .poll(() => listingsOf(seller))
+    .toMatchObject([{ askingPrice: 25_000_000, pinSource: 'geocoder', lat: expect.any(Number) }])
+})
+
 test('acceptance check 10: Deal counter', async ({ product, openApp }) => {
   const seller = await product.signUpSeller()
   const { id } = await publishedListing(seller)
@@ -131,10 +155,12 @@ test('acceptance check 10: Deal counter', async ({ product, openApp }) => {
   expect((await seller.call(getMe)).dealsClosed).toBe(1)
 })
 
-test('acceptance check 12: Delete active listing', async ({ product, openApp }) => {
-  const seller = await product.signUpSeller()
-  await publishedListing(seller)
-  const page = await openApp(seller)
+test('acceptance check 12: Delete active listing', async ({ product, openApp, openBuyerPage }) => {
+  const [seller, investor] = [await product.signUpSeller(), await product.verifiedInvestor()]
+  const chat = await answeredConversation(seller, investor, (await publishedListing(seller)).id)
+  const offer = 'I can do $240,000.\nTerms: https://example.com/offer?days=10&cash=yes'
+  await say(investor, chat.id, offer)
+  const page = await openApp(seller, '/listings', WITH_CLIPBOARD)
   await button(page, /^Brick ranch/).click()
   await expect(button(page, 'Delete listing')).toBeDisabled()
 
@@ -147,6 +173,22 @@ test('acceptance check 12: Delete active listing', async ({ product, openApp }) 
   await button(page, 'Delete listing').click()
   await button(page, 'Delete').click()
   await expect(shown(page, 'No listings yet')).toBeVisible()
+
+  await page.getByRole('tab', { name: /^Inbox/ }).click()
+  await expect(button(page, /^Ivy Investor/)).toContainText('Listing removed')
+  await button(page, /^Ivy Investor/).click()
+  for (const side of [page, await openBuyerPage(investor, `/buyer/conversations/${chat.id}`)]) {
+    for (const words of ['Is it still available?', 'It is.', offer, 'Listing removed'])
+      await expect(shown(side, words)).toBeVisible()
+    await expect(shown(side, /Brick ranch/)).toBeHidden()
+  }
+
+  await page
+    .getByTestId('message')
+    .getByText('I can do')
+    .click({ position: { x: 5, y: 5 } })
+  await button(page, 'Copy').click()
+  await expect.poll(() => clipboardOf(page)).toBe(offer)
 })
 
 test('changes to a listing that was sold elsewhere become a new draft', async ({
