@@ -1,6 +1,6 @@
 import { requestVerification } from '@offmarket/shared/api/accounts'
 import { blockConversation } from '@offmarket/shared/api/conversations'
-import { createInvite, revokeInvite } from '@offmarket/shared/api/invites'
+import { createInvite, revokeInvite, updateInvite } from '@offmarket/shared/api/invites'
 import { declineInvestor } from '@offmarket/shared/api/operator'
 import { replyToReview, writeReview } from '@offmarket/shared/api/reviews'
 import type { Page } from '@playwright/test'
@@ -83,6 +83,13 @@ test('every step from a link to being let in is accessible and fits', async ({ p
   await page.reload()
   await button(page, 'Ask to join').click()
   await check(page, 'waiting for approval', 'Waiting for approval')
+  // The server refuses a time that has passed on the way there.
+  await expect(() => {
+    const expiresAt = new Date(Date.now() + 500).toISOString()
+    return seller.call(updateInvite, { params: { id: invite.id }, body: { expiresAt } })
+  }).toPass()
+  await check(page, 'expired link', 'This link has expired')
+  await expect(page.getByText(`Ask ${SELLER.displayName} to extend it`)).toBeVisible()
   await seller.call(revokeInvite, { params: { id: invite.id }, body: {} })
   await check(page, 'dead link', 'This link was turned off')
   await page.getByRole('link', { name: 'Go to your deals' }).click()
