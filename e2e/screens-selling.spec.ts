@@ -211,8 +211,10 @@ test('loading, failed and offline screens', async ({ product, openApp }) => {
   answer()
   await look(page, 'failed', "This didn't load", FAILING)
   await page.unrouteAll()
+  // The server's own error: a bare 500 is a proxy's, which an upload waits out.
+  const json = { error: { code: 'internal', message: 'Something went wrong.' } }
   await page.route('**/api/v1/listings/*/media', (route) =>
-    route.request().method() === 'POST' ? route.fulfill({ status: 500 }) : route.continue(),
+    route.request().method() === 'POST' ? route.fulfill({ status: 500, json }) : route.continue(),
   )
   await press(page, 'New listing')
   await addPhoto(page)
