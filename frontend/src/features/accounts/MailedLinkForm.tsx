@@ -80,7 +80,7 @@ function LinkForm({ token, purpose }: ReturnType<typeof useMailedLink>) {
         title={confirming ? 'Confirm your e-mail address' : 'Your link is ready'}
         message={
           confirming
-            ? 'Then we can tell you when a buyer writes.'
+            ? 'Then our e-mails can say which buyer wrote.'
             : 'It works once, and signs you in on this device.'
         }
       />

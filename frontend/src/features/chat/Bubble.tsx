@@ -157,6 +157,7 @@ export const Bubble = memo(function Bubble({
           'max-w-full rounded-[20px] border',
           filled ? 'border-accent bg-accent' : 'border-outline bg-card',
           failure && 'border-bad',
+          mediaId && 'w-64',
           endsGroup && (mine ? 'rounded-br-md' : 'rounded-bl-md'),
         )}
       >

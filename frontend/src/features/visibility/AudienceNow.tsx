@@ -5,7 +5,7 @@ import {
 } from '@offmarket/shared/api/audience'
 import { useState } from 'react'
 import { View } from 'react-native'
-import { Chip, PagedList, QueryView, RowGroup, Section, Sheet, Text } from '@/components/ui'
+import { PagedList, QueryView, RowGroup, Section, Sheet, Text } from '@/components/ui'
 import { useEndpoint, useEndpointPages } from '@/services/api'
 import { FRESH, NoPeople, PersonRow, usePeopleSearch } from './parts'
 import { openInvestor } from './routes'
@@ -20,17 +20,14 @@ interface AudienceProps {
 
 function MemberRow(props: { member: AudienceMember; access: ListingAccess; onPress(): void }) {
   const { member, access, onPress } = props
-  const asked = member.approval === 'asked' && !member.seesAddress
+  const facts = [
+    AUDIENCE_REASONS[member.reason],
+    access.only && 'chosen by you',
+    member.approval === 'asked' && !member.seesAddress && 'asked for the address',
+    member.approval === 'approved' && 'approved',
+  ]
   return (
-    <PersonRow
-      person={member}
-      subtitle={AUDIENCE_REASONS[member.reason] + (access.only ? ' · chosen by you' : '')}
-      trailing={
-        (asked && <Chip label="Asked" tone="caution" />) ||
-        (member.approval === 'approved' && <Chip label="Approved" tone="good" />)
-      }
-      onPress={onPress}
-    />
+    <PersonRow person={member} subtitle={facts.filter(Boolean).join(' · ')} onPress={onPress} />
   )
 }
 

@@ -15,7 +15,7 @@ import { openDocument } from '../links'
 import { useUpload } from '../uploads/hooks'
 import type { Upload } from '../uploads/store'
 
-const FRAME = 'w-56 max-w-full overflow-hidden rounded-field bg-card'
+const FRAME = 'overflow-hidden rounded-field bg-card'
 
 function FileLine({ icon, title, facts }: { icon: IconName; title: string; facts?: string }) {
   return (
