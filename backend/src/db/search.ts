@@ -1,3 +1,4 @@
+import { plainName } from '@offmarket/shared/names'
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 
 /**
@@ -6,3 +7,13 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
  */
 export const contains = (text: SQLWrapper, typed: string): SQL =>
   sql`lower(${text}) like lower(${`%${typed.replace(/[\\%_]/g, '\\$&')}%`})`
+
+/** `plainName` in SQL. An ASCII name, as most are, skips the work. */
+const plain = (name: SQLWrapper) => sql`case when octet_length(${name}) = length(${name})
+  then ${name}
+  else translate(regexp_replace(normalize(${name}, nfd), '[\\u0300-\\u036f]', '', 'g'), '‘’', $$''$$)
+  end`
+
+/** As `contains`, and "jose o’neil" finds José O'Neil. */
+export const containsName = (name: SQLWrapper, typed: string) =>
+  contains(plain(name), plainName(typed))

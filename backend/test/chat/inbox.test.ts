@@ -1,6 +1,7 @@
 import * as api from '@offmarket/shared/api/conversations'
 import { changeListingStatus, deleteListing } from '@offmarket/shared/api/listings'
 import { deleteMedia } from '@offmarket/shared/api/media'
+import { matchesName } from '@offmarket/shared/names'
 import { describe, expect, it } from 'vitest'
 import { uploadDocument } from '../support/media'
 import { chatScene } from './scene'
@@ -45,6 +46,18 @@ describe('the inbox', () => {
     expect(await ids({ unanswered: true, search: 'roof' })).toEqual([elm.id])
     await seller.call(api.declineConversation, { params, body: {} })
     expect(await ids({ unanswered: true })).toEqual([])
+  })
+
+  it('finds a name whatever its accents and apostrophes, as a phone does offline', async () => {
+    const names = ['José D’Ávila', "Jose D'Avila"]
+    const { seller } = await scene({ investorName: names[0] })
+    await scene({ seller, investorName: names[1] })
+    const expected = { jose: names, JOSÉ: names, "d'ávila": names, 'd’avila': names, josa: [] }
+    for (const [search, found] of Object.entries(expected)) {
+      const { items } = await seller.call(api.listConversations, { query: { search } })
+      expect(new Set(items.map((item) => item.investorName)), search).toEqual(new Set(found))
+      expect(names.filter((name) => matchesName(name, search))).toEqual(found)
+    }
   })
 
   it('fills the pages of a search past investors who lost their verification', async () => {

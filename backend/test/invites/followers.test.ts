@@ -53,6 +53,7 @@ test('followers are searched, paged, grouped and exported safely', async () => {
       .map((follower) => follower.displayName)
       .sort()
   expect(await find({ q: '%' })).toEqual(['Ann'])
+  expect(await find({ q: 'ánn' })).toEqual(['Ann'])
   expect(await find({ listId: list.id })).toEqual(['=cmd|Bo', 'Ann'])
   const page = await seller.call(listFollowers, { query: { limit: 2 } })
   expect(page.total).toBe(3)

@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { SORT_FIRST } from '../../db/paging'
 import { investors, listings, type ListingRow } from '../../db/schema'
-import { contains } from '../../db/search'
+import { containsName } from '../../db/search'
 import type { Context } from '../context'
 import { requireOwnListing } from '../listings/own'
 import { audienceSize, candidatesOf } from './audiences'
@@ -25,7 +25,8 @@ export const isUnpublished = ({ status }: ListingRow) =>
 export const supposingPublished = (listing: ListingRow): HiddenReason[] =>
   isUnpublished(listing) ? ['not_on_offer'] : []
 
-const matches = (search?: string) => (search ? contains(investors.displayName, search) : undefined)
+const matches = (search?: string) =>
+  search ? containsName(investors.displayName, search) : undefined
 
 export async function audienceOfListing(
   ctx: Context,

@@ -11,7 +11,7 @@ import { and, desc, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst, SORT_FIRST } from '../../db/paging'
 import { conversations, investors, listings, messages, sellers } from '../../db/schema'
-import { contains } from '../../db/search'
+import { contains, containsName } from '../../db/search'
 import { isBlocked, isInConversation, perRow, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { asInvestor, asSeller, isShownTo, SIDES, type Participant } from './parties'
@@ -111,7 +111,7 @@ function pageOfHits(
     .select({ id: listings.id })
     .from(listings)
     .where(and(eq(listings.sellerId, sellerId), contains(listings.title, search)))
-  const named = sql`(select ${contains(investors.displayName, search)} from ${investors}
+  const named = sql`(select ${containsName(investors.displayName, search)} from ${investors}
     where ${investors.id} = ${investorId})`
   const isHit = or(inArray(listingId, titled), named, hasMatch(sellerId, search))
   return ctx.db

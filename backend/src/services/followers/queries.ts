@@ -15,7 +15,7 @@ import {
   invites,
   listings,
 } from '../../db/schema'
-import { contains } from '../../db/search'
+import { contains, containsName } from '../../db/search'
 import { isInGoodStanding, type Party } from '../access/policy'
 import type { Context } from '../context'
 
@@ -39,7 +39,7 @@ const noteOnFollower = and(
 const matching = (sellerId: string, { q, listId }: FollowerFilter) =>
   and(
     isShownFollowerOf(sellerId),
-    q ? or(contains(investors.displayName, q), contains(followerNotes.note, q)) : undefined,
+    q ? or(containsName(investors.displayName, q), contains(followerNotes.note, q)) : undefined,
     listId
       ? sql`exists (select from ${followerListMembers}
           join ${followerLists} on ${followerLists.id} = ${followerListMembers.listId}

@@ -6,7 +6,7 @@ import { and, eq, getTableColumns, not, or, sql, type SQL } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
 import { invites, listings } from '../../db/schema'
-import { contains } from '../../db/search'
+import { contains, containsName } from '../../db/search'
 import type { Context } from '../context'
 
 export const urlOfLink = (ctx: Context, slug: string) => ctx.settings.publicUrl + invitePath(slug)
@@ -58,7 +58,7 @@ export async function listInvitesOf(
         eq(invites.sellerId, sellerId),
         listingId ? eq(invites.listingId, listingId) : undefined,
         kind && (kind === 'personal' ? isPersonal : not(isPersonal)),
-        q ? or(contains(invites.label, q), contains(invites.email, q)) : undefined,
+        q ? or(containsName(invites.label, q), contains(invites.email, q)) : undefined,
         paging.where,
       ),
     )

@@ -1,4 +1,5 @@
 import type { Conversation } from '@offmarket/shared/api/conversations'
+import { matchesName } from '@offmarket/shared/names'
 import type { InboxNarrowing } from './useConversations'
 
 /** Narrows the saved inbox while offline, where only each conversation's last message is known. */
@@ -8,6 +9,7 @@ export const matchesOnDevice =
     (!unread || conversation.unread > 0) &&
     (!unanswered || !(conversation.answered || conversation.declined || conversation.blocked)) &&
     (!listingId || conversation.listingId === listingId) &&
-    [conversation.investorName, conversation.listingTitle, conversation.lastMessage?.body].some(
-      (text) => text?.toLowerCase().includes(search.toLowerCase()),
-    )
+    (matchesName(conversation.investorName, search) ||
+      [conversation.listingTitle, conversation.lastMessage?.body].some((text) =>
+        text?.toLowerCase().includes(search.toLowerCase()),
+      ))
