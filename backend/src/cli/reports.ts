@@ -9,7 +9,7 @@ import { MAX_PAGE_SIZE, type Page } from '@offmarket/shared/api/page'
 import * as reviewApi from '@offmarket/shared/api/review-reports'
 import { attachmentLabel } from '@offmarket/shared/chat/message'
 import type { Command } from 'commander'
-import { connectAsOperator, printable } from './operator-client'
+import { COMMAND, connectAsOperator, printable } from './operator-client'
 
 const nameIn = (report: ReportFile, partyId: string) =>
   partyId === report.sellerId
@@ -64,6 +64,10 @@ async function list({ closed = false }: { closed?: boolean }) {
     (await printPages((cursor) => call(listReports, from(cursor)), print)) +
     (await printPages((cursor) => call(reviewApi.listReviewReports, from(cursor)), printOfReview))
   if (printed === 0) console.log(`No ${closed ? 'closed' : 'open'} reports.`)
+  else if (!closed) {
+    console.log(`\nTo read one:  ${COMMAND} reports show <id>`)
+    console.log(`To close one: ${COMMAND} reports close <id> --outcome "what you decided"`)
+  }
 }
 
 /** The operator gives an id alone, which names a report of either kind. */

@@ -93,6 +93,8 @@ it('shows the operator what was said before a report, until it is closed', async
   const request = { params: { id }, body: { reason: 'Asks for money' } }
   const report = await seller.call(api.reportConversation, request)
   expect(await seller.call(api.reportConversation, request)).toEqual(report)
+  const warnings = server.logs.filter((line) => line.includes('offmarket reports'))
+  expect(warnings).toEqual([expect.stringContaining(id)])
   server.clock.advance(1000)
   await investorLine.send(id, 'Afterwards')
 

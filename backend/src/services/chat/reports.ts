@@ -41,6 +41,7 @@ export function fileReport(
       .insert(reports)
       .values({ reporterId: reporter.id, conversationId, reason, createdAt })
       .returning()
+    tx.log.warn({ conversationId }, 'A conversation was reported. See: offmarket reports')
     return found(report, 'report')
   })
 }
