@@ -82,7 +82,12 @@ async function restore(folder: string) {
       const token = operatorTokenPath({ dataDir: folder })
       if (existsSync(token)) await copyFile(token, operatorTokenPath(settings))
     }),
-  )
+  ).catch((error: unknown) => {
+    if (!(error instanceof FolderInUseError)) throw error
+    throw new SetupError(
+      `Off Market is running on ${settings.dataDir}. To restore, set DATA_DIR to a new folder.`,
+    )
+  })
   console.log('Restored. Start the server with the same settings.')
 }
 

@@ -78,7 +78,9 @@ export function loadDump(db: Db, path: string, beforeCommit: () => Promise<void>
   return db.transaction(async (tx) => {
     await allowIdling(tx)
     if ((await tx.$count(accounts)) > 0) {
-      throw new SetupError('This database has accounts already. Restore into an empty one.')
+      throw new SetupError(
+        'This database has accounts already. Set DATA_DIR to a new folder, or DATABASE_URL to an empty database.',
+      )
     }
     const [header, tables] = [await headerOf(tx), await tablesInOrder(tx)]
     await tx.delete(serverKeys)

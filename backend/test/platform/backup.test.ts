@@ -63,6 +63,7 @@ test(
     for (const [leg, database] of ROUTE.entries()) {
       const [before, after] = [join(folder, `before-${leg}`), join(folder, `after-${leg}`)]
       await source.cli('backup', before)
+      if (leg === 0) await expect(source.cli('restore', before)).rejects.toThrow('a new folder')
       await source.stop()
       const storage = database === 'PostgreSQL' ? await postgresAndStore() : {}
       const target = { DATA_DIR: join(folder, `moved-${leg}`), ...storage }
