@@ -1,4 +1,5 @@
 import type { Reach } from '../api/invites'
+import { areaOf } from '../listings/area'
 import type { PropertyType } from '../vocabulary'
 
 /** "A", "A and B", "A, B and 3 more". */
@@ -26,12 +27,16 @@ const PROPERTY_NOUNS: Record<PropertyType, string> = {
 }
 
 /** Built from fixed words and the town, because a title or description may hold the street. */
-export function propertyInWords(listing: {
+export function propertyInWords({
+  propertyType,
+  city,
+  region,
+}: {
   propertyType: PropertyType
   city: string
   region: string
 }) {
-  return `${PROPERTY_NOUNS[listing.propertyType]} in ${[listing.city, listing.region].filter(Boolean).join(', ')}`
+  return `${PROPERTY_NOUNS[propertyType]} in ${areaOf({ city, region })}`
 }
 
 export const suggestedMessage = (listing: Reach['listing']) =>

@@ -4,6 +4,9 @@ interface Place {
   postalCode?: string
 }
 
+/** A keyboard makes "Ok" of a state's code. */
+const stateOf = (region: string) => (region.length === 2 ? region.toUpperCase() : region)
+
 /** "Tulsa, OK 74104", or as much of it as is known. */
 export const areaOf = ({ city, region, postalCode }: Place) =>
-  [city, [region, postalCode].filter(Boolean).join(' ')].filter(Boolean).join(', ')
+  [city, [stateOf(region), postalCode].filter(Boolean).join(' ')].filter(Boolean).join(', ')

@@ -1,4 +1,5 @@
 import { listInvestorListings, type InvestorListingCard } from '@offmarket/shared/api/access'
+import { areaOf } from '@offmarket/shared/listings/area'
 import { formatMoney } from '@offmarket/shared/money'
 import { House } from 'lucide-react'
 import { Link } from 'wouter'
@@ -13,7 +14,7 @@ function ListingCard({
   listing: InvestorListingCard
   withSeller: boolean
 }) {
-  const place = [listing.city, listing.region].filter(Boolean).join(', ')
+  const place = areaOf({ city: listing.city, region: listing.region })
   return (
     <Link href={`/buyer/listings/${listing.id}`} className="block rounded-card active:opacity-70">
       <Card flush>
