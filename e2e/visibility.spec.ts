@@ -102,6 +102,7 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   annsPage.on('request', (request) => unseenReads.push(request.url()))
   await button(app, 'Approve Ann Archer').click()
   await expect(button(app, 'Take back approval from Ann Archer')).toBeVisible()
+  await expect(app.getByText('Address approved')).toBeVisible()
   expect(unseenReads.filter((url) => url.endsWith(`/listings/${id}`))).toEqual([])
   await setTab(annsPage, 'visible')
   await expect(annsPage.getByText(STREET)).toBeVisible()
@@ -144,6 +145,11 @@ test('a first answer and an edited visibility say what they open, and the rest s
 
   const app = await openApp(seller, `/listing/${other.id}/access`)
   await expect(app.getByText('Nobody can see this listing')).toBeVisible()
+  await app.getByRole('switch', { name: 'Address on approval' }).click()
+  await button(app, 'Review and save').click()
+  await expect(app.getByRole('dialog')).toContainText('Nobody can see it yet')
+  await button(app, 'Save').click()
+  await expect(button(app, 'Review and save')).toBeHidden()
   await app.goto(`/conversation/${conversation.id}`)
   await expect(
     app.getByText('Your first answer opens 3 private listings to Ann Archer: Corner duplex,'),

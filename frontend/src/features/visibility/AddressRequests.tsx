@@ -75,7 +75,7 @@ function Approval({ request }: { request: AddressRequest }) {
   return (
     <PersonRow
       person={request}
-      subtitle={`Approved ${formatRelative(updatedAt)}`}
+      subtitle={`Address approved\n${formatRelative(updatedAt)}`}
       onPress={() => openInvestor(investorId)}
       action={
         <Button

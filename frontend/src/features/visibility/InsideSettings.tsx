@@ -43,7 +43,7 @@ export function AddressSettings({ draft: { shown, edit } }: { draft: AccessDraft
           title="Address on approval"
           subtitle={
             withheld
-              ? 'Investors get the city and region, and can ask you for the rest.'
+              ? 'Investors get the city and state, and can ask you for the rest.'
               : 'Off: everyone who sees the listing gets its address.'
           }
           value={withheld}

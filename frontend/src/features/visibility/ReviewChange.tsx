@@ -70,10 +70,13 @@ export function ReviewChange({
 }) {
   const { gains, loses, gainsAddress, losesAddress, audienceCount, ifPublished } = preview
   const when = ifPublished ? 'once it is published' : 'after this'
+  const stillUnseen = audienceCount + loses.count === 0 && !ifPublished
   return (
     <View className="gap-3">
       <Text variant="subtitle" tone={audienceCount === 0 ? 'caution' : 'heading'}>
-        {audienceCount === 0 ? 'Nobody' : people(audienceCount)} will see it {when}
+        {stillUnseen
+          ? 'Nobody can see it yet'
+          : `${audienceCount === 0 ? 'Nobody' : people(audienceCount)} will see it ${when}`}
       </Text>
       <Shift crowd={gains} does="gain" what="access" tone="good" icon="userPlus" />
       <Shift crowd={loses} does="lose" what="access" tone="bad" icon="userMinus" />
