@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises'
 import { gzipSync } from 'node:zlib'
+import { createFollowerList } from '@offmarket/shared/api/followers'
 import { listInvites } from '@offmarket/shared/api/invites'
 import type { Page } from '@playwright/test'
 import jsQR from 'jsqr'
@@ -309,10 +310,12 @@ test('a new list takes every follower that a search finds, also past the first p
   openApp,
 }) => {
   const { seller } = await followedSeller(product, 'Ann Garcia', 'Bo Garcia', 'Cy Garcia', 'Di Lee')
+  await seller.call(createFollowerList, { body: { name: 'Cash buyers who close within ten days' } })
   const app = await openApp(seller, '/followers')
   await app.route(/\/followers\?.*q=/, (route) =>
     route.continue({ url: `${route.request().url()}&limit=1` }),
   )
+  await app.getByRole('searchbox').fill('lee')
   await button(app, 'Follower actions').click()
   await button(app, 'New list').click()
   await app.getByLabel('Name', { exact: true }).fill('Family')
@@ -321,5 +324,8 @@ test('a new list takes every follower that a search finds, also past the first p
   await button(app, 'Tick all 3').click()
   await expect(app.getByRole('checkbox', { checked: true })).toHaveCount(3)
   await button(app, 'Save').click()
-  await expect(app.getByRole('radio', { name: 'Family, 3' })).toBeChecked()
+  const pill = app.getByRole('radio', { name: 'Family, 3' })
+  await expect(pill).toBeChecked()
+  await expect(pill).toBeInViewport({ ratio: 1 })
+  await expect(button(app, 'Note and lists for Ann Garcia')).toBeVisible()
 })

@@ -1,4 +1,5 @@
-import { Pressable, ScrollView, View } from 'react-native'
+import { useEffect, useRef, useState } from 'react'
+import { Pressable, ScrollView, View, type LayoutChangeEvent } from 'react-native'
 import { cn } from '@/theme'
 import { Field, type FieldProps } from './Field'
 import { Icon, type IconName } from './Icon'
@@ -22,6 +23,7 @@ interface OptionProps {
   option: Option<unknown>
   selected: boolean
   onPress: () => void
+  onLayout?: (event: LayoutChangeEvent) => void
 }
 
 interface GroupProps<Value> {
@@ -34,7 +36,7 @@ interface GroupProps<Value> {
 const optionBox = (selected: boolean) =>
   selected ? 'border-accent bg-accent/10' : 'border-border bg-card'
 
-function Pill({ option: { label, icon, count }, selected, onPress }: OptionProps) {
+function Pill({ option: { label, icon, count }, selected, onPress, onLayout }: OptionProps) {
   const tone = selected ? 'accent' : 'body'
   return (
     <Pressable
@@ -42,6 +44,7 @@ function Pill({ option: { label, icon, count }, selected, onPress }: OptionProps
       aria-checked={selected}
       aria-label={count === undefined ? label : `${label}, ${count}`}
       onPress={onPress}
+      onLayout={onLayout}
       className="min-h-11 min-w-11 max-w-full justify-center py-1 active:opacity-70"
     >
       <View
@@ -136,16 +139,36 @@ export function Choice<Value>({
 }
 
 /** One row that scrolls sideways to the screen's edges, from inside its 16 px padding. */
-export function FilterPills<Value>(group: GroupProps<Value>) {
+export function FilterPills<Value>({ label, options, value, onChange }: GroupProps<Value>) {
+  const row = useRef<ScrollView>(null)
+  const [width, setWidth] = useState(0)
+  const [middles, setMiddles] = useState(new Map<unknown, number>())
+  const middle = middles.get(value)
+  // A screen may choose a pill that lies beyond the edge.
+  useEffect(() => {
+    if (middle && width) row.current?.scrollTo({ x: Math.max(0, middle - width / 2) })
+  }, [middle, width])
   return (
     <ScrollView
+      ref={row}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-4 shrink-0 grow-0"
     >
-      <View role="radiogroup" aria-label={group.label} className="flex-row gap-2 px-4">
-        <Options as={Pill} {...group} />
+      <View role="radiogroup" aria-label={label} className="flex-row gap-2 px-4">
+        {options.map((option) => (
+          <Pill
+            key={String(option.value)}
+            option={option}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent: { layout } }) =>
+              setMiddles((known) => new Map(known).set(option.value, layout.x + layout.width / 2))
+            }
+          />
+        ))}
       </View>
     </ScrollView>
   )

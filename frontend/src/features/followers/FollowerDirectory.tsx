@@ -189,6 +189,8 @@ export function FollowerDirectory({ banner }: { banner: ReactNode }) {
           onClose={close}
           onSaved={({ id }) => {
             setChosenId(id)
+            // An earlier search would hide the list's people.
+            field.onChangeText('')
             setSheet(sheet === 'newList' ? 'members' : undefined)
           }}
         />
