@@ -48,11 +48,17 @@ describe('the inbox', () => {
     expect(await ids({ unanswered: true })).toEqual([])
   })
 
-  it('finds a name whatever its accents and apostrophes, as a phone does offline', async () => {
+  it('finds a name whatever its accents, apostrophes and order, as a phone does offline', async () => {
     const names = ['José D’Ávila', "Jose D'Avila"]
     const { seller } = await scene({ investorName: names[0] })
     await scene({ seller, investorName: names[1] })
-    const expected = { jose: names, JOSÉ: names, "d'ávila": names, 'd’avila': names, josa: [] }
+    const expected = {
+      jose: names,
+      JOSÉ: names,
+      "d'ávila": names,
+      'd’avila,  jose': names,
+      josa: [],
+    }
     for (const [search, found] of Object.entries(expected)) {
       const { items } = await seller.call(api.listConversations, { query: { search } })
       expect(new Set(items.map((item) => item.investorName)), search).toEqual(new Set(found))
