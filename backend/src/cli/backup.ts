@@ -1,7 +1,7 @@
 import { snapshotDatabase } from '@offmarket/shared/api/operator'
 import type { Command } from 'commander'
 import { existsSync } from 'node:fs'
-import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises'
+import { copyFile, mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 import { openFileStore } from '../adapters/files'
 import type { FileStore } from '../adapters/files/store'
@@ -63,6 +63,8 @@ async function backUp(folder: string) {
       rm(snapshotPath(settings, id)),
     )
   }
+  // Run from a checkout, it would otherwise leave keys and personal data one commit from public.
+  await writeFile(join(folder, '.gitignore'), '*\n')
   // Files come second, so that every file that the rows name has been written by now.
   await copyFiles(await filesOf(settings), await openFileStore(folder))
   const token = operatorTokenPath(settings)

@@ -4,7 +4,7 @@ import * as api from '@offmarket/shared/api/conversations'
 import { expect, it, vi } from 'vitest'
 import { chatScene } from './scene'
 
-const { server, scene } = await chatScene()
+const { server, scene } = await chatScene({ OPERATOR_EMAIL: 'operator@example.com' })
 const missing = { status: 404 }
 
 it('starts one conversation for a listing, and none without a link or a view of it', async () => {
@@ -95,6 +95,9 @@ it('shows the operator what was said before a report, until it is closed', async
   expect(await seller.call(api.reportConversation, request)).toEqual(report)
   const warnings = server.logs.filter((line) => line.includes('offmarket reports'))
   expect(warnings).toEqual([expect.stringContaining(id)])
+  await server.runJobs()
+  const subjects = server.mailsTo('operator@example.com').map(({ subject }) => subject)
+  expect(subjects.filter((subject) => subject.includes('reported'))).toHaveLength(1)
   server.clock.advance(1000)
   await investorLine.send(id, 'Afterwards')
 

@@ -71,7 +71,9 @@ test(
       await first.cliWith(target, 'backup', after)
       const contents = await contentsOf(before)
       expect(await contentsOf(after)).toEqual(contents)
-      expect(Object.keys(contents.files)).toHaveLength(4)
+      const { '.gitignore': keptFromGit, ...files } = contents.files
+      expect(atob(keptFromGit)).toBe('*\n')
+      expect(Object.keys(files)).toHaveLength(4)
       expect(contents.rows.filter((row) => row.includes('tidy-files'))).toHaveLength(2)
 
       source = await serve(target.DATA_DIR, target)

@@ -9,6 +9,7 @@ import { changingAudience } from '../access/changes'
 import { sellersKnownBy } from '../access/policy'
 import type { Context } from '../context'
 import { resumeWaitingJoins, type AwaitedLink } from '../invites/joins'
+import { tellOperator } from '../operator-notice'
 import { investorAccount, lockInvestor, selectInvestors } from './investors'
 import { countAttempt } from './throttle'
 
@@ -21,22 +22,24 @@ export async function requestVerification(
 ) {
   await countAttempt(ctx, REQUESTS, investorId)
   const command = `offmarket investors verify ${investorId} --basis "what you checked"`
-  const account = await ctx.transaction(async (tx) => {
+  return ctx.transaction(async (tx) => {
     const { verified, displayName, email } = await lockInvestor(tx, investorId)
     if (verified) throw conflict('already_verified', 'You are already verified.')
     await tx.db
       .update(investors)
       .set({ ...details, verification: 'pending', requestedAt: tx.clock.now().toISOString() })
       .where(eq(investors.id, investorId))
-    const { operatorEmail: to } = tx.settings
     const facts = [displayName, email, details.company, details.phone, details.note].join('\n')
     const text = `To grant this request, run:\n${command}\n\nThe investor wrote:\n${facts}\n`
-    if (to) await tx.mail.send({ to, subject: 'An investor asks for verification', text })
+    await tellOperator(tx, {
+      subject: 'An investor asks for verification',
+      listedBy: 'investors',
+      ids: { investorId },
+      text,
+    })
     tx.events.changed([investorId], ['account'])
     return investorAccount(tx, investorId)
   })
-  ctx.log.warn({ investorId }, 'An investor asks for verification. See: offmarket investors')
-  return account
 }
 
 export async function listInvestors(

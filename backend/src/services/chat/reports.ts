@@ -6,6 +6,7 @@ import { conflict, found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
 import { conversations, investors, messages, reports, sellers } from '../../db/schema'
 import type { Context } from '../context'
+import { tellOperator } from '../operator-notice'
 import { selectMessages } from './history'
 import { requireConversation, type Participant } from './parties'
 import { sellerName } from './records'
@@ -41,7 +42,11 @@ export function fileReport(
       .insert(reports)
       .values({ reporterId: reporter.id, conversationId, reason, createdAt })
       .returning()
-    tx.log.warn({ conversationId }, 'A conversation was reported. See: offmarket reports')
+    await tellOperator(tx, {
+      subject: 'A conversation was reported',
+      listedBy: 'reports',
+      ids: { conversationId },
+    })
     return found(report, 'report')
   })
 }

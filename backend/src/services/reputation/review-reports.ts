@@ -5,6 +5,7 @@ import { conflict, found } from '../../core/errors'
 import { newestFirst } from '../../db/paging'
 import { investors, reviewReports, reviews, sellers } from '../../db/schema'
 import type { Context } from '../context'
+import { tellOperator } from '../operator-notice'
 import { sellerReader } from './readers'
 import { requireReview } from './review-lists'
 import { lockSeller, tallyingReview } from './tally'
@@ -18,7 +19,11 @@ export const fileReviewReport = (ctx: Context, sellerId: string, id: string, rea
     }
     const createdAt = tx.clock.now().toISOString()
     await tx.db.insert(reviewReports).values({ reviewId: id, reason, createdAt })
-    tx.log.warn({ reviewId: id }, 'A seller reported a review. See: offmarket reports')
+    await tellOperator(tx, {
+      subject: 'A seller reported a review',
+      listedBy: 'reports',
+      ids: { reviewId: id },
+    })
     tx.events.changed([sellerId], ['reputation'])
     return { ...review, report: 'open' as const }
   })
