@@ -76,8 +76,12 @@ test('acceptance check 9: Task reminder', async ({ product, openApp }) => {
 
   await page.getByRole('checkbox', { name: 'Done: Sign the addendum' }).click()
   await expect(page.getByRole('checkbox', { name: 'Done: Sign the addendum' })).toBeChecked()
-  await page.clock.fastForward('02:00:00')
-  await expect(shown(page, 'Reminder: Lock up')).toBeVisible()
+  await expect
+    .poll(() => savedTasks(seller))
+    .toContainEqual(expect.objectContaining({ status: 'done' }))
+  // As after sleep. Running the timers would time out a request, whose toast would replace this one.
+  await page.clock.setSystemTime(inMinutes(130))
+  await expect(shown(page, 'Reminder: Lock up')).toBeVisible({ timeout: 30_000 })
   await expect.poll(() => notified).toEqual(['Call the inspector', 'Lock up'])
 })
 
