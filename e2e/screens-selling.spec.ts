@@ -33,9 +33,6 @@ const LONG_LISTING = {
 
 const FAILING = { expectedInConsole: /Failed to load resource|WebSocket/ }
 
-/** The editor asks whether the server has a new listing before it has been saved. */
-const UNSAVED = { expectedInConsole: /status of 404 .*\/api\/v1\/listings\// }
-
 async function look(page: Page, name: string, loaded: string | RegExp, options = {}) {
   await expect(shown(page, loaded)).toBeVisible()
   await inspect(page, name, options)
@@ -73,12 +70,12 @@ test('a new homeowner, from the welcome screen to a sale', async ({ product, pag
   await openTab(page, 'Listings')
 
   await press(page, 'Create a listing', 'Publish')
-  await look(page, 'editor with errors', /^Add .* to publish\.$/, UNSAVED)
+  await look(page, 'editor with errors', /^Add .* to publish\.$/)
   await fillListing(page)
   await addPhoto(page)
   await press(page, 'Publish')
   await expect(button(page, 'Publish now')).toBeEnabled()
-  await look(page, 'publish', /^Nobody will see it yet/, UNSAVED)
+  await look(page, 'publish', /^Nobody will see it yet/)
   await press(page, 'Publish now')
   await look(page, 'published', 'Your listing is active')
   await press(page, 'Not now', 'Change status')

@@ -76,6 +76,18 @@ describe('syncing an edit', () => {
     ])
   })
 
+  it('overwrites nothing when a killed app forgot that it had made the listing', async () => {
+    const device = deviceWith()
+    device.type('title', 'Barn')
+    const onDisk = device.edit
+    await device.sync()
+    await editListing(seller, device.id, { title: 'Red barn' })
+    device.edit = onDisk
+    await device.sync()
+    expect((await readListing(seller, device.id)).title).toBe('Red barn')
+    expect(device.edit.problem.kind).toBe('conflict')
+  })
+
   it('merges with a save that lands between its read and its write', async () => {
     const device = deviceWith(await draftListing(seller))
     device.type('title', 'Mine')

@@ -1,7 +1,9 @@
 import { getListing, listListings, type Listing } from '@offmarket/shared/api/listings'
 import type { Page } from '@offmarket/shared/api/page'
 import { itemsOf, pagesKeyOf, queryKeyOf } from '@offmarket/shared/api/queries'
-import { queryClient, setEndpointData } from './api'
+import { create } from 'zustand'
+import { queryClient, setEndpointData, useEndpoint } from './api'
+import { newId } from './ids'
 
 type Lists = { pages?: Page<Listing>[] } | undefined
 
@@ -16,6 +18,23 @@ export function findListed(id: string): Listing | undefined {
     .flatMap(([, list]) => itemsOf({ pages: list?.pages ?? [] }))
     .find((listing) => listing.id === id)
 }
+
+const useUnsavedIds = create<Record<string, boolean>>(() => ({}))
+
+/** The id is made here, so that a listing and its photos can begin with no network. */
+export function newListingId() {
+  const id = newId()
+  useUnsavedIds.setState({ [id]: true })
+  return id
+}
+
+/** Begun here and not yet saved, so the server need not be asked about it. */
+export const isUnsaved = (id: string) => Boolean(useUnsavedIds.getState()[id]) && !findListed(id)
+
+export const useIsUnsaved = (id: string) => useUnsavedIds(() => isUnsaved(id))
+
+export const useListingQuery = (id: string) =>
+  useEndpoint(getListing, { params: { id } }, { enabled: !useIsUnsaved(id) })
 
 function changeRows(
   filter: { queryKey: readonly unknown[]; exact?: boolean },
@@ -37,6 +56,7 @@ export function rememberListing(listing: Listing, { isNew = false } = {}) {
   // A read that began earlier would put the older copy back.
   void queryClient.cancelQueries({ queryKey: queryKeyOf(getListing, request) })
   setEndpointData(getListing, request, listing)
+  useUnsavedIds.setState({ [listing.id]: false })
   if (isNew && !findListed(listing.id)) {
     const whole = { queryKey: pagesKeyOf(listListings, WHOLE_LIST), exact: true }
     changeRows(whole, (rows, page) => (page === 0 ? [listing, ...rows] : rows))

@@ -26,6 +26,16 @@ function outgoingValues(edit: Edit, listing: Listing | null): Partial<FormValues
   return isLive(listing.status) ? edit.saved : edit.typed
 }
 
+async function storedCopy(api: Api, keeper: EditKeeper, id: string) {
+  const edit = keeper.read(id)
+  // Should the server have it after all, it refuses a save without a version, and the next round asks.
+  if (edit?.isNew && fieldsOf(edit.sent).length === 0) return null
+  return api.call(getListing, { params: { id } }).catch((error: unknown) => {
+    if (hasStatus(error, 404) && keeper.read(id)?.isNew) return null
+    throw error
+  })
+}
+
 /**
  * Reads before it writes, because a draft may have been published elsewhere, and then must wait
  * for Save like any live listing.
@@ -41,10 +51,7 @@ async function syncOnce(api: Api, keeper: EditKeeper, id: string) {
     })
   }
 
-  const listing = await api.call(getListing, { params }).catch((error: unknown) => {
-    if (hasStatus(error, 404) && keeper.read(id)?.isNew) return null
-    throw error
-  })
+  const listing = await storedCopy(api, keeper, id)
   if (listing) accept(listing)
 
   const edit = keeper.read(id)

@@ -1,11 +1,9 @@
 import { ApiError } from '@offmarket/shared/api/errors'
-import { getListing } from '@offmarket/shared/api/listings'
 import { startEdit, withSave, withTyping } from '@offmarket/shared/listings/edits'
 import { valuesOf, type FormField, type FormValues } from '@offmarket/shared/listings/form'
 import { isLive } from '@offmarket/shared/listings/states'
 import { useEffect, useMemo } from 'react'
-import { useEndpoint } from '@/services/api'
-import { findListed } from '@/services/listingCache'
+import { findListed, useListingQuery } from '@/services/listingCache'
 import { isOnline } from '@/services/network'
 import { toast } from '@/services/toast'
 import { keepEdit, readEdit, updateEdit, useEdit } from './store'
@@ -23,7 +21,7 @@ async function deliver(id: string, done: string) {
 
 /** A listing with this device's changes laid over it. `blank` lets a new one start from nothing. */
 export function useWorkingCopy(id: string, blank?: FormValues) {
-  const query = useEndpoint(getListing, { params: { id } })
+  const query = useListingQuery(id)
   const edit = useEdit(id)
   const missing = query.error instanceof ApiError && query.error.status === 404
   const listing = missing ? undefined : (query.data ?? findListed(id))

@@ -10,13 +10,18 @@ import { Platform } from 'react-native'
 import { showMenu } from '@/components/ui'
 import { useEndpoint } from '@/services/api'
 import { pickFiles, type PickSource } from '@/services/files'
+import { useIsUnsaved } from '@/services/listingCache'
 import { toast } from '@/services/toast'
 import { queueUpload } from './uploads/actions'
 import { isUnsent, useUploadsTo } from './uploads/hooks'
 import type { Upload } from './uploads/store'
 
 export const useListingMediaQuery = (listingId: string) =>
-  useEndpoint(listListingMedia, { params: { id: listingId } })
+  useEndpoint(
+    listListingMedia,
+    { params: { id: listingId } },
+    { enabled: !useIsUnsaved(listingId) },
+  )
 
 export const isReady = (file: Media) => file.uploadState === 'ready'
 

@@ -3,12 +3,13 @@ import { arrangeListingMedia, deleteMedia, type Media } from '@offmarket/shared/
 import { queryKeyOf } from '@offmarket/shared/api/queries'
 import { reordered } from '@offmarket/shared/media/order'
 import { confirm } from '@/components/ui'
-import { queryClient, refetchSubjects, useEndpoint, useEndpointMutation } from '@/services/api'
+import { queryClient, refetchSubjects, useEndpointMutation } from '@/services/api'
+import { useListingQuery } from '@/services/listingCache'
 import { isOnline } from '@/services/network'
 import { toast } from '@/services/toast'
 import { changeCachedFiles, forgetFile } from '../cache'
 
-export const useListing = (id: string) => useEndpoint(getListing, { params: { id } }).data
+export const useListing = (id: string) => useListingQuery(id).data
 
 function needsNetwork() {
   if (!isOnline()) toast.error('You are offline. Try this again when you have a connection.')

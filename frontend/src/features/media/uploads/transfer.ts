@@ -17,6 +17,7 @@ import {
   type Job,
   type LocalFile,
 } from '@/services/files'
+import { isUnsaved } from '@/services/listingCache'
 import { toast } from '@/services/toast'
 import { onThisServer } from '../links'
 import { currentStash, showPreview } from './stash'
@@ -80,9 +81,13 @@ async function prepare(upload: Upload, signal: AbortSignal): Promise<Upload> {
   return { ...upload, ...change }
 }
 
-function askForTarget({ id, to, kind, docType, fileName, mimeType }: Upload, sizeBytes: number) {
+async function askForTarget(
+  { id, to, kind, docType, fileName, mimeType }: Upload,
+  sizeBytes: number,
+) {
   const body = { id, kind, docType, fileName, mimeType, sizeBytes }
   if (to.type === 'profile') return api.call(addProfilePhoto, { body })
+  if (isUnsaved(to.id)) throw new ApiError(404, 'not_found', 'This listing has not been saved.')
   const endpoint = to.type === 'listing' ? addListingMedia : addConversationMedia
   return api.call(endpoint, { params: { id: to.id }, body })
 }
