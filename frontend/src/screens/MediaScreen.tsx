@@ -1,12 +1,11 @@
-import { getListing } from '@offmarket/shared/api/listings'
 import { useLocalSearchParams } from 'expo-router'
 import { Screen } from '@/components/ui'
 import { MediaManager } from '@/features/media'
-import { useEndpoint } from '@/services/api'
+import { useListingQuery } from '@/services/listingCache'
 
 export function MediaScreen() {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const listing = useEndpoint(getListing, { params: { id } })
+  const listing = useListingQuery(id)
   return (
     <Screen
       title="Photos and files"

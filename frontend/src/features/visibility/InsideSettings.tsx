@@ -1,5 +1,4 @@
 import type { AccessPreview } from '@offmarket/shared/api/audience'
-import { getListing } from '@offmarket/shared/api/listings'
 import { listListingMedia, type Media } from '@offmarket/shared/api/media'
 import { namesStreet } from '@offmarket/shared/listings/street'
 import { fileLabel } from '@offmarket/shared/media/labels'
@@ -7,6 +6,7 @@ import { FILE_AUDIENCES, type FileAudience } from '@offmarket/shared/vocabulary'
 import { router } from 'expo-router'
 import { ListRow, Notice, RowGroup, Section, showMenu, SwitchRow } from '@/components/ui'
 import { useEndpoint } from '@/services/api'
+import { useListingQuery } from '@/services/listingCache'
 import { AddressRequests } from './AddressRequests'
 import type { AccessDraft } from './useAccessDraft'
 import { FILE_AUDIENCE_WORDS, inWords } from './wording'
@@ -17,7 +17,7 @@ function useReadyFiles(listingId: string) {
 }
 
 function StreetWarning({ listingId }: { listingId: string }) {
-  const { data: listing } = useEndpoint(getListing, { params: { id: listingId } })
+  const { data: listing } = useListingQuery(listingId)
   const telling = (['title', 'description'] as const).filter(
     (field) => listing && namesStreet(listing[field], listing.addressLine),
   )
