@@ -1,7 +1,7 @@
 import { saveListing } from '@offmarket/shared/api/listings'
 import { listListingMedia } from '@offmarket/shared/api/media'
 import { randomUUID } from 'node:crypto'
-import { readFile } from 'node:fs/promises'
+import { readFile, writeFile } from 'node:fs/promises'
 import { fixture, pdfOf, plainImage } from '../backend/test/support/files'
 import { expect, test } from './support'
 
@@ -38,8 +38,12 @@ const namesOf = async (scene) => (await filesOf(scene)).map(({ fileName }) => fi
 test('acceptance check 4: Oversized document', async ({ product, openApp }) => {
   const { page, ...scene } = await openManager(product, openApp)
   const pdf = await pdfOf()
-  const addDealSheet = (name, buffer) =>
-    pick(page, ['Add documents', 'Deal sheet'], { name, mimeType: 'application/pdf', buffer })
+  // From disk, because Playwright carries a buffer into the page as base64, which is slow at 30 MB.
+  const addDealSheet = async (name, buffer) => {
+    const path = test.info().outputPath(name)
+    await writeFile(path, buffer)
+    await pick(page, ['Add documents', 'Deal sheet'], path)
+  }
 
   await addDealSheet('survey.pdf', Buffer.concat([pdf], 30 * MEGABYTE))
   await expect(page.getByText('This document is too large. The size limit is 25 MB.')).toBeVisible()
