@@ -209,7 +209,7 @@ test('the inbox searches, filters, counts live and opens without the server', as
   await app.context().route('**/api/**', (route) => route.abort())
   await app.reload()
   await expect(app.getByText(/offline/i).first()).toBeVisible()
-  await search.fill('ivy')
+  await search.fill('ranch ivy')
   await expect(rows).toHaveText([/Ivy Investor/])
   await rows.click()
   await expect(bubble(app, 'septic tank')).toBeVisible()

@@ -27,6 +27,8 @@ describe('the inbox', () => {
     expect(await ids({ cursor: (await list({ limit: 1 })).nextCursor })).toEqual([elm.id])
     expect(await ids({ search: 'okaf' })).toEqual([oak.id])
     expect(await ids({ search: ' DUPLEX ' })).toEqual([elm.id])
+    expect(await ids({ search: 'duplex dana elm' })).toEqual([elm.id])
+    expect(await ids({ search: 'dana oak' })).toEqual([])
     expect(await ids({ search: '_' })).toEqual([])
     expect((await list({ search: '%' })).items).toMatchObject([
       { id: elm.id, match: expect.stringContaining('roof 100% new') },

@@ -7,11 +7,12 @@ import {
   type UnreadCounts,
 } from '@offmarket/shared/api/conversations'
 import type { Page, PageQuery } from '@offmarket/shared/api/page'
+import { nameWords } from '@offmarket/shared/names'
 import { and, desc, eq, gt, inArray, or, sql, type SQL } from 'drizzle-orm'
 import { found } from '../../core/errors'
 import { newestFirst, SORT_FIRST } from '../../db/paging'
 import { conversations, investors, listings, messages, sellers } from '../../db/schema'
-import { contains, containsName } from '../../db/search'
+import { containsName } from '../../db/search'
 import { isBlocked, isInConversation, perRow, seesListing } from '../access/policy'
 import type { Context } from '../context'
 import { asInvestor, asSeller, isShownTo, SIDES, type Participant } from './parties'
@@ -107,13 +108,16 @@ function pageOfHits(
     .orderBy(...paging.orderBy)
     .limit(SORT_FIRST)
     .as('conversations')
-  const titled = ctx.db
-    .select({ id: listings.id })
-    .from(listings)
-    .where(and(eq(listings.sellerId, sellerId), contains(listings.title, search)))
-  const named = sql`(select ${containsName(investors.displayName, search)} from ${investors}
+  const titledWith = (word: string) =>
+    ctx.db
+      .select({ id: listings.id })
+      .from(listings)
+      .where(and(eq(listings.sellerId, sellerId), containsName(listings.title, word)))
+  const inNameOrTitle = (word: string) =>
+    or(containsName(investors.displayName, word), inArray(listingId, titledWith(word)))
+  const named = sql`(select ${and(...nameWords(search).map(inNameOrTitle))} from ${investors}
     where ${investors.id} = ${investorId})`
-  const isHit = or(inArray(listingId, titled), named, hasMatch(sellerId, search))
+  const isHit = or(named, hasMatch(sellerId, search))
   return ctx.db
     .select({ id: sorted.id })
     .from(sorted)

@@ -9,7 +9,5 @@ export const matchesOnDevice =
     (!unread || conversation.unread > 0) &&
     (!unanswered || !(conversation.answered || conversation.declined || conversation.blocked)) &&
     (!listingId || conversation.listingId === listingId) &&
-    (matchesName(conversation.investorName, search) ||
-      [conversation.listingTitle, conversation.lastMessage?.body].some((text) =>
-        text?.toLowerCase().includes(search.toLowerCase()),
-      ))
+    (matchesName(`${conversation.investorName} ${conversation.listingTitle ?? ''}`, search) ||
+      (conversation.lastMessage?.body ?? '').toLowerCase().includes(search.toLowerCase()))
