@@ -130,6 +130,29 @@ test('a seller narrows a listing and withholds its address while a buyer has it 
   await expect(app.getByText('You took back approval from Ann Archer').last()).toBeVisible()
 })
 
+test('a hidden tab that lost its socket does not show a listing withdrawn meanwhile', async ({
+  product,
+  openBuyerPage,
+}) => {
+  const { seller, followers } = await followedSeller(product, 'Ann Archer')
+  const listing = await publish(seller, { visibility: 'followers' })
+  const page = await openBuyerPage(followers[0], '/health')
+  const sockets = []
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    sockets.push(socket) === 1 ? socket.connectToServer() : socket.close(),
+  )
+  await page.goto(`/buyer/listings/${listing.id}`, { waitUntil: 'networkidle' })
+  await expect(page.getByText(STREET)).toBeVisible()
+  await expect.poll(() => sockets.length).toBeGreaterThan(0)
+
+  await setTab(page, 'hidden')
+  await sockets[0].close()
+  await moveTo(seller, listing, 'withdrawn')
+  await expect.poll(() => sockets.length).toBeGreaterThan(1)
+  expect(await setTab(page, 'visible')).not.toContain(STREET)
+  await expect(page.getByText('This listing is not available')).toBeVisible()
+})
+
 test('a first answer and an edited visibility say what they open, and the rest stays hidden', async ({
   product,
   openApp,

@@ -22,8 +22,11 @@ export function openLiveSession(investorId: string) {
   // A page that is not open must not flash what has since been taken away when it is next opened.
   // A read that is turned off, as a listing's is in a hidden tab, is inactive too.
   const forgetClosedPages = () => queryClient.removeQueries({ type: 'inactive' })
-  // The server closes or refuses the socket when verification or the sign-in has ended.
-  const checkAccount = () => void invalidateSubjects(queryClient, ['account'])
+  function onSocketLost() {
+    forgetClosedPages()
+    // The server closes or refuses the socket when verification or the sign-in has ended.
+    void invalidateSubjects(queryClient, ['account'])
+  }
 
   connection.socket
     .on('records:changed', ({ subjects }) => {
@@ -35,8 +38,8 @@ export function openLiveSession(investorId: string) {
       forgetClosedPages()
       void queryClient.invalidateQueries()
     })
-    .on('disconnect', checkAccount)
-    .on('connect_error', checkAccount)
+    .on('disconnect', onSocketLost)
+    .on('connect_error', onSocketLost)
 
   const onVisibility = () => (document.hidden ? void chat.flush() : connection.wake())
   document.addEventListener('visibilitychange', onVisibility)
@@ -48,7 +51,7 @@ export function openLiveSession(investorId: string) {
       document.removeEventListener('visibilitychange', onVisibility)
       stopWatchingNetwork()
       forgetClosedPages()
-      connection.socket.off('disconnect', checkAccount)
+      connection.socket.off('disconnect', onSocketLost)
       void chat.close()
       connection.close()
     },
