@@ -63,6 +63,20 @@ test('acceptance check 5: Offline draft, for a live listing changed on two devic
     .toMatchObject({ title: 'Not saved yet', askingPrice: 24_000_000, beds: 4 })
 })
 
+test('a field that publishing needs stays marked until it is filled', async ({
+  product,
+  openApp,
+}) => {
+  const page = await openApp(await product.signUpSeller())
+  await button(page, 'Create a listing').click()
+  await button(page, 'Publish').click()
+  await expect(field(page, 'Title')).toBeFocused()
+  await expect(shown(page, 'Add the city.')).toBeVisible()
+  await field(page, 'City').fill('Tulsa')
+  await expect(shown(page, 'Add the city.')).toBeHidden()
+  await expect(shown(page, 'Add a title.')).toBeVisible()
+})
+
 test('an unreadable field and a failed photo each say how to go on to publishing', async ({
   product,
   openApp,

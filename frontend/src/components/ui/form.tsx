@@ -34,8 +34,8 @@ export function FormField<Values extends FieldValues, Output>({
   const { ref, value, onChange, onBlur } = field
   return (
     <TextField
-      error={fieldState.error?.message}
       {...props}
+      error={fieldState.error?.message ?? props.error}
       ref={ref}
       value={String(value ?? '')}
       onChangeText={(text) => {

@@ -1,3 +1,4 @@
+import type { FieldErrors } from '@offmarket/shared/api/errors'
 import { LISTING_FIELD_LABELS, type ListingField } from '@offmarket/shared/listings/fields'
 import { figuresOf } from '@offmarket/shared/listings/figures'
 import { tidyText, type ParsedForm } from '@offmarket/shared/listings/form'
@@ -83,6 +84,8 @@ interface ListingFormFieldsProps {
   form: ListingForm
   /** The form's present values, read. */
   fields: ParsedForm
+  /** What a refused Publish or Save still lacks. The form itself allows empty fields. */
+  needs: FieldErrors
   addressWithheld: boolean
   renderPin(pin: { value: string; onChange(value: string): void }): React.ReactElement
 }
@@ -90,6 +93,7 @@ interface ListingFormFieldsProps {
 export function ListingFormFields({
   form,
   fields,
+  needs,
   addressWithheld,
   renderPin,
 }: ListingFormFieldsProps) {
@@ -104,7 +108,12 @@ export function ListingFormFields({
 
   return (
     <>
-      <Entry form={form} name="title" placeholder="Brick ranch with a new roof" />
+      <Entry
+        form={form}
+        name="title"
+        error={needs.title}
+        placeholder="Brick ranch with a new roof"
+      />
       {streetWarning('title')}
       <FormChoice
         control={form.control}
@@ -114,13 +123,14 @@ export function ListingFormFields({
       />
 
       <Section title="Where it is" className="gap-3.5 pt-4">
-        <Entry form={form} name="addressLine" {...PLACE} />
-        <Entry form={form} name="city" {...PLACE} />
+        <Entry form={form} name="addressLine" error={needs.addressLine} {...PLACE} />
+        <Entry form={form} name="city" error={needs.city} {...PLACE} />
         <Row>
           <Entry form={form} name="region" {...PLACE} className={HALF} />
           <Entry
             form={form}
             name="postalCode"
+            error={needs.postalCode}
             autoCapitalize="characters"
             autoCorrect={false}
             className={HALF}
@@ -137,6 +147,7 @@ export function ListingFormFields({
         <Entry
           form={form}
           name="askingPrice"
+          error={needs.askingPrice}
           {...PRICE}
           hint="Type it your way: 250000, 250,000 or 250k."
         />

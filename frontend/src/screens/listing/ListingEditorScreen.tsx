@@ -19,7 +19,7 @@ import { ListingFormFields, ListingSkeleton, useListingForm } from '@/features/l
 import { PinField } from '@/features/location'
 import { ListingPhotosField, usePendingUploads } from '@/features/media'
 import { ReviewVisibilitySheet } from '@/features/visibility'
-import { showFieldErrors, useEndpoint } from '@/services/api'
+import { useEndpoint } from '@/services/api'
 import { goBack } from '@/services/navigation'
 import { PublishSheet } from './PublishSheet'
 import { useListingRemoval, WorkNotice } from './work'
@@ -43,6 +43,7 @@ function Editor({
 
   const hasPhoto = usePendingUploads(id).photoCount > 0 || Boolean(listing?.coverMediaId)
   const missing = missingToPublish(fields, hasPhoto)
+  const needs = needsAsErrors(attempted ? missing : [])
   const isDraft = (listing?.status ?? 'draft') === 'draft'
   const exists = Boolean(listing ?? edit)
   const hasUnsaved = edit !== undefined && unsavedFields(edit).length > 0
@@ -51,9 +52,11 @@ function Editor({
   /** Runs `next` if the listing is fit to be live, and otherwise points at what is not. */
   const whenComplete = (next: () => unknown) => () => {
     setAttempted(true)
-    return form.handleSubmit(() =>
-      missing.length > 0 ? showFieldErrors(form, needsAsErrors(missing)) : next(),
-    )()
+    return form.handleSubmit(() => {
+      const [first] = missing
+      if (!first) return next()
+      if (first !== 'photos') form.setFocus(first)
+    })()
   }
 
   function save() {
@@ -107,14 +110,11 @@ function Editor({
       toolbar={edit?.problem && <WorkNotice copy={copy} />}
       footer={edit?.problem?.kind !== 'closed' && footer}
     >
-      <ListingPhotosField
-        listingId={id}
-        onPick={copy.begin}
-        error={attempted ? needsAsErrors(missing).photos : undefined}
-      />
+      <ListingPhotosField listingId={id} onPick={copy.begin} error={needs.photos} />
       <ListingFormFields
         form={form}
         fields={fields}
+        needs={needs}
         addressWithheld={listing?.addressAudience === 'approved'}
         renderPin={(pin) => <PinField {...pin} />}
       />
