@@ -79,7 +79,7 @@ test('acceptance check 9: Task reminder', async ({ product, openApp }) => {
   await expect
     .poll(() => savedTasks(seller))
     .toContainEqual(expect.objectContaining({ status: 'done' }))
-  // As after sleep. Running the timers would time out a request, whose toast would replace this one.
+  // As after sleep. Running the timers would time out a request, whose toast would cover this one.
   await page.clock.setSystemTime(inMinutes(130))
   await expect(shown(page, 'Reminder: Lock up')).toBeVisible({ timeout: 30_000 })
   await expect.poll(() => notified).toEqual(['Call the inspector', 'Lock up'])

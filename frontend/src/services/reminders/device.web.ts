@@ -36,7 +36,7 @@ function showInPage() {
   const [first] = unseen
   if (!first || document.hidden) return
   const titles = unseen.map(({ title }) => title).join('; ')
-  toast.info(`Reminder: ${titles}`, { label: 'Open', onPress: () => open?.(first.taskId) })
+  toast.reminder(`Reminder: ${titles}`, { label: 'Open', onPress: () => open?.(first.taskId) })
   unseen = []
 }
 

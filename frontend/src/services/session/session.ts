@@ -31,14 +31,14 @@ const writeVault = (credentials: Credentials) =>
 async function enter(accountId: string) {
   if (useSession.getState().accountId === accountId) return
   useSession.setState(LOADING)
-  toast.dismiss()
+  toast.dismissAll()
   await Promise.all([openAccountStores(accountId), openQueryCache(accountId)])
   if (readVault()?.accountId === accountId) useSession.setState({ status: 'signedIn', accountId })
 }
 
 async function leave(endedBy: SessionEnding | null) {
   useSession.setState({ status: 'signedOut', accountId: null, endedBy })
-  toast.dismiss()
+  toast.dismissAll()
   await closeQueryCache()
 }
 
