@@ -233,6 +233,7 @@ test('a long buyer list goes on from the batch whose answer was lost, and double
   await expect(app.getByText('The server did not answer.')).toBeHidden()
   await last.continue()
   await expect(app.getByText('2,500 personal links ready')).toBeVisible()
+  await expect(app.getByText('had one already')).toBeHidden()
 
   const saved = (await downloadBy(app, 'Save the links as CSV')).toString()
   const stored = await personalLinksOf(seller)
@@ -279,10 +280,12 @@ test("a private listing's link tells a stranger nothing, loads under 150 KB, and
     await button(writer, 'Send').click()
   }
   await write(ann, 'May I see it?')
+  await expect(ann.getByText('Waiting for the seller’s answer')).toBeVisible()
   await app.goto('/inbox')
   await button(app, /^Ivy Investor/).click()
   await write(app, 'Here you are.')
   await expect(ann.getByText('Here you are.')).toBeVisible()
+  await expect(ann.getByRole('link', { name: 'Corner duplex' })).toBeVisible()
   await ann.goto(url)
   await expect(heading(ann, 'Corner duplex')).toBeVisible()
 

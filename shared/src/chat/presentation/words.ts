@@ -1,4 +1,4 @@
-import type { Conversation } from '../../api/conversations'
+import type { Conversation, InvestorConversation } from '../../api/conversations'
 import { formatCount } from '../../money'
 import { MAX_MESSAGE_LENGTH, messageLength } from '../message'
 import type { TimelineMessage } from '../timeline'
@@ -27,14 +27,14 @@ export function counterOf(draft: string): { text: string; over: boolean } | null
 }
 
 /** What a conversation is about. An investor gets no title for a listing that they cannot see. */
-export function subjectOf(
-  conversation: Pick<Conversation, 'listingId' | 'listingTitle' | 'listingRemoved'>,
-): string {
-  if (conversation.listingRemoved) return 'Listing removed'
-  if (!conversation.listingId) return 'General conversation'
-  return conversation.listingTitle === null
-    ? 'A listing not shared with you'
-    : conversation.listingTitle || 'Untitled listing'
+export function subjectOf(conversation: Conversation | InvestorConversation): string {
+  const { listingId, listingTitle, listingRemoved, lastSeq, answered, declined, blocked } =
+    conversation
+  if (listingRemoved) return 'Listing removed'
+  if (!listingId) return 'General conversation'
+  if (listingTitle !== null) return listingTitle || 'Untitled listing'
+  if (answered || declined || blocked) return 'A listing not shared with you'
+  return lastSeq > 0 ? 'Waiting for the seller’s answer' : 'Write to ask about this listing'
 }
 
 /** One line for an inbox row. */

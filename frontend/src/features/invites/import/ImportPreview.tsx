@@ -75,14 +75,14 @@ export function ImportPreview({
   )
   const [group, setGroup] = useState<Group>(groups.bad.length > 0 ? 'bad' : 'ready')
   const reach = useEndpoint(getReach, { query: { listingId } }).data
-  const { links, running, failure, done, run } = useImport(buyers, listingId)
+  const { links, running, failure, interrupted, done, run } = useImport(buyers, listingId)
   useEffect(() => {
     if (done) onImported()
   }, [done, onImported])
   const opens = reach && <ReachCard reach={reach} title="What each link opens" />
   if (done)
     return (
-      <ImportResult links={links} listingId={listingId}>
+      <ImportResult links={links} interrupted={interrupted} listingId={listingId}>
         {opens}
       </ImportResult>
     )

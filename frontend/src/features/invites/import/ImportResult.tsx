@@ -13,15 +13,17 @@ const NAMES_SHOWN = 5
 
 interface ImportResultProps {
   links: ImportedLink[]
+  /** A batch sent twice finds its own links, which cannot be told from older ones. */
+  interrupted: boolean
   listingId?: string
   children: ReactNode
 }
 
-export function ImportResult({ links, listingId, children }: ImportResultProps) {
+export function ImportResult({ links, interrupted, listingId, children }: ImportResultProps) {
   const having = (outcome: ImportedLink['outcome']) =>
     links.filter((link) => link.outcome === outcome)
   const ended = having('ended')
-  const reused = having('existing').length
+  const reused = interrupted ? 0 : having('existing').length
   const save = () =>
     saveFile({ name: 'personal-links', kind: 'csv', content: linksAsCsv(links) }).catch(
       (error: Error) => toast.failure(error),

@@ -9,6 +9,7 @@ export function useImport(buyers: Buyer[], listingId: string | undefined) {
   const [links, setLinks] = useState<ImportedLink[]>([])
   const [running, setRunning] = useState(false)
   const [failure, setFailure] = useState<string>()
+  const [interrupted, setInterrupted] = useState(false)
 
   async function run() {
     setRunning(true)
@@ -23,10 +24,12 @@ export function useImport(buyers: Buyer[], listingId: string | undefined) {
       }
     } catch (error) {
       setFailure(messageOf(error))
+      setInterrupted(true)
     }
     setRunning(false)
     void refetchSubjects('invites')
   }
 
-  return { links, running, failure, run, done: links.length > 0 && links.length === buyers.length }
+  const done = links.length > 0 && links.length === buyers.length
+  return { links, running, failure, interrupted, run, done }
 }
