@@ -6,13 +6,14 @@ import { writeServiceWorker } from './service-worker.mjs'
 
 const TARGETS = {
   web: ['--platform', 'web', '--output-dir', 'dist'],
-  // Hermes's compiler has no build for Arm Linux, and a store build compiles the bundle itself.
+  // Hermes's compiler has no build for Arm Linux. A store build runs it on an unminified bundle.
   phones: [
     '--platform',
     'ios',
     '--platform',
     'android',
     '--no-bytecode',
+    '--no-minify',
     '--output-dir',
     '.expo/phones',
   ],
