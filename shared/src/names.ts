@@ -9,7 +9,9 @@ const plainName = (name: string) =>
     .replace(/[‘’]/g, "'")
 
 /** The words of a search, which a name must hold in any order. */
-export const nameWords = (typed: string) => plainName(typed).match(/[^\s,]+/g) ?? [typed]
+export const nameWords = (typed: string) => [
+  ...new Set(plainName(typed).match(/[^\s,]+/g) ?? [typed]),
+]
 
 /** The server's search by name, for the people that a phone has at hand. */
 export const matchesName = (name: string, typed: string) =>
