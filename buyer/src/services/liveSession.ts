@@ -1,4 +1,5 @@
-import { invalidateSubjects } from '@offmarket/shared/api/queries'
+import { getInvestorListing } from '@offmarket/shared/api/access'
+import { invalidateSubjects, queryKeyOf } from '@offmarket/shared/api/queries'
 import { createChatClient } from '@offmarket/shared/chat/client'
 import { openSocket } from '@offmarket/shared/chat/socket'
 import { onlineManager } from '@tanstack/react-query'
@@ -23,7 +24,7 @@ export function openLiveSession(investorId: string) {
   // A read that is turned off, as a listing's is in a hidden tab, is inactive too.
   const forgetClosedPages = () => queryClient.removeQueries({ type: 'inactive' })
   function onSocketLost() {
-    forgetClosedPages()
+    queryClient.removeQueries({ type: 'inactive', queryKey: queryKeyOf(getInvestorListing) })
     // The server closes or refuses the socket when verification or the sign-in has ended.
     void invalidateSubjects(queryClient, ['account'])
   }
