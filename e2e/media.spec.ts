@@ -38,18 +38,16 @@ const namesOf = async (scene) => (await filesOf(scene)).map(({ fileName }) => fi
 test('acceptance check 4: Oversized document', async ({ product, openApp }) => {
   const { page, ...scene } = await openManager(product, openApp)
   const pdf = await pdfOf()
+  const addDealSheet = (file) => pick(page, ['Add documents', 'Deal sheet'], file)
   // From disk, because Playwright carries a buffer into the page as base64, which is slow at 30 MB.
-  const addDealSheet = async (name, buffer) => {
-    const path = test.info().outputPath(name)
-    await writeFile(path, buffer)
-    await pick(page, ['Add documents', 'Deal sheet'], path)
-  }
+  const oversized = test.info().outputPath('survey.pdf')
+  await writeFile(oversized, Buffer.concat([pdf], 30 * MEGABYTE))
 
-  await addDealSheet('survey.pdf', Buffer.concat([pdf], 30 * MEGABYTE))
+  await addDealSheet(oversized)
   await expect(page.getByText('This document is too large. The size limit is 25 MB.')).toBeVisible()
   expect(await filesOf(scene)).toEqual([])
 
-  await addDealSheet('売買 deal.pdf', pdf)
+  await addDealSheet({ name: '売買 deal.pdf', mimeType: 'application/pdf', buffer: pdf })
   await button(page, 'Manage 売買 deal.pdf').click()
   await page.getByRole('radio', { name: 'Only you' }).click()
   await expect
@@ -70,7 +68,8 @@ test('photos survive three failures and a reload, then are reordered and get a c
   let attempts = 0
   await page.route(uploads, (route) => (attempts++, route.abort()))
   await pick(page, ['Add photos'], await jpeg('front.jpg', 4000, 3000))
-  await expect(button(page, 'Retry front.jpg')).toBeVisible({ timeout: 15_000 })
+  await expect.poll(() => attempts).toBeGreaterThan(0)
+  await expect(button(page, 'Retry front.jpg')).toBeVisible()
   expect(attempts).toBe(3)
   // What was declared is the photo made smaller on the device, not the original.
   expect((await filesOf(scene))[0].sizeBytes).toBeLessThan(
@@ -93,13 +92,14 @@ test('photos survive three failures and a reload, then are reordered and get a c
     { fileName: 'yard.jpg' },
   ])
 
-  const target = await button(page, 'Photo 1, cover').boundingBox()
+  const boxOf = (name) => button(page, name).boundingBox()
+  const target = await boxOf('Photo 1, cover')
   await button(page, 'Photo 3').hover()
   await page.mouse.down()
   // A tile lifts only after it has been held.
-  await page.waitForTimeout(600)
+  await expect.poll(async () => (await boxOf('Photo 3')).width).toBeGreaterThan(target.width + 5)
   await page.mouse.move(target.x + 30, target.y + 50, { steps: 15 })
-  await page.waitForTimeout(200)
+  await expect.poll(async () => (await boxOf('Photo 1, cover')).x).toBeGreaterThan(target.x + 30)
   await page.mouse.up()
   await expect.poll(() => namesOf(scene)).toEqual(['yard.jpg', 'front.jpg', 'kitchen.jpg'])
   await expect(page.getByRole('dialog')).toHaveCount(0)
