@@ -1,4 +1,4 @@
 export { queryClient } from '../queryCache'
 export { absoluteUrl, api } from './client'
 export { refetchSubjects, setEndpointData, useEndpoint, useEndpointPages } from './reads'
-export { showFieldErrors, useEndpointMutation } from './writes'
+export { useEndpointMutation } from './writes'

@@ -13,7 +13,7 @@ interface Form {
 }
 
 /** Puts the server's complaints beside their fields, and says whether each found one. */
-export function showFieldErrors(form: Form, details: FieldErrors): boolean {
+function showFieldErrors(form: Form, details: FieldErrors): boolean {
   const complaints = Object.entries(details)
   const values = form.getValues()
   const placed = complaints
