@@ -85,6 +85,34 @@ test('acceptance check 9: Task reminder', async ({ product, openApp }) => {
   await expect.poll(() => notified).toEqual(['Call the inspector', 'Lock up'])
 })
 
+test('a covered reminder returns, unless its own task was completed', async ({
+  product,
+  openApp,
+}) => {
+  const seller = await product.signUpSeller()
+  await addTask(seller, { title: 'Lock up', remindAt: inMinutes(30) })
+  await addTask(seller, { title: 'Mow the lawn' })
+  const page = await openApp(seller, '/health')
+  await openTasksAtNow(page)
+  await expect(shown(page, 'Lock up')).toBeVisible()
+  await page.waitForLoadState('networkidle')
+  const reminder = shown(page, 'Reminder: Lock up')
+  async function complete(title) {
+    await page.getByRole('checkbox', { name: `Done: ${title}` }).press('Enter')
+    await expect(shown(page, 'Task completed')).toBeVisible()
+    await button(page, 'Dismiss').click()
+    await expect(shown(page, 'Task completed')).toBeHidden()
+  }
+
+  // Paused, so that no toast leaves by itself.
+  await page.clock.pauseAt(inMinutes(31))
+  await expect(reminder).toBeVisible()
+  await complete('Mow the lawn')
+  await expect(reminder).toBeVisible()
+  await complete('Lock up')
+  expect(await reminder.count()).toBe(0)
+})
+
 test('tasks are grouped by the local day, swiped, undone and filtered', async ({
   product,
   openApp,

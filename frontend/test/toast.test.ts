@@ -1,11 +1,12 @@
 import { toast, useCurrentToast } from '@/services/toast'
 
 const shown = () => useCurrentToast.getState()?.message
+const remind = () => toast.info('Reminder: Lock up', undefined, () => true)
 
 afterEach(() => toast.dismissAll())
 
 it('shows a reminder again after the toasts that covered it, and no other toast', () => {
-  toast.reminder('Reminder: Lock up')
+  remind()
   toast.error('The server did not answer.')
   toast.success('Saved')
   expect(shown()).toBe('Saved')
@@ -16,7 +17,7 @@ it('shows a reminder again after the toasts that covered it, and no other toast'
 })
 
 it('leaves no covered reminder behind when all are dismissed', () => {
-  toast.reminder('Reminder: Lock up')
+  remind()
   toast.error('The server did not answer.')
   toast.dismissAll()
   expect(shown()).toBeUndefined()

@@ -5,19 +5,21 @@ export interface Toast {
   tone: 'good' | 'accent' | 'bad'
   message: string
   action?: { label: string; onPress: () => void }
-  /** Shows again after any toast that takes its place. */
-  returns?: boolean
+  /** While this holds, it shows again after any toast that takes its place. */
+  isWanted?: () => boolean
   beneath?: Toast
 }
 
 export const useCurrentToast = create<Toast | null>(() => null)
 
+const firstWanted = (top?: Toast | null): Toast | undefined =>
+  top ? (top.isWanted?.() ? top : firstWanted(top.beneath)) : undefined
+
 const show =
-  (tone: Toast['tone'], { returns }: Pick<Toast, 'returns'> = {}) =>
-  (message: string, action?: Toast['action']) => {
-    const current = useCurrentToast.getState()
-    const beneath = current?.returns ? current : current?.beneath
-    useCurrentToast.setState({ tone, message, action, returns, beneath }, true)
+  (tone: Toast['tone']) =>
+  (message: string, action?: Toast['action'], isWanted?: Toast['isWanted']) => {
+    const beneath = firstWanted(useCurrentToast.getState())
+    useCurrentToast.setState({ tone, message, action, isWanted, beneath }, true)
   }
 
 export const messageOf = (error: unknown) =>
@@ -27,7 +29,6 @@ export const toast = {
   success: show('good'),
   info: show('accent'),
   error: show('bad'),
-  reminder: show('accent', { returns: true }),
   /** Says why a call failed, and offers Retry when the same call could succeed. */
   failure(error: unknown, retry?: () => void) {
     // An ended sign-in is explained on the Welcome screen.
@@ -35,6 +36,6 @@ export const toast = {
     const worthRetrying = retry && (!(error instanceof ApiError) || error.retryable)
     toast.error(messageOf(error), worthRetrying ? { label: 'Retry', onPress: retry } : undefined)
   },
-  dismiss: () => useCurrentToast.setState((current) => current?.beneath ?? null, true),
+  dismiss: () => useCurrentToast.setState((current) => firstWanted(current?.beneath) ?? null, true),
   dismissAll: () => useCurrentToast.setState(null, true),
 }

@@ -12,6 +12,8 @@ const hasNotifications = 'Notification' in window
 let waiting: Reminder[] = []
 /** Fired while the page was hidden. */
 let unseen: Reminder[] = []
+/** Shown in the page, and neither completed nor moved since. */
+let toasted: Reminder[] = []
 let timer: ReturnType<typeof setTimeout> | undefined
 let open: ((taskId: string) => void) | undefined
 const shown = new Map<string, Notification>()
@@ -33,10 +35,13 @@ function notify({ taskId, title, body, at }: Reminder) {
 }
 
 function showInPage() {
-  const [first] = unseen
+  const due = unseen
+  const [first] = due
   if (!first || document.hidden) return
-  const titles = unseen.map(({ title }) => title).join('; ')
-  toast.reminder(`Reminder: ${titles}`, { label: 'Open', onPress: () => open?.(first.taskId) })
+  const titles = due.map(({ title }) => title).join('; ')
+  const action = { label: 'Open', onPress: () => open?.(first.taskId) }
+  toasted.push(...due)
+  toast.info(`Reminder: ${titles}`, action, () => due.every((each) => toasted.includes(each)))
   unseen = []
 }
 
@@ -67,7 +72,9 @@ export const reminders: ReminderService = {
       ...waiting.filter(({ taskId }) => isLeftAlone(taskId)),
       ...wanted.filter(({ taskId, at }) => at > Date.now() || wasWaiting.get(taskId) === at),
     ]
-    unseen = unseen.filter(({ taskId, at }) => isLeftAlone(taskId) || times.get(taskId) === at)
+    const stillHolds = ({ taskId, at }: Reminder) => isLeftAlone(taskId) || times.get(taskId) === at
+    unseen = unseen.filter(stillHolds)
+    toasted = toasted.filter(stillHolds)
     for (const [taskId, notification] of shown) {
       if (isLeftAlone(taskId) || times.has(taskId)) continue
       notification.close()
