@@ -29,6 +29,9 @@ const threadSchema = z.object({
   createdAt: timestamp,
 })
 
+export const awaitsFirstAnswer = ({ answered, declined, blocked }: z.infer<typeof threadSchema>) =>
+  !(answered || declined || blocked)
+
 const conversationSchema = threadSchema.extend({
   investorName: z.string(),
   investorVerified: z.boolean(),
@@ -55,7 +58,7 @@ const unreadSchema = z.object({
 export type UnreadCounts = z.infer<typeof unreadSchema>
 
 const inboxQuery = pageQuery.extend({
-  /** Part of the investor's name, the listing's title or any message. */
+  /** Words of the investor's name and the listing's title, or part of any message. */
   search: text(200).optional(),
   unread: queryFlag.optional(),
   /** Those that the seller has never answered, declined or blocked. */

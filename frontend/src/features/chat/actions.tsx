@@ -1,4 +1,5 @@
 import {
+  awaitsFirstAnswer,
   blockConversation,
   declineConversation,
   getConversation,
@@ -30,7 +31,7 @@ function useUnblock({ id, investorName }: Conversation) {
 
 /** Returns the function that opens the menu, with `extras` from other features above Report. */
 export function useConversationMenu(conversation: Conversation, onReport: () => void) {
-  const { id, investorId, investorName, blocked, answered, declined } = conversation
+  const { id, investorId, investorName, blocked } = conversation
   const block = useChange(blockConversation, id)
   const decline = useChange(declineConversation, id)
   const askToUnblock = useUnblock(conversation)
@@ -51,14 +52,12 @@ export function useConversationMenu(conversation: Conversation, onReport: () => 
         onPress: () => router.push(`/investor/${investorId}`),
       },
       ...extras,
-      !answered &&
-        !declined &&
-        !blocked && {
-          label: 'Decline',
-          icon: 'circleX',
-          description: 'Send a polite no.',
-          onPress: askToDecline,
-        },
+      awaitsFirstAnswer(conversation) && {
+        label: 'Decline',
+        icon: 'circleX',
+        description: 'Send a polite no.',
+        onPress: askToDecline,
+      },
       { label: 'Report', icon: 'flag', onPress: onReport },
       blocked
         ? { label: 'Unblock', icon: 'undo2', onPress: askToUnblock }

@@ -1,4 +1,4 @@
-import type { Conversation } from '@offmarket/shared/api/conversations'
+import { awaitsFirstAnswer, type Conversation } from '@offmarket/shared/api/conversations'
 import { matchesName } from '@offmarket/shared/names'
 import type { InboxNarrowing } from './useConversations'
 
@@ -7,7 +7,7 @@ export const matchesOnDevice =
   ({ search = '', unread, unanswered, listingId }: InboxNarrowing) =>
   (conversation: Conversation) =>
     (!unread || conversation.unread > 0) &&
-    (!unanswered || !(conversation.answered || conversation.declined || conversation.blocked)) &&
+    (!unanswered || awaitsFirstAnswer(conversation)) &&
     (!listingId || conversation.listingId === listingId) &&
     (matchesName(`${conversation.investorName} ${conversation.listingTitle ?? ''}`, search) ||
       (conversation.lastMessage?.body ?? '').toLowerCase().includes(search.toLowerCase()))

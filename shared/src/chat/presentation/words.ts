@@ -1,4 +1,8 @@
-import type { Conversation, InvestorConversation } from '../../api/conversations'
+import {
+  awaitsFirstAnswer,
+  type Conversation,
+  type InvestorConversation,
+} from '../../api/conversations'
 import { formatCount } from '../../money'
 import { MAX_MESSAGE_LENGTH, messageLength } from '../message'
 import type { TimelineMessage } from '../timeline'
@@ -28,12 +32,11 @@ export function counterOf(draft: string): { text: string; over: boolean } | null
 
 /** What a conversation is about. An investor gets no title for a listing that they cannot see. */
 export function subjectOf(conversation: Conversation | InvestorConversation): string {
-  const { listingId, listingTitle, listingRemoved, lastSeq, answered, declined, blocked } =
-    conversation
+  const { listingId, listingTitle, listingRemoved, lastSeq } = conversation
   if (listingRemoved) return 'Listing removed'
   if (!listingId) return 'General conversation'
   if (listingTitle !== null) return listingTitle || 'Untitled listing'
-  if (answered || declined || blocked) return 'A listing not shared with you'
+  if (!awaitsFirstAnswer(conversation)) return 'A listing not shared with you'
   return lastSeq > 0 ? 'Waiting for the seller’s answer' : 'Write to ask about this listing'
 }
 
