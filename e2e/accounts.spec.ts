@@ -1,8 +1,8 @@
 import { getMe, signIn } from '@offmarket/shared/api/accounts'
 import type { Page } from '@playwright/test'
 import { expect, PASSWORD, test } from './support'
+import { button } from './support/listings'
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
 const field = (page: Page, name: string) =>
   page.getByLabel(name, { exact: true }).filter({ visible: true })
 const expectListings = (page: Page) => expect(page.getByText('No listings yet')).toBeVisible()

@@ -14,9 +14,8 @@ import { pdfOf } from '../backend/test/support/files'
 import { publishedListing } from '../backend/test/support/listings'
 import { uploadDocument } from '../backend/test/support/media'
 import { expect, nextEvent, test, type Product } from './support'
+import { button } from './support/listings'
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 const field = (page: Page) => page.getByRole('textbox', { name: 'Message' })
 const bubble = (page: Page, text: string | RegExp) =>
   page.getByTestId('message').or(page.getByRole('article')).filter({ hasText: text })

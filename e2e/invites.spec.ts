@@ -10,6 +10,7 @@ import { BROWSER, publish } from '../backend/test/invites/support'
 import { expect, test as base } from './support'
 import { clipboardOf, WITH_CLIPBOARD } from './support/clipboard'
 import { inspect } from './support/inspect'
+import { button } from './support/listings'
 
 // Headless Chromium names itself as a robot, and would not count as having opened a link.
 const test = base.extend({
@@ -26,8 +27,6 @@ const test = base.extend({
     use((investor, url) => openBuyerPage(investor, url, { userAgent: BROWSER })),
 })
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
 const heading = (page: Page, name: string | RegExp) => page.getByRole('heading', { name })
 
 async function decodeQr(png: Buffer) {

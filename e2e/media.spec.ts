@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto'
 import { readFile, writeFile } from 'node:fs/promises'
 import { fixture, pdfOf, plainImage } from '../backend/test/support/files'
 import { expect, test } from './support'
+import { button } from './support/listings'
 
 const MEGABYTE = 1024 * 1024
 
@@ -12,8 +13,6 @@ const jpeg = async (name: string, width = 300, height = 200) => ({
   mimeType: 'image/jpeg',
   buffer: await plainImage(width, height).jpeg().toBuffer(),
 })
-
-const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true })
 
 /** Presses each button in turn; the last one opens the file picker. */
 async function pick(page, presses: string[], files) {

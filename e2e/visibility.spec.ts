@@ -11,9 +11,8 @@ import {
 import { uploadDocument } from '../backend/test/support/media'
 import { expect, test } from './support'
 import { inspect } from './support/inspect'
+import { button } from './support/listings'
 import { LONG_NAME } from './support/wholesaler'
-
-const button = (scope, name: string) => scope.getByRole('button', { name, exact: true })
 
 /** Headless Chromium never hides a tab. Returns what the page shows before the network can answer. */
 const setTab = (page: Page, value: DocumentVisibilityState) =>

@@ -1,10 +1,10 @@
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 import { plainImage } from '../../backend/test/support/files'
 import { SAMPLE_LISTING } from '../../backend/test/support/listings'
 
 // Screens under the top one stay in the page, hidden.
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true })
+export const button = (scope: Page | Locator, name: string | RegExp) =>
+  scope.getByRole('button', { name, exact: true })
 export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true })
 export const shown = (page: Page, text: string | RegExp) =>
   page.getByText(text, { exact: true }).filter({ visible: true }).first()
